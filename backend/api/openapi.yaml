@@ -1,0 +1,573 @@
+openapi: 3.0.3
+info:
+  title: Quibble API
+  version: 1.0.0
+  description: |
+    Lists are `{items, nextCursor?}`. Errors are `{code, message}`: clients word their own text from
+    `code`, and `message` is for developers. Each server-sent event carries JSON.
+security:
+  - bearerAuth: []
+
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      tags: [health]
+      summary: Report whether PostgreSQL and Redis are reachable
+      security: []
+      responses:
+        '200': { description: The server is ready }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Accounts
+  /auth/device:
+    post:
+      operationId: createDeviceSession
+      tags: [account]
+      summary: Create an anonymous user
+      security: []
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /me:
+    get:
+      operationId: getCurrentUser
+      tags: [account]
+      summary: Get the caller
+      responses:
+        '200':
+          description: The caller
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Catalogue
+  /games:
+    get:
+      operationId: searchGames
+      tags: [catalog]
+      summary: Search the catalogue
+      description: Without `q`, lists games that have a public rulebook, then popular games.
+      security: []
+      parameters:
+        - { name: q, in: query, schema: { type: string, maxLength: 200 } }
+        - { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 50, default: 25 } }
+      responses:
+        '200':
+          description: Matching games, best first
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GameList' }
+        default: { $ref: '#/components/responses/Error' }
+  /games/{gameId}:
+    get:
+      operationId: getGame
+      tags: [catalog]
+      summary: Get a game
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GameId'
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: The game, described in `language` where a translation exists
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Game' }
+        default: { $ref: '#/components/responses/Error' }
+  /games/{gameId}/art:
+    get:
+      operationId: getGameArt
+      tags: [catalog]
+      summary: Get a game's box art
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GameId'
+        - { name: size, in: query, required: true, schema: { type: string, enum: [thumbnail, header] } }
+      responses:
+        '200': { $ref: '#/components/responses/JpegImage' }
+        default: { $ref: '#/components/responses/Error' }
+  /games/{gameId}/photos:
+    get:
+      operationId: listGamePhotos
+      tags: [catalog]
+      summary: List a game's community photos
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/GameId'
+      responses:
+        '200':
+          description: The photos, most popular first
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/GamePhotoList' }
+        default: { $ref: '#/components/responses/Error' }
+  /ranking:
+    get:
+      operationId: getRanking
+      tags: [catalog]
+      summary: Get the latest daily popularity ranking
+      security: []
+      responses:
+        '200':
+          description: The ranking
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Ranking' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Rulebooks
+  /games/{gameId}/rulebooks:
+    parameters:
+      - $ref: '#/components/parameters/GameId'
+    get:
+      operationId: listRulebooks
+      tags: [rulebook]
+      summary: List a game's public rulebooks and the caller's own
+      responses:
+        '200':
+          description: The rulebooks, oldest first
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RulebookList' }
+        default: { $ref: '#/components/responses/Error' }
+    post:
+      operationId: uploadRulebook
+      tags: [rulebook]
+      summary: Add a PDF of up to 100 MB and 1,000 pages that only the caller can see
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, format: binary }
+                title: { $ref: '#/components/schemas/RulebookTitle' }
+      responses:
+        '202': { $ref: '#/components/responses/Rulebook' }
+        default: { $ref: '#/components/responses/Error' }
+  /games/{gameId}/rulebook-links:
+    post:
+      operationId: addRulebookLink
+      tags: [rulebook]
+      summary: Download a PDF as a rulebook that only the caller can see
+      parameters:
+        - $ref: '#/components/parameters/GameId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RulebookLinkRequest' }
+      responses:
+        '202': { $ref: '#/components/responses/Rulebook' }
+        default: { $ref: '#/components/responses/Error' }
+  /games/{gameId}/rulebook-search:
+    post:
+      operationId: startRulebookSearch
+      tags: [rulebook]
+      summary: Look for the game's rulebook, unless it has one or a recent search found none
+      description: '`GET /games/{gameId}/rulebooks` reports the progress in `searchStatus`.'
+      parameters:
+        - $ref: '#/components/parameters/GameId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RulebookSearchRequest' }
+      responses:
+        '202':
+          description: The game's rulebooks and the state of the search
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RulebookList' }
+        default: { $ref: '#/components/responses/Error' }
+  /rulebooks/{rulebookId}:
+    parameters:
+      - $ref: '#/components/parameters/RulebookId'
+    patch:
+      operationId: updateRulebook
+      tags: [rulebook]
+      summary: Rename one of the caller's rulebooks, or move it to another game
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RulebookUpdate' }
+      responses:
+        '200': { $ref: '#/components/responses/Rulebook' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteRulebook
+      tags: [rulebook]
+      summary: Remove one of the caller's rulebooks
+      responses:
+        '204': { description: The rulebook is removed }
+        default: { $ref: '#/components/responses/Error' }
+  /rulebooks/{rulebookId}/pages/{page}:
+    get:
+      operationId: getRulebookPage
+      tags: [rulebook]
+      summary: Get the image of a page
+      parameters:
+        - $ref: '#/components/parameters/RulebookId'
+        - { name: page, in: path, required: true, schema: { type: integer, minimum: 1, maximum: 1000 } }
+      responses:
+        '200': { $ref: '#/components/responses/JpegImage' }
+        default: { $ref: '#/components/responses/Error' }
+  /rulebooks/{rulebookId}/reports:
+    post:
+      operationId: reportRulebook
+      tags: [rulebook]
+      summary: Report a found rulebook to the operator
+      parameters:
+        - $ref: '#/components/parameters/RulebookId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RulebookReport' }
+      responses:
+        '204': { description: The report is stored }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Questions
+  /ask:
+    post:
+      operationId: askQuestion
+      tags: [question]
+      summary: Stream the answer to a rules question
+      description: |
+        An answer is `token` (TokenEvent, repeated), `sources` (SourceList), an optional `flag`
+        (FlagEvent) and `done` (DoneEvent). Without a matching rule it is `notFound` (NotFoundEvent)
+        and `done`. A failure after the first event ends in `done` with the status `failed`.
+        The reply is 402 `quotaExhausted` or 409 `noRulebook` when no stream starts.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AskRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/EventStream' }
+        default: { $ref: '#/components/responses/Error' }
+  /questions/{questionId}/alternatives:
+    get:
+      operationId: listAlternativePassages
+      tags: [question]
+      summary: List the next best passages for an answered question, without using the quota
+      parameters:
+        - { name: questionId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The passages, best first
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SourceList' }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Rooms
+
+  # Sync
+
+  # Community account
+
+  # Music
+
+  # Subscription
+
+components:
+  securitySchemes:
+    bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    GameId:
+      { name: gameId, in: path, required: true, schema: { $ref: '#/components/schemas/GameId' } }
+    RulebookId:
+      { name: rulebookId, in: path, required: true, schema: { type: string, format: uuid } }
+
+  responses:
+    Error:
+      description: The request failed
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Error' }
+    EventStream:
+      description: Server-sent events
+      content:
+        text/event-stream:
+          schema: { type: string }
+    JpegImage:
+      description: The image
+      content:
+        image/jpeg:
+          schema: { type: string, format: binary }
+    Session:
+      description: The session token and its user
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Session' }
+    Rulebook:
+      description: The rulebook
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Rulebook' }
+
+  schemas:
+    Error:
+      type: object
+      required: [code, message]
+      properties:
+        code:
+          type: string
+          description: |
+            One of `invalidRequest`, `unauthenticated`, `forbidden`, `notFound`, `conflict`,
+            `requestTooLarge`, `rateLimited`, `unavailable` and `internal`, or a code that the
+            operation describes.
+        message: { type: string }
+    Language:
+      type: string
+      description: A BCP 47 language tag, such as `en` or `de-AT`
+      pattern: '^[A-Za-z]{2,3}(-[A-Za-z0-9]{1,8}){0,4}$'
+
+    # Accounts
+    User:
+      type: object
+      required:
+        [id, isAnonymous, isPro, weeklyQuota, questionsUsedThisWeek, weekStart, language, iconChoice]
+      properties:
+        id: { type: string, format: uuid }
+        isAnonymous: { type: boolean }
+        email: { type: string }
+        isPro: { type: boolean }
+        proExpiresAt: { type: string, format: date-time }
+        weeklyQuota: { type: integer }
+        questionsUsedThisWeek: { type: integer }
+        weekStart: { type: string, format: date, description: The Monday of the current UTC week }
+        language: { type: string }
+        iconChoice: { type: string }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+
+    # Catalogue
+    GameId:
+      type: string
+      description: A catalogue id, or `custom-` and a UUID for a game that a player added by name
+      pattern: '^[A-Za-z0-9-]{1,64}$'
+    Game:
+      type: object
+      required: [id, name, imageUrl, thumbnailUrl, themeColor, description, descriptionLang, isExpansion]
+      properties:
+        id: { $ref: '#/components/schemas/GameId' }
+        name: { type: string }
+        year: { type: integer }
+        imageUrl: { type: string, description: A path on this server. Empty without box art }
+        thumbnailUrl: { type: string, description: A path on this server. Empty without box art }
+        themeColor: { type: string, description: '`#RRGGBB`. Empty without box art' }
+        complexity: { type: number, format: double, minimum: 1, maximum: 5 }
+        rating: { type: number, format: double, minimum: 0, maximum: 10 }
+        description: { type: string, description: Empty in lists }
+        descriptionLang: { type: string }
+        soundtrackId: { type: string }
+        minPlayers: { type: integer }
+        maxPlayers: { type: integer }
+        playingTimeMin: { type: integer }
+        minAge: { type: integer }
+        isExpansion: { type: boolean }
+        isRefreshing:
+          type: boolean
+          description: Details are being fetched, so a later request may return more
+    GameList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Game' } }
+        isRefreshing:
+          type: boolean
+          description: BoardGameGeek is being searched, so a later request may return more
+    GamePhoto:
+      type: object
+      required: [id, thumbnailUrl, imageUrl, caption, pageUrl]
+      properties:
+        id: { type: string }
+        thumbnailUrl: { type: string, description: An absolute URL or a path on this server }
+        imageUrl: { type: string, description: An absolute URL or a path on this server }
+        caption: { type: string }
+        pageUrl: { type: string }
+    GamePhotoList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/GamePhoto' } }
+    RankingEntry:
+      type: object
+      required: [rank, game]
+      properties:
+        rank: { type: integer }
+        movement:
+          type: integer
+          description: Ranks gained since the previous snapshot. Absent for a new entry
+        game: { $ref: '#/components/schemas/Game' }
+    Ranking:
+      type: object
+      required: [date, source, items]
+      properties:
+        date: { type: string, format: date }
+        source: { type: string, enum: [boardGameGeek, serverActivity] }
+        items: { type: array, items: { $ref: '#/components/schemas/RankingEntry' } }
+
+    # Rulebooks
+    RulebookTitle: { type: string, minLength: 1, maxLength: 120 }
+    RulebookFailure:
+      type: string
+      description: Also the error `code` when an upload is refused at once
+      enum:
+        - fileTooLarge
+        - tooManyPages
+        - notPdf
+        - passwordProtected
+        - truncated
+        - noText
+        - timedOut
+        - downloadFailed
+        - unreadable
+    Rulebook:
+      type: object
+      required: [id, gameId, title, status, origin, lang, pageCount, processedPageCount]
+      properties:
+        id: { type: string, format: uuid }
+        gameId: { $ref: '#/components/schemas/GameId' }
+        title: { type: string }
+        status: { type: string, enum: [processing, ready, failed] }
+        failure: { $ref: '#/components/schemas/RulebookFailure' }
+        origin: { type: string, enum: [library, found, player] }
+        sourceUrl: { type: string }
+        lang: { type: string, description: An ISO 639-1 code. Empty until the text is read }
+        pageCount: { type: integer }
+        processedPageCount: { type: integer }
+    RulebookList:
+      type: object
+      required: [items, searchStatus, suggestedQuestions]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Rulebook' } }
+        searchStatus: { type: string, enum: [idle, searching, found, exhausted] }
+        suggestedQuestions:
+          type: array
+          description: The common topics that these rulebooks answer
+          items: { $ref: '#/components/schemas/QuestionTopic' }
+    RulebookUpdate:
+      type: object
+      properties:
+        title: { $ref: '#/components/schemas/RulebookTitle' }
+        gameId: { $ref: '#/components/schemas/GameId' }
+    RulebookLinkRequest:
+      type: object
+      required: [url]
+      properties:
+        url: { type: string, maxLength: 2000, pattern: '^https?://\S+$' }
+        title: { $ref: '#/components/schemas/RulebookTitle' }
+    RulebookSearchRequest:
+      type: object
+      required: [language]
+      properties:
+        language: { $ref: '#/components/schemas/Language' }
+    RulebookReport:
+      type: object
+      required: [reason]
+      properties:
+        reason: { type: string, enum: [wrongGame, notRules, outdated, copyright] }
+
+    # Questions
+    QuestionTopic:
+      type: string
+      enum: [setup, firstPlayer, turn, scoring, gameEnd, ties]
+    QuestionStatus:
+      type: string
+      enum: [streaming, answered, partial, notFound, conflicting, failed]
+    AskRequest:
+      type: object
+      required: [gameId, text, language]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Repeating a request with the same `id`, `gameId` and `text` is charged once
+        gameId: { $ref: '#/components/schemas/GameId' }
+        text: { type: string, minLength: 1, maxLength: 500 }
+        language: { $ref: '#/components/schemas/Language' }
+        previousText:
+          type: string
+          maxLength: 500
+          description: The previous question, used when `text` is a follow-up
+        viaVoice: { type: boolean }
+        excludedRulebookIds:
+          { type: array, maxItems: 100, items: { type: string, format: uuid } }
+    PageRect:
+      type: object
+      description: Fractions of the page image, from its top left corner
+      required: [x, y, width, height]
+      properties:
+        x: { type: number }
+        y: { type: number }
+        width: { type: number }
+        height: { type: number }
+    Source:
+      type: object
+      required: [id, rulebookId, rulebookTitle, page, pageCount, section, excerpt, lang, rects]
+      properties:
+        id: { type: string, format: uuid }
+        rulebookId: { type: string, format: uuid }
+        rulebookTitle: { type: string }
+        page: { type: integer }
+        pageCount: { type: integer }
+        section: { type: string }
+        excerpt: { type: string }
+        lang: { type: string }
+        rects: { type: array, items: { $ref: '#/components/schemas/PageRect' } }
+    SourceList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Source' } }
+    TokenEvent:
+      type: object
+      required: [text]
+      properties:
+        text: { type: string }
+        isRuling: { type: boolean, description: The text is part of a sentence that decides the question }
+        sourceIndex:
+          type: integer
+          description: The index in the `sources` event of the source that the text comes from
+    FlagEvent:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string, enum: [partial, conflicting] }
+        uncoveredText: { type: string, description: The part of the question that no rule covers }
+    NotFoundEvent:
+      type: object
+      required: [searchedPageCount]
+      properties:
+        searchedPageCount: { type: integer }
+    DoneEvent:
+      type: object
+      required: [id, status]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/QuestionStatus' }
+        user: { $ref: '#/components/schemas/User' }
+
+    # Rooms
+
+    # Sync
+
+    # Community account
+
+    # Music
+
+    # Subscription
