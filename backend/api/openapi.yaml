@@ -5,6 +5,9 @@ info:
   description: |
     Lists are `{items, nextCursor?}`. Errors are `{code, message}`: clients word their own text from
     `code`, and `message` is for developers. Each server-sent event carries JSON.
+
+    A request may have a body of 64 KiB and take 30 seconds, unless its operation sets
+    `x-max-body-bytes` or `x-timeout-seconds`. Text must be UTF-8 without U+0000.
 security:
   - bearerAuth: []
 
@@ -136,6 +139,8 @@ paths:
       operationId: uploadRulebook
       tags: [rulebook]
       summary: Add a PDF of up to 100 MB and 1,000 pages that only the caller can see
+      x-max-body-bytes: 106000000
+      x-timeout-seconds: 900
       requestBody:
         required: true
         content:
@@ -239,6 +244,7 @@ paths:
       operationId: askQuestion
       tags: [question]
       summary: Stream the answer to a rules question
+      x-timeout-seconds: 120
       description: |
         An answer is `token` (TokenEvent, repeated), `sources` (SourceList), an optional `flag`
         (FlagEvent) and `done` (DoneEvent). Without a matching rule it is `notFound` (NotFoundEvent)

@@ -1,0 +1,55 @@
+package main
+
+import (
+	"context"
+	"log/slog"
+	"os"
+	"time"
+
+	"github.com/spf13/cobra"
+
+	"quibble/backend/internal/app"
+	"quibble/backend/internal/config"
+	"quibble/backend/internal/database"
+	"quibble/backend/internal/httpapi"
+	"quibble/backend/internal/logging"
+	"quibble/backend/internal/ratelimit"
+	"quibble/backend/migrations"
+)
+
+func newServeCommand() *cobra.Command {
+	return &cobra.Command{
+		Use:   "serve",
+		Short: "Apply pending migrations, then run the API and the job workers",
+		Args:  cobra.NoArgs,
+		RunE:  func(command *cobra.Command, _ []string) error { return runServer(command.Context()) },
+	}
+}
+
+func runServer(ctx context.Context) error {
+	settings, err := config.LoadServer()
+	if err != nil {
+		return err
+	}
+	stores, err := app.OpenStores(ctx, settings.Stores)
+	if err != nil {
+		return err
+	}
+	defer stores.Close()
+	if err := database.Migrate(ctx, stores.DB, migrations.Files); err != nil {
+		return err
+	}
+	listener, err := app.Listen(ctx, settings.Port)
+	if err != nil {
+		return err
+	}
+
+	server := app.New(app.Dependencies{
+		Stores:        stores,
+		Logger:        logging.NewLogger(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
+		Now:           time.Now,
+		Limiter:       ratelimit.NewLimiter(stores.Redis, 1),
+		SessionSecret: settings.SessionSecret,
+	})
+	return server.Serve(ctx, listener, httpapi.Options{TrustedProxies: settings.TrustedProxies})
+}

@@ -1,0 +1,70 @@
+// Command dev runs the server for development, with local defaults and stand-ins for outside services.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+	"time"
+
+	"github.com/gin-gonic/gin"
+	redislogging "github.com/redis/go-redis/v9/logging"
+
+	"quibble/backend/internal/app"
+	"quibble/backend/internal/config"
+	"quibble/backend/internal/httpapi"
+	"quibble/backend/internal/logging"
+	"quibble/backend/internal/ratelimit"
+)
+
+// rateLimitMultiplier lets browser tests create many users from one address.
+const rateLimitMultiplier = 1000
+
+type devSettings struct {
+	Port uint16 `env:"PORT" envDefault:"8080"`
+	// DatabaseURL defaults to the local socket and the operating system's user.
+	DatabaseURL string `env:"DATABASE_URL" envDefault:"postgres:///quibble_dev"`
+	RedisURL    string `env:"REDIS_URL" envDefault:"redis://127.0.0.1:6379"`
+}
+
+func main() {
+	// go-redis would print each failed dial besides returning the error.
+	redislogging.Disable()
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runDevServer(ctx)
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, "Error:", err)
+		os.Exit(1)
+	}
+}
+
+func runDevServer(ctx context.Context) error {
+	settings, err := config.Load[devSettings]()
+	if err != nil {
+		return err
+	}
+	listener, err := app.Listen(ctx, settings.Port)
+	if err != nil {
+		return err
+	}
+	stores, err := prepareStores(ctx, settings)
+	if err != nil {
+		return err
+	}
+	defer stores.Close()
+
+	server := app.New(app.Dependencies{
+		Stores:        stores,
+		Logger:        logging.NewLogger(slog.NewTextHandler(os.Stdout, nil)),
+		Now:           time.Now,
+		Limiter:       ratelimit.NewLimiter(stores.Redis, rateLimitMultiplier),
+		SessionSecret: "development",
+	})
+	return server.Serve(ctx, listener, httpapi.Options{
+		ExtendRouter: func(router *gin.Engine) { addDevRoutes(router, server) },
+	})
+}

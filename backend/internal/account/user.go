@@ -1,0 +1,59 @@
+package account
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// DefaultWeeklyQuota is the number of questions that a free user may ask in a week.
+const DefaultWeeklyQuota = 10
+
+// User is a row of the users table.
+type User struct {
+	ID          uuid.UUID
+	IsAnonymous bool
+	Email       *string
+	IsPro       bool
+	// ProExpiresAt is nil for an entitlement without an end.
+	ProExpiresAt          *time.Time
+	WeeklyQuota           int
+	QuestionsUsedThisWeek int
+	// WeekStart is the Monday of the week that QuestionsUsedThisWeek counts.
+	WeekStart  time.Time
+	Language   string
+	IconChoice string
+	CreatedAt  time.Time
+}
+
+// NewAnonymousUser returns an unsaved free user with the default settings.
+func NewAnonymousUser(now time.Time) User {
+	return User{
+		ID:          uuid.New(),
+		IsAnonymous: true,
+		WeeklyQuota: DefaultWeeklyQuota,
+		WeekStart:   ComputeWeekStart(now),
+		Language:    "en",
+		IconChoice:  "default",
+		CreatedAt:   now,
+	}
+}
+
+// ApplyExpiry returns u as it stands at now: an expired entitlement is free, and a past week's count is zero.
+// No job writes these changes, so every stored User passes through here before it is used.
+func (u User) ApplyExpiry(now time.Time) User {
+	if u.ProExpiresAt != nil && !now.Before(*u.ProExpiresAt) {
+		u.IsPro = false
+	}
+	if weekStart := ComputeWeekStart(now); u.WeekStart.Before(weekStart) {
+		u.WeekStart = weekStart
+		u.QuestionsUsedThisWeek = 0
+	}
+	return u
+}
+
+// ComputeWeekStart returns the latest Monday 00:00 UTC at or before instant.
+func ComputeWeekStart(instant time.Time) time.Time {
+	// Truncate counts from the zero time, which is a Monday 00:00 UTC.
+	return instant.UTC().Truncate(7 * 24 * time.Hour)
+}

@@ -1,0 +1,49 @@
+// Package app assembles the server from the implementations that an entry point passes in.
+package app
+
+import (
+	"context"
+	"log/slog"
+	"sync/atomic"
+	"time"
+
+	"quibble/backend/internal/account"
+	"quibble/backend/internal/httpapi"
+	"quibble/backend/internal/jobs"
+	"quibble/backend/internal/ratelimit"
+)
+
+// Dependencies holds everything that differs between production, development and tests.
+type Dependencies struct {
+	Stores
+	Logger        *slog.Logger
+	Now           func() time.Time
+	Limiter       *ratelimit.Limiter
+	SessionSecret string
+}
+
+// App is the assembled server.
+type App struct {
+	httpapi.Services
+	Queue *jobs.Queue
+
+	deps         Dependencies
+	startupTasks []func(context.Context) error
+	isReady      atomic.Bool
+}
+
+// New constructs the service of each subject and registers its jobs and startup tasks. It starts nothing.
+func New(deps Dependencies) *App {
+	a := &App{deps: deps, Queue: jobs.NewQueue(deps.Redis, deps.Logger)}
+	a.CheckHealth = a.checkHealth
+
+	a.Accounts = account.NewService(deps.DB, deps.Limiter, deps.SessionSecret, deps.Now)
+
+	return a
+}
+
+// AddStartupTask makes Serve run task before it reports the server as healthy.
+// Tasks run in order while the workers are running, on every start, so each must be idempotent.
+func (a *App) AddStartupTask(task func(context.Context) error) {
+	a.startupTasks = append(a.startupTasks, task)
+}

@@ -1,0 +1,73 @@
+package httpapi
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"math"
+	"net/http"
+	"runtime/debug"
+	"strconv"
+
+	"github.com/gin-gonic/gin"
+
+	"quibble/backend/api"
+	"quibble/backend/internal/apperror"
+)
+
+// statusClientClosedRequest is nginx's status for a client that disconnected. Only the log shows it.
+const statusClientClosedRequest = 499
+
+var statusByKind = map[apperror.Kind]int{
+	apperror.InvalidRequest:  http.StatusBadRequest,
+	apperror.Unauthenticated: http.StatusUnauthorized,
+	apperror.PaymentRequired: http.StatusPaymentRequired,
+	apperror.Forbidden:       http.StatusForbidden,
+	apperror.NotFound:        http.StatusNotFound,
+	apperror.Conflict:        http.StatusConflict,
+	apperror.RequestTooLarge: http.StatusRequestEntityTooLarge,
+	apperror.RateLimited:     http.StatusTooManyRequests,
+	apperror.Unavailable:     http.StatusServiceUnavailable,
+	apperror.Internal:        http.StatusInternalServerError,
+}
+
+// AbortWithError ends the request with err, which is logged and, unless the response has started, sent.
+func AbortWithError(c *gin.Context, err error) {
+	_ = c.Error(err) // returns its argument
+	c.Abort()
+}
+
+func abortWithPanic(c *gin.Context, recovered any) {
+	AbortWithError(c, fmt.Errorf("panic: %v\n%s", recovered, debug.Stack()))
+}
+
+// writeErrors is the one place where an error becomes a response.
+func writeErrors(c *gin.Context) {
+	connectionCtx := c.Request.Context()
+	c.Next()
+	if len(c.Errors) == 0 || c.Writer.Written() {
+		return
+	}
+	err := c.Errors[0].Err
+	if errors.Is(err, context.Canceled) && connectionCtx.Err() != nil {
+		c.Status(statusClientClosedRequest)
+		return
+	}
+
+	appError := apperror.From(err)
+	if appError.Kind == apperror.Internal && errors.Is(err, context.DeadlineExceeded) {
+		appError = apperror.New(apperror.Unavailable, "the request timed out")
+	}
+	if appError.RetryAfter > 0 {
+		c.Header("Retry-After", strconv.Itoa(int(math.Ceil(appError.RetryAfter.Seconds()))))
+	}
+	c.JSON(statusByKind[appError.Kind], api.Error{Code: appError.Code, Message: appError.Message})
+}
+
+// newRequestError converts a failure to read or parse a request to 413 or 400.
+func newRequestError(err error) error {
+	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		return apperror.New(apperror.RequestTooLarge, "the request body exceeds %d bytes", tooLarge.Limit)
+	}
+	return apperror.New(apperror.InvalidRequest, "%v", err)
+}

@@ -1,0 +1,15 @@
+package httpapi
+
+import (
+	"context"
+
+	"quibble/backend/internal/account"
+)
+
+// Services holds what the handlers call.
+type Services struct {
+	// CheckHealth returns an error while the server should receive no traffic.
+	CheckHealth func(context.Context) error
+
+	Accounts *account.Service
+}
