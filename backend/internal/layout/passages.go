@@ -1,0 +1,63 @@
+package layout
+
+import (
+	"strings"
+
+	"quibble/backend/internal/passage"
+)
+
+// buildPassages converts paragraphs, which are in reading order, and gives each its headings.
+func buildPassages(paragraphs []*paragraph, pages []Page, words vocabulary) []passage.Passage {
+	var passages []passage.Passage
+	var headings outline
+	for _, current := range paragraphs {
+		tokens := tokenizeLines(current.lines, words)
+		if current.kind == kindHeading {
+			headings = headings.push(strings.Trim(joinTokens(tokens), bulletCharacters+": "), getProminence(current))
+			continue
+		}
+		if current.kind != passage.KindTableRow && CountLetters(current.text) < 2 {
+			continue
+		}
+
+		ownHeadings := headings
+		if label := findRunInHeading(current); label != "" && current.kind != passage.KindCaption {
+			ownHeadings = headings.push(label, 0)
+			// A label in capitals opens a section, and a bold one titles its own paragraph only.
+			if isUppercase(label) && current.kind == passage.KindParagraph {
+				headings = ownHeadings
+			}
+		}
+		template := passage.Passage{Kind: current.kind, Section: ownHeadings.getTitle(0), ParentSection: ownHeadings.getTitle(1)}
+		if current.kind == passage.KindListItem {
+			template.Marker, tokens = normalizeMarker(tokens[0].text), tokens[1:]
+		}
+		passages = append(passages, splitByPage(template, tokens, pages)...)
+	}
+	return passages
+}
+
+func normalizeMarker(text string) string {
+	if foldWord(text) == "" {
+		return bullet
+	}
+	return strings.TrimSpace(text)
+}
+
+// splitByPage returns a copy of template for each page that the sentences of tokens lie on.
+func splitByPage(template passage.Passage, tokens []token, pages []Page) []passage.Passage {
+	var passages []passage.Passage
+	for _, sentence := range splitSentences(tokens) {
+		if pageNumber := findMainPage(sentence); pageNumber != template.Page {
+			template.Page = pageNumber
+			passages = append(passages, template)
+			template.Marker = ""
+		}
+		last := &passages[len(passages)-1]
+		last.Sentences = append(last.Sentences, passage.Sentence{
+			Text:  joinTokens(sentence),
+			Rects: buildRects(sentence, last.Page, pages[last.Page-1]),
+		})
+	}
+	return passages
+}
