@@ -25,7 +25,7 @@ export function drawPips(pipCount, spacing, color) {
   );
 }
 
-/** Draws a playing card of 36 by 52 units with a `rank` from 1 to 6, centred on the origin of `transform`. */
+/** Draws a playing card of 36 by 52 units with a `rank` of 1, 4, 5 or 6, centred on the origin of `transform`. */
 export function drawCard({ suit, rank, transform }) {
   const drawSuit = (x, y, scale) =>
     `<g transform="translate(${x} ${y}) scale(${scale}) rotate(${y > 0 ? 180 : 0})">${SUIT_SYMBOLS[suit]}</g>`;
@@ -35,7 +35,7 @@ export function drawCard({ suit, rank, transform }) {
   );
   const cornerPips = drawEach([-1, 1], (sign) => drawSuit(sign * 13, sign * 20.6, 0.26));
   return `<g ${SHADOW}><g transform="${transform}">
-    <rect x="-18" y="-26" width="36" height="52" rx="3.6" fill="#FFFAEF"/>${pips}${cornerPips}
+    <rect x="-18" y="-26" width="36" height="52" rx="3.6" fill="#FFFAEF" stroke="#CDBFA5" stroke-width="0.4"/>${pips}${cornerPips}
   </g></g>`;
 }
 

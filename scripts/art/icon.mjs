@@ -5,7 +5,7 @@ const BUBBLE_PATH =
   'M-11-29H11C23-29 29-23 29-11V11C29 20 30.5 26 35.5 32Q38 35.5 33.5 35.3C26 35 20.5 33 16 29H-11C-23 29-29 23-29 11V-11C-29-23-23-29-11-29Z';
 
 /** Keeps the tail inside the safe zone of an Android adaptive icon, a circle of 66/108 of its width. */
-const ADAPTIVE_SCALE = 0.62;
+const ADAPTIVE_SCALE = 0.59;
 
 /** Colours of the default icon. */
 export const DEFAULT_PALETTE = {

@@ -2,9 +2,9 @@ import { drawCard } from '../components.mjs';
 import { createCoverSvg, drawEach } from '../svg.mjs';
 
 const HAND = [
-  { suit: 'heart', rank: 5, angle: -23 },
-  { suit: 'spade', rank: 4, angle: -3 },
-  { suit: 'heart', rank: 1, angle: 19 },
+  { suit: 'heart', rank: 4, angle: -22 },
+  { suit: 'spade', rank: 6, angle: -1 },
+  { suit: 'heart', rank: 1, angle: 20 },
 ];
 
 /** Returns the cover: a fan of cards on green felt. */
@@ -13,7 +13,7 @@ export function drawCover() {
     drawCard({
       suit,
       rank,
-      transform: `translate(51.5 96) rotate(${angle}) translate(0 -48) scale(1.06)`,
+      transform: `translate(50.5 96) rotate(${angle}) translate(0 -48) scale(1.06)`,
     }),
   );
   return createCoverSvg(

@@ -8,7 +8,7 @@ import (
 // Lengths are in points. A page is about as wide as a phone's screen, so it is shown near full size.
 const (
 	pageWidth    = 340.0
-	pageHeight   = 510.0
+	pageHeight   = 544.0
 	pageMargin   = 26.0
 	columnWidth  = pageWidth - 2*pageMargin
 	columnBottom = pageHeight - 38
@@ -68,8 +68,8 @@ func newStyleSheet(headingColor color.RGBA) styleSheet {
 		footer:  textStyle{family: headingFamily, size: 7, lineHeight: 16, color: mutedColor},
 		blocks: map[BlockKind]textStyle{
 			Heading:   {family: headingFamily, size: 13.5, lineHeight: 18, color: headingColor, spaceBefore: 7, spaceAfter: 3},
-			Paragraph: {family: bodyFamily, size: 10.5, lineHeight: 14, color: bodyColor, spaceAfter: 6},
-			ListItem:  {family: bodyFamily, size: 10.5, lineHeight: 14, color: bodyColor, indent: 12, spaceAfter: 5},
+			Paragraph: {family: bodyFamily, size: 10.25, lineHeight: 13.5, color: bodyColor, spaceAfter: 6},
+			ListItem:  {family: bodyFamily, size: 10.25, lineHeight: 13.5, color: bodyColor, indent: 12, spaceAfter: 5},
 			Figure:    {family: bodyFamily, size: 8.5, lineHeight: 11.5, color: mutedColor, spaceBefore: 2, spaceAfter: 7, alignment: "C"},
 		},
 	}
