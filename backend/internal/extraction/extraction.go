@@ -63,13 +63,23 @@ type job struct {
 // Extract returns the passages of the PDF at path. onProgress may be nil.
 // For a bad file it returns ErrTooManyPages, ErrNoText or one of the errors of package pdf.
 func (e *Extractor) Extract(ctx context.Context, path string, onProgress ProgressFunc) (passage.Document, error) {
+	return e.extractPages(ctx, path, MaxPageCount, onProgress)
+}
+
+// ExtractFirstPages is like Extract, but treats the PDF as if it ended after pageCount pages.
+func (e *Extractor) ExtractFirstPages(ctx context.Context, path string, pageCount int) (passage.Document, error) {
+	return e.extractPages(ctx, path, pageCount, nil)
+}
+
+func (e *Extractor) extractPages(ctx context.Context, path string, pageCount int, onProgress ProgressFunc) (passage.Document, error) {
 	file, err := e.Open(ctx, path)
 	if err != nil {
 		return passage.Document{}, err
 	}
+	pageCount = min(pageCount, file.PageCount())
 	current := &job{
 		Extractor: e, file: file, onProgress: onProgress,
-		pages: make([]layout.Page, file.PageCount()), isPageReported: make([]bool, file.PageCount()),
+		pages: make([]layout.Page, pageCount), isPageReported: make([]bool, pageCount),
 	}
 	if err := current.readTextLayer(ctx); err != nil {
 		return passage.Document{}, err

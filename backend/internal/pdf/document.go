@@ -26,15 +26,13 @@ const markerSearchSize = 1024
 
 // Document is a PDF file that an Engine has opened. It is safe for concurrent use.
 type Document struct {
-	engine    *Engine
+	workers   *pool
 	id        string
 	path      string
 	pageCount int
 }
 
-// Open parses the file at path, which must stay in place while the Document is in use.
-// It returns ErrNotPDF, ErrTruncated, ErrPasswordProtected, ErrUnreadable or ErrTimeout for a bad file.
-func (e *Engine) Open(ctx context.Context, path string) (*Document, error) {
+func openDocument(ctx context.Context, workers *pool, path string) (*Document, error) {
 	head, tail, err := readFileEnds(path)
 	if err != nil {
 		return nil, err
@@ -43,14 +41,14 @@ func (e *Engine) Open(ctx context.Context, path string) (*Document, error) {
 		return nil, ErrNotPDF
 	}
 	id := uuid.NewString()
-	reply, err := e.execute(ctx, request{Operation: operationCountPages, DocumentID: id, Path: path})
+	reply, err := workers.execute(ctx, request{Operation: operationCountPages, DocumentID: id, Path: path})
 	if errors.Is(err, ErrUnreadable) && !bytes.Contains(tail, []byte("%%EOF")) {
 		return nil, ErrTruncated
 	}
 	if err != nil {
 		return nil, err
 	}
-	return &Document{engine: e, id: id, path: path, pageCount: reply.PageCount}, nil
+	return &Document{workers: workers, id: id, path: path, pageCount: reply.PageCount}, nil
 }
 
 // PageCount returns the number of pages.
@@ -58,7 +56,7 @@ func (d *Document) PageCount() int { return d.pageCount }
 
 // ReadPage returns the text layer of the 1-based pageNumber.
 func (d *Document) ReadPage(ctx context.Context, pageNumber int) (layout.Page, error) {
-	reply, err := d.engine.execute(ctx, request{
+	reply, err := d.workers.execute(ctx, request{
 		Operation: operationReadPage, DocumentID: d.id, Path: d.path, PageIndex: pageNumber - 1,
 	})
 	if err != nil {
@@ -69,7 +67,7 @@ func (d *Document) ReadPage(ctx context.Context, pageNumber int) (layout.Page, e
 
 // RenderPage returns the 1-based pageNumber as a JPEG image whose longer side is pixelSize.
 func (d *Document) RenderPage(ctx context.Context, pageNumber, pixelSize int) ([]byte, error) {
-	reply, err := d.engine.execute(ctx, request{
+	reply, err := d.workers.execute(ctx, request{
 		Operation: operationRenderPage, DocumentID: d.id, Path: d.path, PageIndex: pageNumber - 1, PixelSize: pixelSize,
 	})
 	if err != nil {
