@@ -31,7 +31,7 @@ const CoverContentType = "image/jpeg"
 const coverFileName = "cover.jpg"
 
 // languages lists the languages in which every game is written.
-var languages = []string{"en"}
+var languages = []string{"en", "de", "fr", "es"}
 
 //go:embed games
 var gameFiles embed.FS

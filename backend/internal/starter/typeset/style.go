@@ -8,7 +8,7 @@ import (
 // Lengths are in points. A page is about as wide as a phone's screen, so it is shown near full size.
 const (
 	pageWidth    = 340.0
-	pageHeight   = 544.0
+	pageHeight   = 554.0
 	pageMargin   = 26.0
 	columnWidth  = pageWidth - 2*pageMargin
 	columnBottom = pageHeight - 38
