@@ -1,31 +1,31 @@
 package httpapi
 
 import (
+	"context"
 	"io"
-	"iter"
 
 	"github.com/gin-gonic/gin"
 )
 
-// serverEvent is one server-sent event. Its data is a struct, which is sent as JSON.
-type serverEvent struct {
-	name string
-	data any
-}
-
-// streamEvents sends each event as soon as events yields it, until events ends or the request's
-// context is done. A sequence that waits between events must watch that context itself.
-func streamEvents(c *gin.Context, events iter.Seq[serverEvent]) {
+// startEventStream sends the response headers, so that the client need not wait for the first event.
+// From here on, AbortWithError only logs.
+func startEventStream(c *gin.Context) {
+	c.Header("Content-Type", "text/event-stream")
+	c.Header("Cache-Control", "no-cache")
 	// nginx buffers a response unless it has this header.
 	c.Header("X-Accel-Buffering", "no")
-	c.Stream(func(io.Writer) bool {
-		for event := range events {
-			c.SSEvent(event.name, event.data)
-			c.Writer.Flush()
-			if c.IsAborted() || c.Request.Context().Err() != nil {
-				break
-			}
-		}
+	c.Writer.Flush()
+}
+
+// sendEvent sends one server-sent event at once, with data, a struct, as its JSON.
+// It returns context.Canceled when the client has disconnected.
+func sendEvent(c *gin.Context, name string, data any) error {
+	isDisconnected := c.Stream(func(io.Writer) bool {
+		c.SSEvent(name, data)
 		return false
 	})
+	if isDisconnected {
+		return context.Canceled
+	}
+	return nil
 }

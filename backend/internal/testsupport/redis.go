@@ -37,10 +37,10 @@ func deleteKeys(tb testing.TB, client *redisdb.Client, pattern string) {
 		queueNamesKey = "asynq:queues"
 	)
 	ctx := context.WithoutCancel(tb.Context())
-	for keys := client.Scan(ctx, 0, pattern, scanBatchSize).Iterator(); keys.Next(ctx); {
-		require.NoError(tb, client.Del(ctx, keys.Val()).Err())
+	for key := range client.Scan(ctx, 0, pattern, scanBatchSize).Iterator().Vals(ctx) {
+		require.NoError(tb, client.Del(ctx, key).Err())
 	}
-	for queueNames := client.SScan(ctx, queueNamesKey, 0, pattern, scanBatchSize).Iterator(); queueNames.Next(ctx); {
-		require.NoError(tb, client.SRem(ctx, queueNamesKey, queueNames.Val()).Err())
+	for queueName := range client.SScan(ctx, queueNamesKey, 0, pattern, scanBatchSize).Iterator().Vals(ctx) {
+		require.NoError(tb, client.SRem(ctx, queueNamesKey, queueName).Err())
 	}
 }
