@@ -1,0 +1,4 @@
+import preferencesAndGames from './001_preferencesAndGames.js';
+
+/** The schema version is the length of this list. Append to it; never edit a released entry. */
+export const MIGRATIONS = [preferencesAndGames];
