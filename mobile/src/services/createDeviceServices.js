@@ -1,0 +1,47 @@
+import { randomUUID } from 'expo-crypto';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { fetch } from 'expo/fetch';
+import { accessibility } from './accessibility.js';
+import { appearance } from './appearance.js';
+import { appState } from './appState.js';
+import { backButton } from './backButton.js';
+import { documentPicker } from './documentPicker.js';
+import { files } from './files.js';
+import { haptics } from './haptics.js';
+import { links } from './links.js';
+import { localization } from './localization.js';
+import { network } from './network.js';
+import { secureStore } from './secureStore.js';
+import { sharing } from './sharing.js';
+import { toast } from './toast.js';
+
+/**
+ * Creates the adapters through which the app reaches the device.
+ * @param {{ apiUrl: string }} options `apiUrl` is the server's address.
+ */
+export function createDeviceServices({ apiUrl }) {
+  if (!apiUrl) throw new Error('apiUrl is empty: set EXPO_PUBLIC_API_URL when building the app');
+
+  return {
+    accessibility,
+    apiUrl: apiUrl.replace(/\/$/, ''),
+    appearance,
+    appState,
+    backButton,
+    clock: { now: () => new Date() },
+    createUuid: randomUUID,
+    documentPicker,
+    files,
+    haptics,
+    // axios cannot stream a response on the phone, so event streams use expo/fetch.
+    http: { axiosAdapter: 'xhr', fetch },
+    links,
+    localization,
+    network,
+    openSqlite: () => openDatabaseAsync('quibble.db'),
+    random: Math.random,
+    secureStore,
+    sharing,
+    toast,
+  };
+}

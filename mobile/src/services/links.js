@@ -1,0 +1,7 @@
+import { openSettings } from 'expo-linking';
+import { openBrowserAsync } from 'expo-web-browser';
+
+export const links = {
+  openWebPage: (url) => openBrowserAsync(url),
+  openSystemSettings: () => openSettings(),
+};
