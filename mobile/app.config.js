@@ -1,0 +1,49 @@
+const path = require('node:path');
+
+const APPLICATION_ID = 'app.quibble.mobile';
+const DARK_BACKGROUND = '#16131F';
+const LIGHT_BACKGROUND = '#F6F5FA';
+
+/** The dev entry has another `projectRoot` and shares this config. */
+module.exports = ({ projectRoot }) => {
+  const resolveAsset = (fileName) =>
+    `./${path.relative(projectRoot, path.join(__dirname, 'assets', fileName))}`;
+
+  return {
+    name: 'Quibble',
+    slug: 'quibble',
+    scheme: 'quibble',
+    version: require('./package.json').version,
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: resolveAsset('icon.png'),
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APPLICATION_ID,
+      adaptiveIcon: {
+        foregroundImage: resolveAsset('adaptive-icon.png'),
+        monochromeImage: resolveAsset('monochrome-icon.png'),
+        backgroundColor: '#241B3F',
+      },
+    },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      'expo-sqlite',
+      ['expo-localization', { supportedLocales: ['en', 'de', 'fr', 'es'] }],
+      ['expo-secure-store', { faceIDPermission: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: resolveAsset('splash-icon.png'),
+          imageWidth: 160,
+          backgroundColor: LIGHT_BACKGROUND,
+          dark: { backgroundColor: DARK_BACKGROUND },
+        },
+      ],
+    ],
+  };
+};

@@ -1,0 +1,22 @@
+import { AppEffects } from '../src/components/shell/AppEffects.jsx';
+import { AppProviders } from '../src/components/shell/AppProviders.jsx';
+import { RootStack } from '../src/components/shell/RootStack.jsx';
+import { ToastHost } from '../src/components/shell/ToastHost.jsx';
+import { SheetHost } from '../src/components/ui/SheetHost.jsx';
+
+export { FailureScreen as ErrorBoundary } from '../src/components/shell/FailureScreen.jsx';
+
+// Puts the tabs beneath a screen that a link opens.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  return (
+    <AppProviders>
+      <SheetHost>
+        <RootStack />
+      </SheetHost>
+      <ToastHost />
+      <AppEffects />
+    </AppProviders>
+  );
+}

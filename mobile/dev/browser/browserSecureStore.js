@@ -1,0 +1,5 @@
+export const browserSecureStore = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  deleteItem: async (key) => localStorage.removeItem(key),
+};

@@ -1,0 +1,7 @@
+import { useUserRefresh } from '../../state/session.js';
+
+/** Runs the work that lasts as long as the app and belongs to no screen. */
+export function AppEffects() {
+  useUserRefresh();
+  return null;
+}

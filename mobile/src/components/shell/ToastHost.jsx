@@ -1,0 +1,66 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme/index.js';
+import { Button } from '../ui/Button.jsx';
+import { Icon } from '../ui/Icon.jsx';
+import { Text } from '../ui/Text.jsx';
+
+const TONE_ICONS = { success: 'checkmark-circle', danger: 'alert-circle' };
+
+// Clears the tab bar and the composer or floating button above it.
+const BOTTOM_OFFSET = sizes.tabBar + sizes.button + spacing.xxxl;
+
+function ToastMessage({ message, tone, action }) {
+  const styles = useStyles();
+
+  function handleActionPress() {
+    Toast.hide();
+    action.onPress();
+  }
+
+  return (
+    <View role="alert" style={styles.toast}>
+      <Icon name={TONE_ICONS[tone]} color={tone} />
+      <Text variant="label" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button variant="plain" isCompact label={action.label} onPress={handleActionPress} />
+      )}
+    </View>
+  );
+}
+
+const TOAST_CONFIG = {
+  message: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
+};
+
+/** Draws the messages of the `toast` service. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: sizes.touchTarget,
+    maxWidth: '90%',
+    paddingLeft: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.textSecondary,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
+  message: { flexShrink: 1, padding: spacing.md, paddingRight: spacing.lg },
+}));

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/index.js';
+import { Button } from './Button.jsx';
+import { Card } from './Card.jsx';
+import { Icon } from './Icon.jsx';
+import { Text } from './Text.jsx';
+
+/**
+ * A status banner.
+ * @param {object} props
+ * @param {string} [props.tone] The theme colour of the icon.
+ * @param {object} [props.action] The props of its Button.
+ */
+export function Notice({ icon, tone = 'textSecondary', title, message, action, style, children }) {
+  return (
+    <Card style={[styles.notice, style]}>
+      <Icon name={icon} size={22} color={tone} />
+      <View style={styles.content}>
+        <Text variant="bodyStrong">{title}</Text>
+        {Boolean(message) && (
+          <Text variant="detail" color="textSecondary">
+            {message}
+          </Text>
+        )}
+        {children}
+        {action && <Button variant="secondary" isCompact style={styles.action} {...action} />}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: spacing.md },
+  content: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-start', marginTop: spacing.sm },
+});

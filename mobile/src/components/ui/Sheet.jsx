@@ -1,0 +1,33 @@
+import { useIsFocused } from 'expo-router';
+import { useContext, useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
+import { SheetHostContext } from './SheetHost.jsx';
+
+/**
+ * A bottom sheet. Its content is mounted in SheetHost while open, so the content cannot read
+ * the route's parameters, and the state of a text input belongs in a component inside it.
+ * @param {object} props
+ * @param {boolean} props.isOpen
+ * @param {() => void} props.onClose
+ * @param {string} props.title
+ * @param {string} [props.subtitle]
+ * @param {boolean} [props.isFullHeight] The content fills the sheet and does its own scrolling.
+ * @param {React.ReactNode} [props.footer] Stays in view under the content.
+ */
+export function Sheet({ isOpen, ...frameProps }) {
+  const sheetId = useId();
+  const { showSheet, hideSheet } = useContext(SheetHostContext);
+  const isVisible = useIsFocused() && isOpen;
+
+  useLayoutEffect(() => {
+    if (isVisible) showSheet(sheetId, frameProps);
+  });
+
+  useLayoutEffect(() => {
+    if (!isVisible) return undefined;
+    Keyboard.dismiss();
+    return () => hideSheet(sheetId);
+  }, [isVisible, sheetId, hideSheet]);
+
+  return null;
+}

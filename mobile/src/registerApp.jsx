@@ -1,0 +1,34 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { RuntimeLoader } from './components/shell/RuntimeLoader.jsx';
+import { createRuntime } from './state/createRuntime.js';
+
+const routeContext = require.context('../app', true, /\.jsx$/);
+
+/**
+ * Registers the root component.
+ * @param {() => object | Promise<object>} createServices Returns the device services.
+ */
+export function registerApp(createServices) {
+  let runtimePromise;
+
+  /** Creates the runtime once. A call after a failure tries again. */
+  function loadRuntime() {
+    runtimePromise ??= Promise.resolve()
+      .then(createServices)
+      .then(createRuntime)
+      .catch((error) => {
+        runtimePromise = undefined;
+        throw error;
+      });
+    return runtimePromise;
+  }
+
+  SplashScreen.preventAutoHideAsync();
+  registerRootComponent(() => (
+    <RuntimeLoader loadRuntime={loadRuntime}>
+      <ExpoRoot context={routeContext} />
+    </RuntimeLoader>
+  ));
+}

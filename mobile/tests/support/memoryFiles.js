@@ -1,0 +1,32 @@
+const URI_PREFIX = 'file:///app/';
+
+/** Implements the `files` service in memory. Tests put picked files in `contentsByUri`. */
+export function createMemoryFiles(server) {
+  const contentsByUri = new Map();
+  const getUri = (path) => `${URI_PREFIX}${path}`;
+
+  async function readBytes(uri) {
+    if (!contentsByUri.has(uri)) throw new Error(`File ${uri} does not exist`);
+    return new Uint8Array(Buffer.from(contentsByUri.get(uri)));
+  }
+
+  async function writeFile(path, content) {
+    contentsByUri.set(getUri(path), content);
+  }
+
+  return {
+    contentsByUri,
+    getUri,
+    readBytes,
+    writeFile,
+    hasFile: (path) => contentsByUri.has(getUri(path)),
+    copyFile: async (uri, path) => writeFile(path, await readBytes(uri)),
+    deleteFile: async (path) => contentsByUri.delete(getUri(path)),
+    downloadFile: jest.fn((url, path) => writeFile(path, url)),
+    uploadFile: server.uploadFile,
+    listFiles: async (directory) =>
+      [...contentsByUri]
+        .filter(([uri]) => uri.startsWith(getUri(`${directory}/`)))
+        .map(([uri, content]) => ({ path: uri.slice(URI_PREFIX.length), size: content.length })),
+  };
+}

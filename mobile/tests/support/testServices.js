@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { TEST_TIME } from './builders.js';
+import { createMemoryFiles } from './memoryFiles.js';
+import { openTestConnection } from './testDatabase.js';
+
+/** A service whose listeners a test triggers with `emit(value)`. */
+export function createEmitter() {
+  const listeners = new Set();
+  return {
+    emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+function createMemorySecureStore() {
+  const items = new Map();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => items.set(key, value),
+    deleteItem: async (key) => items.delete(key),
+  };
+}
+
+/** Creates one simulated phone. A second runtime on the same services is a relaunch. */
+export function createTestServices(server) {
+  const connection = openTestConnection();
+  const backPresses = createEmitter();
+  return {
+    accessibility: { announceText: jest.fn(), focusView: jest.fn() },
+    apiUrl: 'https://api.quibble.test',
+    appearance: { setTheme: jest.fn() },
+    appState: createEmitter(),
+    backButton: { intercept: backPresses.subscribe, emit: backPresses.emit },
+    clock: { now: () => TEST_TIME },
+    createUuid: randomUUID,
+    documentPicker: { pickDocument: jest.fn(async () => null) },
+    files: createMemoryFiles(server),
+    haptics: { playEffect: jest.fn() },
+    http: server.http,
+    links: { openWebPage: jest.fn(), openSystemSettings: jest.fn() },
+    localization: { getLanguageTags: () => ['en-GB'] },
+    network: createEmitter(),
+    openSqlite: async () => connection,
+    random: () => 0.5,
+    secureStore: createMemorySecureStore(),
+    sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
+    toast: { show: jest.fn() },
+  };
+}
