@@ -10,6 +10,8 @@ import (
 	"strings"
 
 	"github.com/sashabaranov/go-openai"
+
+	"quibble/backend/internal/config"
 )
 
 // temperature is above zero because go-openai omits a zero, and servers then default to about 1.
@@ -30,14 +32,14 @@ type Request struct {
 // Client sends requests to one model.
 type Client struct {
 	client *openai.Client
-	model  string
+	model  config.Model
 }
 
-// NewClient returns a Client for the API at baseURL, which usually ends in /v1. apiKey may be empty.
-func NewClient(baseURL, model, apiKey string) *Client {
-	settings := openai.DefaultConfig(apiKey)
-	settings.BaseURL = baseURL
-	return &Client{client: openai.NewClientWithConfig(settings), model: model}
+// NewClient returns a Client for model. It sends no request.
+func NewClient(model config.Model) *Client {
+	clientConfig := openai.DefaultConfig(model.APIKey)
+	clientConfig.BaseURL = model.BaseURL
+	return &Client{client: openai.NewClientWithConfig(clientConfig), model: model}
 }
 
 // StreamReply returns the model's reply as it is generated. Cancelling ctx interrupts a Read.
@@ -49,20 +51,21 @@ func (c *Client) StreamReply(ctx context.Context, request Request) (io.ReadClose
 		return nil, fmt.Errorf("encode model input: %w", err)
 	}
 	stream, err := c.client.CreateChatCompletionStream(ctx, openai.ChatCompletionRequest{
-		Model: c.model,
+		Model: c.model.Name,
 		Messages: []openai.ChatCompletionMessage{
 			{Role: openai.ChatMessageRoleSystem, Content: request.Instructions},
 			{Role: openai.ChatMessageRoleUser, Content: input.String()},
 		},
-		MaxTokens:   request.MaxTokens, //nolint:staticcheck // Ollama does not support max_completion_tokens
-		Temperature: temperature,
+		MaxTokens:       request.MaxTokens, //nolint:staticcheck // Ollama does not support max_completion_tokens
+		Temperature:     temperature,
+		ReasoningEffort: c.model.ReasoningEffort,
 		ResponseFormat: &openai.ChatCompletionResponseFormat{
 			Type:       openai.ChatCompletionResponseFormatTypeJSONSchema,
 			JSONSchema: &openai.ChatCompletionResponseFormatJSONSchema{Name: request.SchemaName, Schema: request.Schema, Strict: true},
 		},
 	})
 	if err != nil {
-		return nil, fmt.Errorf("request a reply from model %s: %w", c.model, err)
+		return nil, fmt.Errorf("request a reply from model %s: %w", c.model.Name, err)
 	}
 	return &replyReader{stream: stream}, nil
 }

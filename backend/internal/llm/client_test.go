@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"quibble/backend/dev/modelserver"
+	"quibble/backend/internal/config"
 	"quibble/backend/internal/llm"
 )
 
@@ -16,7 +17,7 @@ func newClient(t *testing.T, composeReply func(modelserver.Request) (string, err
 	t.Helper()
 	server := httptest.NewServer(modelserver.NewHandler(composeReply))
 	t.Cleanup(server.Close)
-	return llm.NewClient(server.URL+"/v1", "test-model", "")
+	return llm.NewClient(config.Model{BaseURL: server.URL + "/v1", Name: "test-model", ReasoningEffort: "none"})
 }
 
 func TestTranslateTextJoinsTheStreamedReply(t *testing.T) {
@@ -42,6 +43,7 @@ func TestRequestConstrainsTheReply(t *testing.T) {
 	require.NoError(t, err)
 	request := <-requests
 	assert.Equal(t, "test-model", request.Model)
+	assert.Equal(t, "none", request.ReasoningEffort)
 	assert.Equal(t, "json_schema", request.ResponseFormat.Type)
 	assert.Contains(t, string(request.ResponseFormat.JSONSchema.Schema), `"required":["translation"]`)
 	assert.Positive(t, request.MaxTokens)

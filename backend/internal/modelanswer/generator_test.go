@@ -16,6 +16,7 @@ import (
 
 	"quibble/backend/dev/modelserver"
 	"quibble/backend/internal/answer"
+	"quibble/backend/internal/config"
 	"quibble/backend/internal/llm"
 	"quibble/backend/internal/modelanswer"
 	"quibble/backend/internal/passage"
@@ -83,7 +84,7 @@ func startModelServer(t *testing.T, composeReply func(modelserver.Request) (stri
 	t.Helper()
 	server := httptest.NewServer(modelserver.NewHandler(composeReply))
 	t.Cleanup(server.Close)
-	return llm.NewClient(server.URL+"/v1", "test-model", "")
+	return llm.NewClient(config.Model{BaseURL: server.URL + "/v1", Name: "test-model"})
 }
 
 func TestGenerateAnswersThroughModelServer(t *testing.T) {
