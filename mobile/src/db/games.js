@@ -1,3 +1,4 @@
+import { mergeGameFields } from '../lib/games.js';
 import { normalizeSearchText } from '../lib/text.js';
 import { upsertRows } from './upsertRows.js';
 
@@ -24,17 +25,29 @@ const DETAIL_COLUMNS = [...SUMMARY_COLUMNS, 'description', 'descriptionLang'];
 /** @returns {Game} */
 export const parseGameRow = (row) => ({ ...row, isExpansion: Boolean(row.isExpansion) });
 
-const buildGameRow = (game) => ({ ...game, searchName: normalizeSearchText(game.name) });
+/** The select list of a game without its description, for a query that joins `games`. */
+export const GAME_SUMMARY_SELECTION = SUMMARY_COLUMNS.map((column) => `games.${column}`).join();
 
-/** Stores games from a list, which carry no description. A stored description is kept. */
-export function saveGameSummaries(connection, games) {
-  const target = { table: 'games', columns: SUMMARY_COLUMNS };
-  return upsertRows(connection, target, games.map(buildGameRow));
+async function upsertGames(connection, columns, games) {
+  const storedRows = await connection.getAllAsync(
+    `SELECT ${columns.join()} FROM games WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(games.map((game) => game.id))],
+  );
+  const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
+  const rows = games.map((game) => ({
+    ...mergeGameFields(storedRowsById.get(game.id), game),
+    searchName: normalizeSearchText(game.name),
+  }));
+  await upsertRows(connection, { table: 'games', columns }, rows);
 }
 
-export function saveGameDetails(connection, game) {
-  return upsertRows(connection, { table: 'games', columns: DETAIL_COLUMNS }, [buildGameRow(game)]);
-}
+/** Stores games from a list. A stored value is kept wherever the list has none. */
+export const saveGameSummaries = (connection, games) =>
+  upsertGames(connection, SUMMARY_COLUMNS, games);
+
+/** Stores `game` with its description. A stored value is kept wherever `game` has none. */
+export const saveGameDetails = (connection, game) =>
+  upsertGames(connection, DETAIL_COLUMNS, [game]);
 
 /** Stores `game` and moves it to the front of the recent games. */
 export async function saveRecentGame(connection, game, usedAt) {

@@ -1,6 +1,10 @@
-const CUSTOM_GAME_ID_PREFIX = 'custom-';
+import { hashText } from './text.js';
+
+export const CUSTOM_GAME_ID_PREFIX = 'custom-';
 
 export const MAX_GAME_NAME_LENGTH = 200;
+
+export const BOARD_GAME_GEEK_URL = 'https://boardgamegeek.com';
 
 export const isCustomGameId = (gameId) => gameId.startsWith(CUSTOM_GAME_ID_PREFIX);
 
@@ -27,3 +31,15 @@ export function buildCustomGame({ uuid, name }) {
 export function mergeGameLists(...gameLists) {
   return [...new Map(gameLists.flat().map((game) => [game.id, game])).values()];
 }
+
+/** Returns `game` with each absent or empty field taken from `storedGame`, if there is one. */
+export function mergeGameFields(storedGame, game) {
+  const knownFields = Object.entries(game).filter(([, value]) => Boolean(value));
+  return { ...game, ...storedGame, ...Object.fromEntries(knownFields) };
+}
+
+/** A catalogue id is the game's BoardGameGeek id. */
+export const getGameWebUrl = (gameId) => `${BOARD_GAME_GEEK_URL}/boardgame/${gameId}`;
+
+/** Returns the `files` path for the box art at `artUrl`. The URL changes with the art's version. */
+export const getArtFilePath = (gameId, artUrl) => `art/${gameId}-${hashText(artUrl)}.jpg`;
