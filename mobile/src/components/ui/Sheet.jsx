@@ -13,6 +13,7 @@ import { SheetHostContext } from './SheetHost.jsx';
  * @param {string} [props.subtitle]
  * @param {boolean} [props.isFullHeight] The content fills the sheet and does its own scrolling.
  * @param {React.ReactNode} [props.footer] Stays in view under the content.
+ * @param {React.ComponentType} [props.Frame] Replaces SheetFrame, and calls useSheetLifecycle.
  */
 export function Sheet({ isOpen, ...frameProps }) {
   const sheetId = useId();

@@ -1,39 +1,24 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useServices } from '../../state/runtime.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { IconButton } from './IconButton.jsx';
 import { Text } from './Text.jsx';
-import { SHEET_TRANSITION_MS, useSheetMotion } from './useSheetMotion.js';
+import { useSheetLifecycle } from './useSheetLifecycle.js';
+import { useSheetMotion } from './useSheetMotion.js';
 
 /** The scrim, panel and header of one sheet in SheetHost. */
 export function SheetFrame(props) {
-  const { sheetKey, isOpen, isTop, isFullHeight, title, subtitle, footer, children } = props;
-  const { onClose, onHidden } = props;
+  const { isOpen, isTop, isFullHeight, title, subtitle, footer, children, onClose } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { accessibility, backButton } = useServices();
-  const titleRef = useRef(null);
+  const titleRef = useSheetLifecycle(props);
   const closeSheet = () => onClose();
   const { dragGesture, scrimStyle, panelStyle } = useSheetMotion({ isOpen, onClose: closeSheet });
-
-  const handleBackPress = useEffectEvent(closeSheet);
-  useEffect(() => {
-    return isTop ? backButton.intercept(() => handleBackPress()) : undefined;
-  }, [isTop, backButton]);
-
-  useEffect(() => {
-    const finishTransition = () =>
-      isOpen ? accessibility.focusView(titleRef.current) : onHidden(sheetKey);
-    const timer = setTimeout(finishTransition, SHEET_TRANSITION_MS);
-    return () => clearTimeout(timer);
-  }, [isOpen, sheetKey, onHidden, accessibility]);
 
   return (
     <View aria-hidden={!isTop} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>

@@ -15,11 +15,11 @@ export function SheetHost({ children }) {
     const updateSheet = (current, id, changes) =>
       current.map((sheet) => (sheet.id === id ? { ...sheet, ...changes } : sheet));
     return {
-      showSheet: (id, frameProps) =>
+      showSheet: (id, { Frame = SheetFrame, ...frameProps }) =>
         setSheets((current) =>
           current.some((sheet) => sheet.id === id)
             ? updateSheet(current, id, { frameProps })
-            : [...current, { id, key: (current.at(-1)?.key ?? 0) + 1, frameProps }],
+            : [...current, { id, key: (current.at(-1)?.key ?? 0) + 1, Frame, frameProps }],
         ),
       // A closing sheet gives up its id and keeps its last content until it has left the screen.
       hideSheet: (id) => setSheets((current) => updateSheet(current, id, { id: null })),
@@ -34,7 +34,7 @@ export function SheetHost({ children }) {
         {children}
       </View>
       {sheets.map((sheet) => (
-        <SheetFrame
+        <sheet.Frame
           key={sheet.key}
           sheetKey={sheet.key}
           isOpen={sheet.id !== null}

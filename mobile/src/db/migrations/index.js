@@ -1,4 +1,5 @@
 import preferencesAndGames from './001_preferencesAndGames.js';
+import collection from './003_collection.js';
 
 /** The schema version is the length of this list. Append to it; never edit a released entry. */
-export const MIGRATIONS = [preferencesAndGames];
+export const MIGRATIONS = [preferencesAndGames, collection];
