@@ -410,6 +410,9 @@ components:
       required: [items]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/GamePhoto' } }
+        isRefreshing:
+          type: boolean
+          description: The photos are being fetched, so a later request may return more
     RankingEntry:
       type: object
       required: [rank, game]

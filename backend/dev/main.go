@@ -13,6 +13,7 @@ import (
 	"github.com/gin-gonic/gin"
 	redislogging "github.com/redis/go-redis/v9/logging"
 
+	"quibble/backend/dev/bggsite"
 	"quibble/backend/internal/app"
 	"quibble/backend/internal/config"
 	"quibble/backend/internal/httpapi"
@@ -57,14 +58,23 @@ func runDevServer(ctx context.Context) error {
 	}
 	defer stores.Close()
 
+	site, err := bggsite.New(bggsite.Options{URL: getLoopbackURL(listener) + bggSitePath})
+	if err != nil {
+		return err
+	}
 	server := app.New(app.Dependencies{
 		Stores:        stores,
 		Logger:        logging.NewLogger(slog.NewTextHandler(os.Stdout, nil)),
 		Now:           time.Now,
 		Limiter:       ratelimit.NewLimiter(stores.Redis, rateLimitMultiplier),
 		SessionSecret: "development",
+		BGG:           site.NewClient(),
 	})
+	server.AddStartupTask(func(ctx context.Context) error { return seedCatalog(ctx, stores.DB, server.Catalog, site) })
 	return server.Serve(ctx, listener, httpapi.Options{
-		ExtendRouter: func(router *gin.Engine) { addDevRoutes(router, server) },
+		ExtendRouter: func(router *gin.Engine) {
+			addDevRoutes(router, server)
+			router.Any(bggSitePath+"/*path", gin.WrapH(site))
+		},
 	})
 }

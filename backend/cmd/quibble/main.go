@@ -31,6 +31,7 @@ func newRootCommand() *cobra.Command {
 	root.AddCommand(
 		newServeCommand(),
 		newMigrateCommand(),
+		newCatalogCommand(),
 	)
 	return root
 }

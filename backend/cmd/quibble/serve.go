@@ -14,6 +14,7 @@ import (
 	"quibble/backend/internal/httpapi"
 	"quibble/backend/internal/logging"
 	"quibble/backend/internal/ratelimit"
+	"quibble/backend/internal/starter"
 	"quibble/backend/migrations"
 )
 
@@ -44,12 +45,15 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 
+	limiter := ratelimit.NewLimiter(stores.Redis, 1)
 	server := app.New(app.Dependencies{
 		Stores:        stores,
 		Logger:        logging.NewLogger(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
 		Now:           time.Now,
-		Limiter:       ratelimit.NewLimiter(stores.Redis, 1),
+		Limiter:       limiter,
 		SessionSecret: settings.SessionSecret,
+		BGG:           newBGGClient(settings.BGGToken, limiter),
 	})
+	server.AddStartupTask(func(ctx context.Context) error { return server.Catalog.SeedCatalog(ctx, starter.Games()) })
 	return server.Serve(ctx, listener, httpapi.Options{TrustedProxies: settings.TrustedProxies})
 }

@@ -8,6 +8,8 @@ import (
 	"time"
 
 	"quibble/backend/internal/account"
+	"quibble/backend/internal/bgg"
+	"quibble/backend/internal/catalog"
 	"quibble/backend/internal/httpapi"
 	"quibble/backend/internal/jobs"
 	"quibble/backend/internal/ratelimit"
@@ -20,6 +22,8 @@ type Dependencies struct {
 	Now           func() time.Time
 	Limiter       *ratelimit.Limiter
 	SessionSecret string
+	// BGG is nil on a server that does not contact BoardGameGeek.
+	BGG *bgg.Client
 }
 
 // App is the assembled server.
@@ -38,6 +42,9 @@ func New(deps Dependencies) *App {
 	a.CheckHealth = a.checkHealth
 
 	a.Accounts = account.NewService(deps.DB, deps.Limiter, deps.SessionSecret, deps.Now)
+	a.Catalog = catalog.NewService(catalog.Options{
+		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Logger: deps.Logger, Now: deps.Now, BGG: deps.BGG,
+	})
 
 	return a
 }

@@ -34,6 +34,7 @@ type Server struct {
 	SessionSecret  string     `env:"SESSION_SECRET,notEmpty"`
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	BGGToken       string     `env:"BGG_TOKEN"`
 }
 
 // Load reads one group of settings. Its error names every variable that is missing.

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"quibble/backend/internal/account"
+	"quibble/backend/internal/catalog"
 )
 
 // Services holds what the handlers call.
@@ -12,4 +13,5 @@ type Services struct {
 	CheckHealth func(context.Context) error
 
 	Accounts *account.Service
+	Catalog  *catalog.Service
 }
