@@ -18,6 +18,7 @@ import (
 	"quibble/backend/internal/config"
 	"quibble/backend/internal/httpapi"
 	"quibble/backend/internal/logging"
+	"quibble/backend/internal/pdf"
 	"quibble/backend/internal/ratelimit"
 )
 
@@ -57,20 +58,25 @@ func runDevServer(ctx context.Context) error {
 		return err
 	}
 	defer stores.Close()
+	pdfEngine := pdf.NewEngine(pdf.Options{})
+	defer pdfEngine.Close()
 
 	site, err := bggsite.New(bggsite.Options{URL: getLoopbackURL(listener) + bggSitePath})
 	if err != nil {
 		return err
 	}
 	server := app.New(app.Dependencies{
-		Stores:        stores,
-		Logger:        logging.NewLogger(slog.NewTextHandler(os.Stdout, nil)),
-		Now:           time.Now,
-		Limiter:       ratelimit.NewLimiter(stores.Redis, rateLimitMultiplier),
-		SessionSecret: "development",
-		BGG:           site.NewClient(),
+		Stores:         stores,
+		Logger:         logging.NewLogger(slog.NewTextHandler(os.Stdout, nil)),
+		Now:            time.Now,
+		Limiter:        ratelimit.NewLimiter(stores.Redis, rateLimitMultiplier),
+		SessionSecret:  "development",
+		BGG:            site.NewClient(),
+		PDFEngine:      pdfEngine,
+		DownloadPolicy: newDownloadPolicy(listener),
 	})
 	server.AddStartupTask(func(ctx context.Context) error { return seedCatalog(ctx, stores.DB, server.Catalog, site) })
+	server.AddStartupTask(server.Rulebooks.SeedStarterLibrary)
 	return server.Serve(ctx, listener, httpapi.Options{
 		ExtendRouter: func(router *gin.Engine) {
 			addDevRoutes(router, server)

@@ -11,8 +11,10 @@ import (
 	"quibble/backend/internal/app"
 	"quibble/backend/internal/config"
 	"quibble/backend/internal/database"
+	"quibble/backend/internal/download"
 	"quibble/backend/internal/httpapi"
 	"quibble/backend/internal/logging"
+	"quibble/backend/internal/pdf"
 	"quibble/backend/internal/ratelimit"
 	"quibble/backend/internal/starter"
 	"quibble/backend/migrations"
@@ -44,16 +46,21 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	pdfEngine := pdf.NewEngine(pdf.Options{})
+	defer pdfEngine.Close()
 
 	limiter := ratelimit.NewLimiter(stores.Redis, 1)
 	server := app.New(app.Dependencies{
-		Stores:        stores,
-		Logger:        logging.NewLogger(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
-		Now:           time.Now,
-		Limiter:       limiter,
-		SessionSecret: settings.SessionSecret,
-		BGG:           newBGGClient(settings.BGGToken, limiter),
+		Stores:         stores,
+		Logger:         logging.NewLogger(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
+		Now:            time.Now,
+		Limiter:        limiter,
+		SessionSecret:  settings.SessionSecret,
+		BGG:            newBGGClient(settings.BGGToken, limiter),
+		PDFEngine:      pdfEngine,
+		DownloadPolicy: download.IsPublicAddress,
 	})
 	server.AddStartupTask(func(ctx context.Context) error { return server.Catalog.SeedCatalog(ctx, starter.Games()) })
+	server.AddStartupTask(server.Rulebooks.SeedStarterLibrary)
 	return server.Serve(ctx, listener, httpapi.Options{TrustedProxies: settings.TrustedProxies})
 }

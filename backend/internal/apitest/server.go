@@ -5,6 +5,7 @@ import (
 	"context"
 	"net"
 	"net/http"
+	"net/netip"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -12,6 +13,7 @@ import (
 
 	"quibble/backend/internal/app"
 	"quibble/backend/internal/httpapi"
+	"quibble/backend/internal/pdf/pdftest"
 	"quibble/backend/internal/ratelimit"
 	"quibble/backend/internal/testsupport"
 )
@@ -73,10 +75,12 @@ func newDependencies(tb testing.TB, clock *testsupport.Clock) app.Dependencies {
 	tb.Helper()
 	redis := testsupport.NewRedis(tb)
 	return app.Dependencies{
-		Stores:        app.Stores{DB: testsupport.NewDatabase(tb), Redis: redis, Bucket: testsupport.NewBucket(tb)},
-		Logger:        testsupport.NewLogger(tb),
-		Now:           clock.Now,
-		Limiter:       ratelimit.NewLimiter(redis, 1),
-		SessionSecret: "session secret of the API tests",
+		Stores:         app.Stores{DB: testsupport.NewDatabase(tb), Redis: redis, Bucket: testsupport.NewBucket(tb)},
+		Logger:         testsupport.NewLogger(tb),
+		Now:            clock.Now,
+		Limiter:        ratelimit.NewLimiter(redis, 1),
+		SessionSecret:  "session secret of the API tests",
+		PDFEngine:      pdftest.Engine,
+		DownloadPolicy: func(netip.AddrPort) bool { return false },
 	}
 }

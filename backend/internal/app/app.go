@@ -10,9 +10,13 @@ import (
 	"quibble/backend/internal/account"
 	"quibble/backend/internal/bgg"
 	"quibble/backend/internal/catalog"
+	"quibble/backend/internal/download"
 	"quibble/backend/internal/httpapi"
 	"quibble/backend/internal/jobs"
+	"quibble/backend/internal/ocr"
+	"quibble/backend/internal/pdf"
 	"quibble/backend/internal/ratelimit"
+	"quibble/backend/internal/rulebook"
 )
 
 // Dependencies holds everything that differs between production, development and tests.
@@ -23,7 +27,10 @@ type Dependencies struct {
 	Limiter       *ratelimit.Limiter
 	SessionSecret string
 	// BGG is nil on a server that does not contact BoardGameGeek.
-	BGG *bgg.Client
+	BGG       *bgg.Client
+	PDFEngine *pdf.Engine
+	// DownloadPolicy selects the addresses from which rulebooks may be downloaded.
+	DownloadPolicy download.AddressPolicy
 }
 
 // App is the assembled server.
@@ -44,6 +51,10 @@ func New(deps Dependencies) *App {
 	a.Accounts = account.NewService(deps.DB, deps.Limiter, deps.SessionSecret, deps.Now)
 	a.Catalog = catalog.NewService(catalog.Options{
 		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Logger: deps.Logger, Now: deps.Now, BGG: deps.BGG,
+	})
+	a.Rulebooks = rulebook.NewService(rulebook.Dependencies{
+		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
+		PDFEngine: deps.PDFEngine, Recognizer: ocr.NewTesseract(), Downloader: download.NewClient(deps.DownloadPolicy),
 	})
 
 	return a

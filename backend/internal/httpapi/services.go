@@ -5,6 +5,7 @@ import (
 
 	"quibble/backend/internal/account"
 	"quibble/backend/internal/catalog"
+	"quibble/backend/internal/rulebook"
 )
 
 // Services holds what the handlers call.
@@ -12,6 +13,7 @@ type Services struct {
 	// CheckHealth returns an error while the server should receive no traffic.
 	CheckHealth func(context.Context) error
 
-	Accounts *account.Service
-	Catalog  *catalog.Service
+	Accounts  *account.Service
+	Catalog   *catalog.Service
+	Rulebooks *rulebook.Service
 }
