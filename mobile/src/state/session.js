@@ -5,6 +5,7 @@ import { useRuntime, useServices } from './runtime.js';
 import { defineStore, useStoreState } from './stores.js';
 
 const SESSION_KEY = 'session';
+const USER_QUERY_KEY = ['currentUser'];
 const EMPTY_SESSION = { token: null, user: null };
 
 export const getSessionStore = defineStore(EMPTY_SESSION);
@@ -56,7 +57,7 @@ export function createCredentials(runtime) {
 export function useUserRefresh() {
   const runtime = useRuntime();
   useQuery({
-    queryKey: ['currentUser'],
+    queryKey: USER_QUERY_KEY,
     async queryFn() {
       const user = await runtime.api.getCurrentUser();
       await updateSessionUser(runtime, user);
@@ -64,6 +65,9 @@ export function useUserRefresh() {
     },
   });
 }
+
+export const refreshUser = ({ queryClient }) =>
+  queryClient.invalidateQueries({ queryKey: USER_QUERY_KEY });
 
 /** @returns {import('../api/generated/types.gen.js').User | null} Null before the first request. */
 export const useUser = () => useStoreState(getSessionStore, (session) => session.user);

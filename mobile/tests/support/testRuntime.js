@@ -20,6 +20,8 @@ export async function createTestRuntime({ routes, services: overrides, user = bu
   });
   const services = { ...createTestServices(server), ...overrides };
   const runtime = await createRuntime(services);
+  // Cache expiry timers would keep the Jest process alive.
+  runtime.queryClient.setQueryDefaults([], { gcTime: Infinity });
   services.network.emit(true);
   if (user) await saveSession(runtime, { token: 'stored-token', user });
   return { runtime, services, server, database: runtime.database };

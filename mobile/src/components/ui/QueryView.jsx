@@ -4,7 +4,7 @@ import { ErrorState } from './ErrorState.jsx';
 import { ListSkeleton } from './ListSkeleton.jsx';
 
 /** Renders `children(data)` once `query` has data, and its offline, error or loading state before. */
-export function QueryView({ query, skeleton = <ListSkeleton />, children }) {
+export function QueryView({ query, skeleton = <ListSkeleton />, offlineMessage, children }) {
   const { t } = useTranslation();
   if (query.data !== undefined) return children(query.data);
   if (query.isPaused) {
@@ -12,7 +12,7 @@ export function QueryView({ query, skeleton = <ListSkeleton />, children }) {
       <EmptyState
         icon="cloud-offline-outline"
         title={t('common.offline.title')}
-        message={t('common.offline.message')}
+        message={offlineMessage ?? t('common.offline.message')}
       />
     );
   }

@@ -1,5 +1,6 @@
 import preferencesAndGames from './001_preferencesAndGames.js';
+import questions from './002_questions.js';
 import collection from './003_collection.js';
 
 /** The schema version is the length of this list. Append to it; never edit a released entry. */
-export const MIGRATIONS = [preferencesAndGames, collection];
+export const MIGRATIONS = [preferencesAndGames, questions, collection];

@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { countRemainingQuestions } from '../../lib/entitlement.js';
+import { useServices } from '../../state/runtime.js';
+import { useIsPro, useUser } from '../../state/session.js';
+import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { PressableScale } from '../ui/PressableScale.jsx';
+import { Text } from '../ui/Text.jsx';
+
+/** The number of questions that a free user has left this week. */
+export function QuotaBadge() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { clock } = useServices();
+  const user = useUser();
+  const isPro = useIsPro();
+  if (!user || isPro) return null;
+
+  return (
+    <PressableScale
+      hitSlop={spacing.xs}
+      onPress={() => router.push('/paywall?benefit=questions')}
+      style={styles.badge}
+    >
+      <Text variant="label" color="primary" align="center" maxFontSizeMultiplier={1.3}>
+        {t('ask.remaining', { count: countRemainingQuestions(user, clock.now()) })}
+      </Text>
+    </PressableScale>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  badge: {
+    justifyContent: 'center',
+    minHeight: 40,
+    maxWidth: '42%',
+    paddingHorizontal: 14,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.primarySubtle,
+  },
+}));

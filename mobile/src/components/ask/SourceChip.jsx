@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { Icon } from '../ui/Icon.jsx';
+import { PressableScale } from '../ui/PressableScale.jsx';
+import { Text } from '../ui/Text.jsx';
+import { useSheet } from '../ui/useSheet.js';
+import { formatCitation } from './formatCitation.js';
+import { SourceSheet } from './SourceSheet.jsx';
+
+/** A citation that opens its page. A long title wraps, so that the page number stays visible. */
+export function SourceChip({ source }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const sheet = useSheet();
+  return (
+    <>
+      <PressableScale hitSlop={spacing.xs} onPress={sheet.open} style={styles.chip}>
+        <Icon name="document-text-outline" size={16} color="primary" />
+        <Text variant="label" color="primary" style={styles.label}>
+          {formatCitation(t, source)}
+        </Text>
+      </PressableScale>
+      <SourceSheet {...sheet.props} source={source} />
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: 6,
+    minHeight: 40,
+    maxWidth: '100%',
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.primarySubtle,
+  },
+  label: { flexShrink: 1 },
+}));

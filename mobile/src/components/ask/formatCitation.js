@@ -1,0 +1,3 @@
+/** Returns "Backgammon rules · p. 2". */
+export const formatCitation = (t, { rulebookTitle, page }) =>
+  t('ask.source.citation', { title: rulebookTitle, page });

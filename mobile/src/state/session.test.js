@@ -1,0 +1,47 @@
+import { buildUser } from '../../tests/support/builders.js';
+import { buildErrorReply, dropConnection } from '../../tests/support/fakeServer.js';
+import { createTestRuntime } from '../../tests/support/testRuntime.js';
+import { createRuntime } from './createRuntime.js';
+import { getSessionStore } from './session.js';
+
+test('concurrent first requests create one anonymous user', async () => {
+  const { runtime, server } = await createTestRuntime({ user: null });
+
+  await Promise.all([runtime.api.getCurrentUser(), runtime.api.getCurrentUser()]);
+
+  expect(server.listRequests('POST /auth/device')).toHaveLength(1);
+});
+
+test('a public request creates no user', async () => {
+  const { runtime, server } = await createTestRuntime({ user: null });
+
+  await runtime.api.searchGames();
+
+  expect(server.listRequests('POST /auth/device')).toEqual([]);
+});
+
+test('a relaunch restores the session', async () => {
+  const { services } = await createTestRuntime();
+
+  const relaunchedRuntime = await createRuntime(services);
+
+  expect(getSessionStore(relaunchedRuntime).getState().token).toBe('stored-token');
+});
+
+test('a refused anonymous token is replaced and the request repeated', async () => {
+  const replyByToken = ({ headers }) =>
+    headers.Authorization === 'Bearer device-token'
+      ? buildUser()
+      : buildErrorReply(401, 'unauthenticated');
+  const { runtime } = await createTestRuntime({ routes: { 'GET /me': replyByToken } });
+
+  expect(await runtime.api.getCurrentUser()).toEqual(buildUser());
+});
+
+test('an unreachable server leaves the session intact', async () => {
+  const { runtime } = await createTestRuntime({ routes: { 'GET /me': dropConnection } });
+
+  await expect(runtime.api.getCurrentUser()).rejects.toMatchObject({ code: 'unreachable' });
+
+  expect(getSessionStore(runtime).getState().token).toBe('stored-token');
+});
