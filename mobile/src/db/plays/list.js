@@ -1,0 +1,145 @@
+import { normalizeSearchText } from '../../lib/text.js';
+import { parseGameRow } from '../games.js';
+import { readPlays } from './records.js';
+import { IN_JSON_ARRAY } from './sql.js';
+
+const PAGE_SIZE = 30;
+const MAX_SEARCH_WORD_COUNT = 8;
+
+// Each sort scans an index that also holds every filtered column, and stops at the page's end.
+const SORTS = {
+  newest: { source: 'plays INDEXED BY playsByDate', order: 'playedAt DESC, createdAt DESC' },
+  oldest: { source: 'plays INDEXED BY playsByDate', order: 'playedAt NULLS LAST, createdAt' },
+  longest: { source: 'plays INDEXED BY playsByDuration', order: 'durationMin DESC, playedAt DESC' },
+  shortest: {
+    source: 'plays INDEXED BY playsByDuration',
+    order: 'durationMin NULLS LAST, playedAt',
+  },
+  game: {
+    source: `games INDEXED BY gamesByName
+      CROSS JOIN plays INDEXED BY playsByGame ON gameId = games.id`,
+    order: 'games.searchName, games.id, games.rowid, playedAt DESC, createdAt DESC',
+  },
+};
+
+const WORD_CONDITION = `(instr(searchPlayers, ?) OR instr(searchPlace, ?)
+  OR gameId IN (SELECT id FROM games WHERE instr(searchName, ?)))`;
+
+// The name test reads only the index, and spares most plays the exact lookup.
+const PLAYER_CONDITION = `CASE WHEN instr(searchPlayers, (SELECT searchName FROM players WHERE id = ?))
+  THEN EXISTS (SELECT 1 FROM playPlayers WHERE playId = plays.id AND +playerId = ?) END`;
+
+/** Each word of `text` must occur in the game's name, a player's name or the place. */
+function buildConditions({ text = '', gameId, playerId, place, minDurationMin, maxDurationMin }) {
+  const words = normalizeSearchText(text).split(' ', MAX_SEARCH_WORD_COUNT).filter(Boolean);
+  const conditions = [
+    ...words.map((word) => [WORD_CONDITION, word, word, word]),
+    gameId && ['gameId = ?', gameId],
+    place && ['searchPlace = ?', normalizeSearchText(place)],
+    minDurationMin && ['durationMin >= ?', minDurationMin],
+    maxDurationMin && ['durationMin <= ?', maxDurationMin],
+    playerId && [PLAYER_CONDITION, playerId, playerId],
+  ].filter(Boolean);
+  return {
+    sql: conditions.map(([sql]) => sql).join(' AND ') || 'true',
+    parameters: conditions.flatMap(([, ...parameters]) => parameters),
+  };
+}
+
+/** Returns the stored games among `gameIds`, by id. */
+export async function readGamesById(connection, gameIds) {
+  const rows = await connection.getAllAsync(`SELECT * FROM games WHERE id ${IN_JSON_ARRAY}`, [
+    JSON.stringify(gameIds),
+  ]);
+  return new Map(rows.map((row) => [row.id, parseGameRow(row)]));
+}
+
+/** Reads whole plays, each with its `game` and `expansions`. */
+export async function readPlaysWithGames(connection, playIds) {
+  const plays = await readPlays(connection, playIds);
+  const gameIds = plays.flatMap((play) => [play.gameId, ...play.expansionIds]);
+  const gamesById = await readGamesById(connection, gameIds);
+  return plays.map((play) => ({
+    ...play,
+    game: gamesById.get(play.gameId),
+    expansions: play.expansionIds.map((gameId) => gamesById.get(gameId)),
+  }));
+}
+
+/** Returns the play with its `game` and `expansions`, or null. */
+export async function findPlay(connection, playId) {
+  const [play = null] = await readPlaysWithGames(connection, [playId]);
+  return play;
+}
+
+/** Lists the ids of the plays that match `filters`. A negative `limit` lists all. */
+export async function listPlayIds(connection, filters, { offset = 0, limit = -1 } = {}) {
+  const { source, order } = SORTS[filters.sort ?? 'newest'];
+  const { sql, parameters } = buildConditions(filters);
+  const rows = await connection.getAllAsync(
+    `SELECT plays.id FROM ${source} WHERE ${sql} ORDER BY ${order} LIMIT ? OFFSET ?`,
+    [...parameters, limit, offset],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Lists the latest `limit` plays that match `filters`, each with its games. */
+export async function listLatestPlays(connection, filters, limit) {
+  return readPlaysWithGames(connection, await listPlayIds(connection, filters, { limit }));
+}
+
+async function readTotalsByDay(connection, filters, dates) {
+  const { sql, parameters } = buildConditions(filters);
+  const rows = await connection.getAllAsync(
+    `SELECT playedAt, sum(quantity) AS playCount,
+       total(durationMin) FILTER (WHERE quantity > 0) AS durationMin
+     FROM plays INDEXED BY playsByDate WHERE playedAt ${IN_JSON_ARRAY} AND ${sql} GROUP BY playedAt`,
+    [JSON.stringify(dates), ...parameters],
+  );
+  return new Map(rows.map(({ playedAt, ...totals }) => [playedAt, totals]));
+}
+
+/**
+ * Reads one page of the log. Each item is a play with its games and `dayTotals`, which cover all
+ * matching plays of its day, on other pages too.
+ * @param {import('../../lib/plays/playList.js').PlayFilters} filters
+ * @param {number | null} [cursor] The previous page's `nextCursor`.
+ */
+export async function listPlayPage(connection, filters, cursor) {
+  const offset = cursor ?? 0;
+  const playIds = await listPlayIds(connection, filters, { offset, limit: PAGE_SIZE + 1 });
+  const plays = await readPlaysWithGames(connection, playIds.slice(0, PAGE_SIZE));
+  const dates = plays.map((play) => play.playedAt);
+  const totalsByDay = await readTotalsByDay(connection, filters, dates);
+  return {
+    items: plays.map((play) => ({ ...play, dayTotals: totalsByDay.get(play.playedAt) })),
+    nextCursor: playIds.length > PAGE_SIZE ? offset + PAGE_SIZE : undefined,
+  };
+}
+
+/** Lists the places, most recent first. Spellings that differ in case or accents are one place. */
+export function listPlaces(connection) {
+  return connection.getAllAsync(
+    `SELECT place AS name, max(playedAt) AS lastPlayedAt, count(*) AS playCount
+     FROM plays WHERE searchPlace > '' GROUP BY searchPlace
+     ORDER BY lastPlayedAt DESC, playCount DESC`,
+  );
+}
+
+/** Lists the games that have a play, most played first. */
+export async function listPlayedGames(connection) {
+  const rows = await connection.getAllAsync(
+    `SELECT games.*, playCount
+     FROM (SELECT gameId, sum(statsWeight) AS playCount FROM plays GROUP BY gameId)
+     JOIN games ON games.id = gameId ORDER BY playCount DESC, searchName`,
+  );
+  return rows.map(parseGameRow);
+}
+
+/** Selects the id of each game that was played, on its own or as an expansion. */
+export const PLAYED_GAME_IDS = 'SELECT gameId FROM plays UNION SELECT gameId FROM playExpansions';
+
+export async function listPlayedGameIds(connection) {
+  const rows = await connection.getAllAsync(PLAYED_GAME_IDS);
+  return rows.map((row) => row.gameId);
+}
