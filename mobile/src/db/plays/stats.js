@@ -1,3 +1,4 @@
+import { STATS_PERIODS } from '../../lib/plays/stats.js';
 import { OWN_PLAYER_ID } from './players.js';
 
 /**
@@ -86,4 +87,17 @@ export function readPlayTotals(connection, gameId) {
         FROM playPlayers WHERE playerId = ${OWN_PLAYER_ID} AND ${sql})`,
     [...parameters, ...parameters],
   );
+}
+
+/**
+ * Reads everything that the stats screen draws.
+ * @param {StatsScope & { period: keyof typeof STATS_PERIODS }} scope
+ */
+export async function readStats(connection, scope) {
+  const { keyLength } = STATS_PERIODS[scope.period];
+  return {
+    games: await listGameStats(connection, scope),
+    players: await listPlayerStats(connection, scope),
+    playCounts: await listPlayCountsByDate(connection, scope, keyLength),
+  };
 }

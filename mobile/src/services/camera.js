@@ -1,0 +1,14 @@
+import { Camera, CameraView } from 'expo-camera';
+
+export const camera = {
+  /** The viewfinder. Its ref goes to `capturePhoto` once `onCameraReady` has fired. */
+  Preview: CameraView,
+
+  isDenied: async () => (await Camera.getCameraPermissionsAsync()).status === 'denied',
+
+  /** Resolves to whether the camera may be used. */
+  requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+
+  /** Resolves to the URI of a temporary file. */
+  capturePhoto: async (preview) => (await preview.takePictureAsync()).uri,
+};
