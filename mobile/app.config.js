@@ -1,6 +1,8 @@
 const path = require('node:path');
 
 const APPLICATION_ID = 'app.quibble.mobile';
+const CAMERA_PERMISSION = 'Quibble uses the camera to add photos to your plays.';
+const PHOTOS_PERMISSION = 'Quibble adds the photos that you choose to your plays.';
 const DARK_BACKGROUND = '#16131F';
 const LIGHT_BACKGROUND = '#F6F5FA';
 
@@ -34,6 +36,17 @@ module.exports = ({ projectRoot }) => {
       ['expo-router', { sitemap: false }],
       'expo-sqlite',
       ['expo-localization', { supportedLocales: ['en', 'de', 'fr', 'es'] }],
+      [
+        'expo-camera',
+        {
+          cameraPermission: CAMERA_PERMISSION,
+          recordAudioAndroid: false,
+          barcodeScannerEnabled: false,
+        },
+      ],
+      // `microphonePermission: false` on either plugin would remove voice mode's permission too.
+      ['expo-image-picker', { photosPermission: PHOTOS_PERMISSION }],
+      '@react-native-community/datetimepicker',
       ['expo-secure-store', { faceIDPermission: false }],
       [
         'expo-splash-screen',

@@ -1,3 +1,4 @@
+import { browserDatePicker } from './browserDatePicker.jsx';
 import { createBrowserFiles } from './browserFiles.js';
 import { browserSecureStore } from './browserSecureStore.js';
 import { browserSharing } from './browserSharing.js';
@@ -15,6 +16,7 @@ export async function createBrowserServices() {
     accessibility: { announceText: () => {}, focusView: () => {} },
     appearance: { setTheme: () => {} },
     backButton: { intercept: interceptEscapeKey },
+    datePicker: browserDatePicker,
     files: await createBrowserFiles(),
     secureStore: browserSecureStore,
     sharing: browserSharing,

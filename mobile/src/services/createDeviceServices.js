@@ -5,12 +5,15 @@ import { accessibility } from './accessibility.js';
 import { appearance } from './appearance.js';
 import { appState } from './appState.js';
 import { backButton } from './backButton.js';
+import { camera } from './camera.js';
+import { datePicker } from './datePicker.jsx';
 import { documentPicker } from './documentPicker.js';
 import { files } from './files.js';
 import { haptics } from './haptics.js';
 import { links } from './links.js';
 import { localization } from './localization.js';
 import { network } from './network.js';
+import { photos } from './photos.js';
 import { secureStore } from './secureStore.js';
 import { sharing } from './sharing.js';
 import { toast } from './toast.js';
@@ -28,8 +31,10 @@ export function createDeviceServices({ apiUrl }) {
     appearance,
     appState,
     backButton,
+    camera,
     clock: { now: () => new Date() },
     createUuid: randomUUID,
+    datePicker,
     documentPicker,
     files,
     haptics,
@@ -39,6 +44,7 @@ export function createDeviceServices({ apiUrl }) {
     localization,
     network,
     openSqlite: () => openDatabaseAsync('quibble.db'),
+    photos,
     random: Math.random,
     secureStore,
     sharing,
