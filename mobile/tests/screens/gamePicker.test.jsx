@@ -14,7 +14,7 @@ async function openPicker(options) {
       database.write((connection) => saveRecentGame(connection, chess, TEST_TIME)),
     ...options,
   });
-  await pressButton('Choose a game');
+  await pressButton(/Choose a game|change game/);
   return app;
 }
 
