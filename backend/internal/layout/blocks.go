@@ -1,9 +1,16 @@
 package layout
 
-import "slices"
+import (
+	"slices"
+	"strings"
+)
 
-// maxLinePitch is the largest distance between two baselines of one paragraph.
-const maxLinePitch = 1.85
+const (
+	// maxLinePitch is the largest distance between two baselines of one paragraph.
+	maxLinePitch = 1.85
+	// minParagraphSpacing is the least extra space that separates two paragraphs.
+	minParagraphSpacing = 0.17
+)
 
 // block is a vertical run of lines of one size in one column.
 type block []*line
@@ -50,12 +57,12 @@ func isMidSentence(upper, lower *line) bool {
 }
 
 // splitBlock divides lines into paragraphs.
-func splitBlock(lines block) []*paragraph {
+func splitBlock(lines block, bodyFont Font) []*paragraph {
 	var paragraphs []*paragraph
 	usualPitch := lines.getUsualPitch()
 	start := 0
 	for index := 1; index <= len(lines); index++ {
-		if index == len(lines) || lines.startsParagraph(index, start, usualPitch) {
+		if index == len(lines) || lines.startsParagraph(index, start, usualPitch, bodyFont) {
 			paragraphs = append(paragraphs, newParagraph(slices.Clip(lines[start:index])))
 			start = index
 		}
@@ -77,32 +84,46 @@ func (b block) getUsualPitch() float32 {
 }
 
 // startsParagraph reports whether the line at index ends the paragraph that began at start.
-func (b block) startsParagraph(index, start int, usualPitch float32) bool {
+func (b block) startsParagraph(index, start int, usualPitch float32, bodyFont Font) bool {
 	previous, current := b[index-1], b[index]
-	hasExtraSpace := getPitch(previous, current) > usualPitch+0.17
 	switch {
 	case current.isTableRow:
 		return previous.isTableRow || !isMidSentence(previous, current)
-	case current.hasMarker():
-		// A number that ends a sentence can wrap to the start of a line: "see step / 3. Then".
-		return foldWord(current.words[0].Text) == "" && !endsWithAny(current.words[0].Text, "–-") ||
-			endsSentence(previous.text) || hasExtraSpace || b.endsEarly(index-1) || changesFont(previous, current) ||
-			b[start].hasMarker() && current.box.Left < b[start].words[1].Box.Left-1 || index == 1 && len(previous.words) < 5
-	case isMidSentence(previous, current):
+	case isMidSentence(previous, current), index-start == 1 && endsWithAny(previous.text, ":") && asideLabel.MatchString(previous.text) && !current.hasMarker():
 		return false
-	case hasExtraSpace || previous.isTableRow:
+	case getPitch(previous, current) > usualPitch+minParagraphSpacing || previous.isTableRow:
 		return true
+	case current.hasMarker():
+		return b.startsListItem(index, start)
 	case endsSentence(previous.text):
 		isIndented := current.box.Left > previous.box.Left+0.6*current.font.Size && !previous.hasMarker()
 		leavesListItem := b[start].hasMarker() && current.box.Left < previous.box.Left-0.4*current.font.Size
-		// Many rulebooks break the line after each sentence, so only a clearly short line ends a paragraph.
 		return isIndented || leavesListItem || b.endsEarly(index-1) || changesFont(previous, current)
 	case endsWithAny(previous.text, ",-/–—&"):
 		return false
 	default:
-		isOwnLine := index-start <= 2 && (changesFont(previous, current) || isUppercase(previous.text) && !isUppercase(current.text))
-		return isOwnLine || b.endsEarly(index-1) && (index-start == 1 || changesFont(previous, current))
+		startsWithTitle := b.endsEarly(index-1) && changesFont(previous, current) && !endsWithAny(current.text, ".")
+		return startsWithTitle || b.endsTitle(index-1, start, bodyFont)
 	}
+}
+
+// startsListItem tells a list marker from a dash or number that a sentence wraps to the line at index, as in "see step / 3. Then".
+func (b block) startsListItem(index, start int) bool {
+	previous, current := b[index-1], b[index]
+	isBullet := strings.ContainsAny(current.words[0].Text, bulletCharacters)
+	isNextItem := b[start].hasMarker() && current.box.Left < b[start].words[0].Box.Right
+	followsTitle := index-start == 1 && len(previous.words) < maxLabelWordCount
+	return isBullet || isNextItem || followsTitle || endsSentence(previous.text) || b.endsEarly(index-1) || changesFont(previous, current)
+}
+
+// endsTitle reports whether the lines from start to index are a title with no space below it.
+func (b block) endsTitle(index, start int, bodyFont Font) bool {
+	title, next := b[index], b[index+1]
+	hasOwnFont := changesFont(title, next) && (title.font.Name != bodyFont.Name || title.font.Size > next.font.Size)
+	hasOwnCase := isUppercase(title.text) && !isUppercase(next.text)
+	isShortLine := index == start && len(title.words) <= maxLabelWordCount && isTitleCase(title.text) &&
+		(b.endsEarly(index) || title.font.Name == "" && !strings.Contains(title.text, ":"))
+	return index-start < 2 && (hasOwnFont || hasOwnCase) || isShortLine
 }
 
 // endsEarly reports whether the first word of the next line would have fitted on the line at index.
@@ -119,9 +140,9 @@ func (b block) endsEarly(index int) bool {
 // changesFont reports whether the two lines are set differently throughout, unlike emphasis inside a sentence.
 func changesFont(upper, lower *line) bool {
 	lastFont, firstFont := upper.words[len(upper.words)-1].Font, lower.words[0].Font
-	if lastFont.Name == firstFont.Name && getDistance(lastFont.Size, firstFont.Size) < 0.05*firstFont.Size {
+	if lastFont.Name == firstFont.Name && lastFont.IsItalic == firstFont.IsItalic && getDistance(lastFont.Size, firstFont.Size) < 0.05*firstFont.Size {
 		return false
 	}
-	return !upper.usesFont(lower.font.Name) || !lower.usesFont(upper.font.Name) ||
+	return !upper.usesFont(lower.font) || !lower.usesFont(upper.font) ||
 		getDistance(upper.font.Size, lower.font.Size) > 0.08*lower.font.Size
 }

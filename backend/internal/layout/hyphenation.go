@@ -13,13 +13,21 @@ func buildVocabulary(pageLines [][]*line) vocabulary {
 			for _, word := range current.words {
 				isHyphenated := strings.HasSuffix(word.Text, "-")
 				if !isHyphenated && !isAfterHyphen {
-					words[foldWord(word.Text)] = true
+					words.add(foldWord(word.Text))
 				}
 				isAfterHyphen = isHyphenated
 			}
 		}
 	}
 	return words
+}
+
+// add records word, and for "face-down" also "face-" and "-down".
+func (v vocabulary) add(word string) {
+	v[word] = true
+	if head, tail, isCompound := strings.Cut(word, "-"); isCompound {
+		v[head+"-"], v["-"+tail] = true, true
+	}
 }
 
 // formatLineEnd returns the last word of a line as it is written before next, the first word of the
@@ -40,7 +48,7 @@ func (v vocabulary) formatLineEnd(last, next string) string {
 	case tail == "and" || tail == "or" || tail == "und" || tail == "oder":
 		return last + " "
 	case v[head+"-"+tail], CountLetters(head) < 2, !startsWithLowercase(next) && !isUppercase(stem),
-		len(head) > 2 && len(tail) > 3 && v[head] && v[tail]:
+		len(head) > 2 && len(tail) > 3 && (v["-"+tail] || v[tail] && (v[head] || v[head+"-"])):
 		return last
 	default:
 		return stem

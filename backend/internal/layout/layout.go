@@ -15,7 +15,7 @@ func Analyze(pages []Page) passage.Document {
 	bodyFont := findBodyFont(pages)
 	pageLines := make([][]*line, len(pages))
 	for index, page := range pages {
-		pageLines[index] = buildLines(cleanWords(page, bodyFont), index+1)
+		pageLines[index] = buildLines(page, index+1, bodyFont)
 	}
 	removeRunningText(pages, pageLines)
 
@@ -23,13 +23,13 @@ func Analyze(pages []Page) passage.Document {
 	for index, lines := range pageLines {
 		var pageParagraphs []*paragraph
 		for _, block := range buildBlocks(lines) {
-			pageParagraphs = append(pageParagraphs, splitBlock(block)...)
+			pageParagraphs = append(pageParagraphs, splitBlock(block, bodyFont)...)
 		}
 		classifyParagraphs(pageParagraphs, bodyFont)
 		paragraphs = append(paragraphs, sortByReadingOrder(pageParagraphs, pages[index].Width)...)
 	}
 
-	passages := buildPassages(joinContinuations(paragraphs), pages, buildVocabulary(pageLines))
+	passages := buildPassages(joinContinuations(paragraphs), pages, buildVocabulary(pageLines), bodyFont)
 	return passage.Document{Language: detectLanguage(passages), PageCount: len(pages), Passages: passages}
 }
 

@@ -41,18 +41,21 @@ func (l *line) setWords(words []Word) {
 
 func (l *line) hasMarker() bool { return len(l.words) > 1 && listMarker.MatchString(l.words[0].Text) }
 
-// usesFont reports whether any word with letters is in the font named name.
-func (l *line) usesFont(name string) bool {
-	return slices.ContainsFunc(l.words, func(word Word) bool { return word.Font.Name == name && CountLetters(word.Text) > 0 })
+// usesFont reports whether any word with letters is in font, at any size.
+func (l *line) usesFont(font Font) bool {
+	return slices.ContainsFunc(l.words, func(word Word) bool {
+		return word.Font.Name == font.Name && word.Font.IsItalic == font.IsItalic && CountLetters(word.Text) > 0
+	})
 }
 
 // buildLines groups the words of a page into lines, in content order.
-func buildLines(words []Word, pageNumber int) []*line {
+func buildLines(page Page, pageNumber int, bodyFont Font) []*line {
 	var lines []*line
-	rows := splitRows(words)
+	rows := splitRows(cleanWords(page, bodyFont))
 	for index, current := range rows {
 		cells, isAligned := current.splitCells(findNeighbors(rows, index))
-		isTableRow := isAligned && !areProseColumns(cells)
+		cells = slices.DeleteFunc(cells, func(cell row) bool { return cell.isClipped(page) })
+		isTableRow := isAligned && len(cells) > 1 && !areProseColumns(cells)
 		if isTableRow {
 			cells = []row{joinCells(cells)}
 		}
@@ -63,7 +66,7 @@ func buildLines(words []Word, pageNumber int) []*line {
 		}
 	}
 
-	lines = mergeFragments(lines[:min(len(lines), maxPageLineCount)])
+	lines = mergeNumericCells(mergeFragments(lines[:min(len(lines), maxPageLineCount)]))
 	lines = slices.DeleteFunc(lines, isStraySymbol)
 	for index, current := range lines {
 		current.contentIndex = index
@@ -94,7 +97,8 @@ func joinCells(cells []row) row {
 func separateBullet(words []Word) []Word {
 	first := words[0]
 	separated := append(make([]Word, 0, len(words)+1), first)
-	if character, size := utf8.DecodeRuneInString(first.Text); size < len(first.Text) && strings.ContainsRune(bulletCharacters, character) {
+	character, size := utf8.DecodeRuneInString(first.Text)
+	if size < len(first.Text) && strings.ContainsRune(bulletCharacters, character) || character == '-' && CountLetters(first.Text) > 2 {
 		separated = append(separated, first)
 		separated[0].Text, separated[1].Text = bullet, first.Text[size:]
 	}

@@ -91,7 +91,7 @@ func selectNextNode(unread []*orderNode, previous *paragraph) *orderNode {
 		if leftmost == nil || node.extent.Left < leftmost.extent.Left {
 			leftmost = node
 		}
-		if previous != nil && node.paragraph.follows(previous) {
+		if previous == nil && isPageTitle(node, unread) || previous != nil && node.paragraph.follows(previous) {
 			successor = node
 		}
 	}
@@ -101,17 +101,45 @@ func selectNextNode(unread []*orderNode, previous *paragraph) *orderNode {
 	return leftmost
 }
 
-// getExtent returns the area that target governs. That is the page's width for a centered title, and
-// otherwise its box less a margin, so that columns which touch stay separate.
+// isPageTitle reports whether node is the first in content order and larger than all of nodes.
+func isPageTitle(node *orderNode, nodes []*orderNode) bool {
+	return node == nodes[0] && !slices.ContainsFunc(nodes[1:], func(other *orderNode) bool {
+		return !isLarger(node.paragraph.font, other.paragraph.font)
+	})
+}
+
+// getExtent returns the area that target governs, less a margin, so that columns which touch stay separate.
+// A heading with nothing beside it governs its whole section, or the page's width when it is centered.
 func getExtent(target *paragraph, body []*paragraph, pageWidth float32) Box {
 	extent := target.box
-	isCentered := target.kind == kindHeading && getDistance(extent.centerX(), pageWidth/2) < 0.04*pageWidth
-	if isCentered && !slices.ContainsFunc(body, func(other *paragraph) bool { return other != target && other.box.SharesRow(extent) }) {
-		extent.Left, extent.Right = 0, pageWidth
-		return extent
+	for titled := target.titled; titled != nil && titled.box.sharesColumn(target.box); titled = titled.titled {
+		extent.Right = max(extent.Right, titled.box.Right)
+	}
+	isBeside := func(other *paragraph) bool { return other != target && other.box.SharesRow(extent) }
+	if target.kind == kindHeading && !slices.ContainsFunc(body, isBeside) {
+		extent.Right = max(extent.Right, findSectionRight(target, body))
+		if getDistance(target.box.centerX(), pageWidth/2) < 0.04*pageWidth {
+			extent.Left, extent.Right = 0, pageWidth
+		}
 	}
 	extent.Right -= min(target.font.Size, extent.Width()/4)
 	return extent
+}
+
+// findSectionRight returns the right edge of the text below heading, up to the next heading of its rank.
+func findSectionRight(heading *paragraph, body []*paragraph) float32 {
+	below := slices.DeleteFunc(slices.Clone(body), func(other *paragraph) bool {
+		return other.box.Top <= heading.box.Top || !other.box.sharesColumn(heading.box)
+	})
+	slices.SortStableFunc(below, func(first, second *paragraph) int { return cmp.Compare(first.box.Top, second.box.Top) })
+	right := heading.box.Right
+	for _, other := range below {
+		if other.kind == kindHeading && getProminence(other) >= getProminence(heading) {
+			break
+		}
+		right = max(right, other.box.Right)
+	}
+	return right
 }
 
 func findNearestParagraph(paragraphs []*paragraph, box Box) *paragraph {

@@ -22,8 +22,9 @@ type Font struct {
 	// Name is empty when it is unknown.
 	Name string
 	// Size is the rendered size in points.
-	Size   float32
-	IsBold bool
+	Size     float32
+	IsBold   bool
+	IsItalic bool
 }
 
 // Box is a rectangle in points, from the top left corner of the rendered page.

@@ -13,8 +13,8 @@ const (
 	kindHeading passage.Kind = "heading"
 	// maxLabelWordCount is the length of the longest figure label.
 	maxLabelWordCount = 6
-	// maxContinuationDistance is how many paragraphs can interrupt a sentence, captions not counted.
-	maxContinuationDistance = 4
+	// maxCaptionWordCount is the length of the longest caption in sentences.
+	maxCaptionWordCount = 30
 )
 
 // nonRuleText matches a table of contents entry and a copyright notice.
@@ -28,6 +28,8 @@ type paragraph struct {
 	font      Font
 	wordCount int
 	kind      passage.Kind
+	// titled is the paragraph directly below a heading.
+	titled *paragraph
 }
 
 func newParagraph(lines []*line) *paragraph {
@@ -53,14 +55,45 @@ func (p *paragraph) follows(previous *paragraph) bool {
 
 // classifyParagraphs sets the kind of each of a page's paragraphs.
 func classifyParagraphs(paragraphs []*paragraph, bodyFont Font) {
+	var pageFonts fontHistogram
+	for _, current := range paragraphs {
+		pageFonts.add(Word{Text: current.text, Font: current.font})
+	}
 	for index, current := range paragraphs {
 		current.kind = classifyText(current, bodyFont)
-		// A short line in the flow of the body, such as an item of a list without bullets, is no label.
-		if current.kind == passage.KindCaption && index > 0 && continuesBody(paragraphs[index-1], current) {
+		switch {
+		case isCovered(current, paragraphs):
+			current.kind = passage.KindCaption
+		case current.kind == passage.KindCaption && index > 0 && continuesBody(paragraphs[index-1], current):
 			current.kind = passage.KindParagraph
+		case current.kind == passage.KindParagraph && isFigureCaption(current, paragraphs, min(bodyFont.Size, pageFonts.mode.Size)):
+			current.kind = passage.KindCaption
 		}
 	}
 	markHeadings(paragraphs, bodyFont)
+}
+
+// isCovered reports whether a longer text is printed over candidate, which must then be hidden by a clipping path.
+func isCovered(candidate *paragraph, paragraphs []*paragraph) bool {
+	overlapsCandidate := func(other *line) bool {
+		overlap := min(other.box.Right, candidate.box.Right) - max(other.box.Left, candidate.box.Left)
+		return overlap > candidate.box.Width()/2 && other.box.SharesRow(candidate.lines[0].box) && other.box.sharesColumn(candidate.lines[0].box)
+	}
+	return candidate.wordCount <= maxCaptionWordCount && slices.ContainsFunc(paragraphs, func(other *paragraph) bool {
+		return other.wordCount > candidate.wordCount && other.font.Name != candidate.font.Name && slices.ContainsFunc(other.lines, overlapsCandidate)
+	})
+}
+
+// isFigureCaption reports whether candidate is a short text in small type that stands apart from all others.
+func isFigureCaption(candidate *paragraph, paragraphs []*paragraph, bodySize float32) bool {
+	isSmall := candidate.font.Size < 0.87*bodySize || candidate.font.IsItalic && candidate.font.Size < 0.96*bodySize
+	return isSmall && candidate.wordCount <= maxCaptionWordCount && !asideLabel.MatchString(candidate.lines[0].words[0].Text) &&
+		!slices.ContainsFunc(paragraphs, func(other *paragraph) bool { return isDirectlyBelow(other, candidate) && candidate.follows(other) })
+}
+
+func isDirectlyBelow(upper, lower *paragraph) bool {
+	gap := (lower.box.Top - upper.box.Bottom) / lower.font.Size
+	return gap > -0.5 && gap < 1.5 && lower.box.sharesColumn(upper.box)
 }
 
 func classifyText(candidate *paragraph, bodyFont Font) passage.Kind {
@@ -83,52 +116,8 @@ func classifyText(candidate *paragraph, bodyFont Font) passage.Kind {
 
 func isNonRuleText(text string) bool { return nonRuleText.MatchString(text) }
 
+// continuesBody reports whether the short text current is in the flow of the body, like an item of a list without bullets.
 func continuesBody(previous, current *paragraph) bool {
-	gap := (current.box.Top - previous.box.Bottom) / current.font.Size
-	return previous.kind != passage.KindCaption && current.follows(previous) && gap > -0.5 && gap < 1.5 &&
-		current.box.sharesColumn(previous.box) && haveSimilarSize(previous.font, current.font) && !isNonRuleText(current.text)
-}
-
-// joinContinuations merges the parts of a paragraph that a figure, a column break or a page break divides.
-func joinContinuations(paragraphs []*paragraph) []*paragraph {
-	var joined, bodyParagraphs []*paragraph
-	for _, current := range paragraphs {
-		if unfinished := findUnfinished(bodyParagraphs, current); unfinished != nil {
-			unfinished.lines = append(unfinished.lines, current.lines...)
-			continue
-		}
-		joined = append(joined, current)
-		if current.kind != passage.KindCaption {
-			bodyParagraphs = append(bodyParagraphs, current)
-		}
-	}
-	return joined
-}
-
-// findUnfinished returns the paragraph at the end of earlier whose last sentence current completes, or nil.
-func findUnfinished(earlier []*paragraph, current *paragraph) *paragraph {
-	if current.kind != passage.KindParagraph {
-		return nil
-	}
-	firstLine := current.lines[0]
-	recent := earlier[max(len(earlier)-maxContinuationDistance, 0):]
-	for index, candidate := range slices.Backward(recent) {
-		lastLine := candidate.lastLine()
-		isProse := candidate.kind == passage.KindParagraph || candidate.kind == passage.KindListItem
-		if !isProse || endsSentence(lastLine.text) || candidate.wordCount < 4 ||
-			!haveSimilarSize(lastLine.font, firstLine.font) || firstLine.pageNumber > lastLine.pageNumber+1 {
-			continue
-		}
-		if startsWithLowercase(firstLine.text) {
-			return candidate
-		}
-		// A capitalized word continues a sentence only after a full line at the end of a column.
-		startsColumn := firstLine.pageNumber > lastLine.pageNumber || firstLine.box.Top < lastLine.box.Top
-		isFullLine := len(lastLine.words) > maxLabelWordCount-2 && lastLine.box.Right > candidate.box.Right-0.2*candidate.box.Width()
-		if index == len(recent)-1 && startsColumn && isFullLine && !strings.HasSuffix(lastLine.text, ")") &&
-			firstLine.usesFont(lastLine.font.Name) && (firstLine.pageNumber > lastLine.pageNumber || current.follows(candidate)) {
-			return candidate
-		}
-	}
-	return nil
+	return previous.kind != passage.KindCaption && current.follows(previous) && isDirectlyBelow(previous, current) &&
+		haveSimilarSize(previous.font, current.font) && !isNonRuleText(current.text)
 }

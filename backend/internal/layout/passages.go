@@ -7,13 +7,17 @@ import (
 )
 
 // buildPassages converts paragraphs, which are in reading order, and gives each its headings.
-func buildPassages(paragraphs []*paragraph, pages []Page, words vocabulary) []passage.Passage {
+func buildPassages(paragraphs []*paragraph, pages []Page, words vocabulary, bodyFont Font) []passage.Passage {
 	var passages []passage.Passage
 	var headings outline
-	for _, current := range paragraphs {
+	for index, current := range paragraphs {
+		startsPage := index > 0 && current.lines[0].pageNumber != paragraphs[index-1].lines[0].pageNumber
+		if startsPage && exampleTitle.MatchString(headings.getTitle(0)) {
+			headings = headings[:len(headings)-1]
+		}
 		tokens := tokenizeLines(current.lines, words)
 		if current.kind == kindHeading {
-			headings = headings.push(strings.Trim(joinTokens(tokens), bulletCharacters+": "), getProminence(current))
+			headings = headings.push(strings.Trim(joinTokens(tokens), bulletCharacters+".: "), getProminence(current))
 			continue
 		}
 		if current.kind != passage.KindTableRow && CountLetters(current.text) < 2 {
@@ -21,10 +25,10 @@ func buildPassages(paragraphs []*paragraph, pages []Page, words vocabulary) []pa
 		}
 
 		ownHeadings := headings
-		if label := findRunInHeading(current); label != "" && current.kind != passage.KindCaption {
+		if label := findRunInHeading(current); label != "" && current.kind == passage.KindParagraph {
 			ownHeadings = headings.push(label, 0)
 			// A label in capitals opens a section, and a bold one titles its own paragraph only.
-			if isUppercase(label) && current.kind == passage.KindParagraph {
+			if isUppercase(label) {
 				headings = ownHeadings
 			}
 		}
@@ -32,7 +36,7 @@ func buildPassages(paragraphs []*paragraph, pages []Page, words vocabulary) []pa
 		if current.kind == passage.KindListItem {
 			template.Marker, tokens = normalizeMarker(tokens[0].text), tokens[1:]
 		}
-		passages = append(passages, splitByPage(template, tokens, pages)...)
+		passages = append(passages, splitByPage(template, tokens, pages, bodyFont)...)
 	}
 	return passages
 }
@@ -45,7 +49,7 @@ func normalizeMarker(text string) string {
 }
 
 // splitByPage returns a copy of template for each page that the sentences of tokens lie on.
-func splitByPage(template passage.Passage, tokens []token, pages []Page) []passage.Passage {
+func splitByPage(template passage.Passage, tokens []token, pages []Page, bodyFont Font) []passage.Passage {
 	var passages []passage.Passage
 	for _, sentence := range splitSentences(tokens) {
 		if pageNumber := findMainPage(sentence); pageNumber != template.Page {
@@ -55,8 +59,9 @@ func splitByPage(template passage.Passage, tokens []token, pages []Page) []passa
 		}
 		last := &passages[len(passages)-1]
 		last.Sentences = append(last.Sentences, passage.Sentence{
-			Text:  joinTokens(sentence),
-			Rects: buildRects(sentence, last.Page, pages[last.Page-1]),
+			Text:    joinTokens(sentence),
+			Rects:   buildRects(sentence, last.Page, pages[last.Page-1]),
+			IsAside: isAside(sentence, bodyFont),
 		})
 	}
 	return passages

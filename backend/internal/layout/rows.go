@@ -19,12 +19,30 @@ func splitRows(words []Word) []row {
 	var rows []row
 	start := 0
 	for index := 1; index <= len(words); index++ {
-		if index == len(words) || !words[index].Box.SharesRow(words[index-1].Box) || words[index].Box.Left < words[index-1].Box.Left {
+		if index == len(words) || !continuesRow(words[index-1], words[index]) {
 			rows = append(rows, slices.Clip(words[start:index]))
 			start = index
 		}
 	}
 	return rows
+}
+
+func continuesRow(previous, next Word) bool {
+	size := min(previous.Font.Size, next.Font.Size)
+	// A large step number beside a paragraph overlaps one of its lines without belonging to it.
+	isDecoration := max(previous.Font.Size, next.Font.Size) > 1.3*size && next.Box.Left-previous.Box.Right > 0.6*size &&
+		getDistance(previous.Box.Bottom, next.Box.Bottom) > 0.2*size
+	return next.Box.SharesRow(previous.Box) && next.Box.Left >= previous.Box.Left && !isDecoration
+}
+
+// isClipped reports whether r runs over the edge of page, like the text of a card that is pictured in part.
+func (r row) isClipped(page Page) bool {
+	box := r.box()
+	tolerance := box.Height() / 2
+	isOnPage := box.Left > -tolerance && box.Right < page.Width+tolerance && box.centerY() > 0 && box.centerY() < page.Height
+	// A long line that the page cuts short is still body text.
+	isBodyText := box.Left > 0 && box.Left < page.Width/2 && box.Right < 1.2*page.Width && box.Top > 0 && box.Bottom < page.Height
+	return !isOnPage && !isBodyText
 }
 
 func (r row) box() Box { return r[0].Box.Union(r[len(r)-1].Box) }

@@ -4,6 +4,8 @@ import (
 	"math"
 	"slices"
 	"strings"
+	"unicode"
+	"unicode/utf8"
 
 	"github.com/clipperhouse/uax29/v2/sentences"
 
@@ -22,22 +24,43 @@ var abbreviations = []string{
 // token is a word of a paragraph. Its text includes the space that follows it.
 type token struct {
 	text string
-	box  Box
+	word Word
 	line *line
 }
 
 func tokenizeLines(lines []*line, words vocabulary) []token {
 	var tokens []token
+	isList := !slices.ContainsFunc(lines, func(current *line) bool { return !isListEntry(current.text) })
 	for lineIndex, current := range lines {
 		for wordIndex, word := range current.words {
 			text := word.Text + " "
 			if wordIndex == len(current.words)-1 && lineIndex < len(lines)-1 {
 				text = words.formatLineEnd(word.Text, lines[lineIndex+1].words[0].Text)
+				if isList {
+					text = word.Text + "; "
+				}
 			}
-			tokens = append(tokens, token{text: text, box: word.Box, line: current})
+			tokens = append(tokens, token{text: text, word: word, line: current})
 		}
 	}
 	return tokens
+}
+
+// isListEntry reports whether text is a line such as "Squid: 3" or "14 red cubes", which only the line break ends.
+func isListEntry(text string) bool {
+	first, _ := utf8.DecodeRuneInString(text)
+	return (unicode.IsUpper(first) || unicode.IsDigit(first)) && strings.ContainsAny(text, "0123456789:") && !endsWithAny(text, ".,:;!?-+")
+}
+
+// isAside reports whether most of tokens are in italics or in smaller type than the body.
+func isAside(tokens []token, bodyFont Font) bool {
+	count := 0
+	for _, current := range tokens {
+		if font := current.word.Font; font.IsItalic != bodyFont.IsItalic || font.Size < 0.87*bodyFont.Size {
+			count++
+		}
+	}
+	return 2*count > len(tokens)
 }
 
 func joinTokens(tokens []token) string {
@@ -88,7 +111,7 @@ func buildRects(tokens []token, pageNumber int, page Page) []passage.Rect {
 		}
 		if current.line.pageNumber == pageNumber {
 			box := current.line.box
-			box.Left, box.Right = tokens[start].box.Left, current.box.Right
+			box.Left, box.Right = tokens[start].word.Box.Left, current.word.Box.Right
 			rects = append(rects, toPageFractions(box, page))
 		}
 		start = index + 1
@@ -98,13 +121,12 @@ func buildRects(tokens []token, pageNumber int, page Page) []passage.Rect {
 
 func toPageFractions(box Box, page Page) passage.Rect {
 	padding := 0.08 * box.Height()
-	left, top := max(box.Left-padding, 0), max(box.Top-padding, 0)
-	right, bottom := min(box.Right+padding, page.Width), min(box.Bottom+padding, page.Height)
-	return passage.Rect{
-		X: roundFraction(left / page.Width), Y: roundFraction(top / page.Height),
-		Width: roundFraction((right - left) / page.Width), Height: roundFraction((bottom - top) / page.Height),
-	}
+	left, top := toFraction(box.Left-padding, page.Width), toFraction(box.Top-padding, page.Height)
+	right, bottom := toFraction(box.Right+padding, page.Width), toFraction(box.Bottom+padding, page.Height)
+	return passage.Rect{X: left, Y: top, Width: toFraction(right-left, 1), Height: toFraction(bottom-top, 1)}
 }
 
-// roundFraction keeps four decimals, which is finer than a pixel of the page image.
-func roundFraction(fraction float32) float32 { return float32(math.Round(float64(fraction)*1e4) / 1e4) }
+// toFraction returns part/whole between 0 and 1 with four decimals, which is finer than a pixel of the page image.
+func toFraction(part, whole float32) float32 {
+	return float32(math.Round(float64(min(max(part/whole, 0), 1))*1e4) / 1e4)
+}

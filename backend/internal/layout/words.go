@@ -21,8 +21,10 @@ const (
 var (
 	dingbatFontName = regexp.MustCompile(`(?i)dingbat|wingding|webding|ornament`)
 	ligatures       = strings.NewReplacer("ﬀ", "ff", "ﬁ", "fi", "ﬂ", "fl", "ﬃ", "ffi", "ﬄ", "ffl", "ﬅ", "st", "ﬆ", "st")
-	// ligatureSuffixes are the letter groups after which some producers write a space of no width.
-	ligatureSuffixes = []string{"fi", "fl", "ff", "ft", "Th", "tt", "ti"}
+	// ligatureEnd matches a word fragment that ends in a ligature.
+	ligatureEnd = regexp.MustCompile(`(f[il]|[^oO]ff|Th)$`)
+	// numberBeforeNoun matches where a narrow space was lost, as in "1Punkt".
+	numberBeforeNoun = regexp.MustCompile(`^(\d+)(\p{Lu}\p{Ll}{2})`)
 )
 
 // cleanWords returns the legible words of page with normalized text. An icon glyph becomes a bullet.
@@ -32,7 +34,7 @@ func cleanWords(page Page, bodyFont Font) []Word {
 	var fontName string
 	var isDingbat bool
 	for _, word := range page.Words {
-		if !isLegible(word, page, bodyFont) {
+		if !isLegible(word, bodyFont) {
 			continue
 		}
 		if word.Font.Name != fontName {
@@ -54,10 +56,8 @@ func cleanWords(page Page, bodyFont Font) []Word {
 	return words
 }
 
-func isLegible(word Word, page Page, bodyFont Font) bool {
-	x, y := word.Box.centerX(), word.Box.centerY()
-	isOnPage := x > 0 && x < page.Width && y > 0 && y < page.Height
-	return isOnPage && !word.IsRotated && word.Font.Size >= min(minLegibleFontSize, 0.6*bodyFont.Size)
+func isLegible(word Word, bodyFont Font) bool {
+	return !word.IsRotated && word.Font.Size >= max(min(minLegibleFontSize, 0.6*bodyFont.Size), 1) && word.Box.Width() >= 0
 }
 
 func normalizeText(text string, isDingbat bool) string {
@@ -67,7 +67,7 @@ func normalizeText(text string, isDingbat bool) string {
 	hasIcon := false
 	text = strings.Map(func(character rune) rune {
 		switch {
-		case isIcon(character) || isDingbat && !strings.ContainsRune(".,:;)", character):
+		case isIcon(character) || isDingbat && !strings.ContainsRune(".,:;)”", character):
 			hasIcon = true
 			return -1
 		case !unicode.IsGraphic(character):
@@ -78,6 +78,9 @@ func normalizeText(text string, isDingbat bool) string {
 	}, text)
 	if hasIcon && text == "" {
 		return bullet
+	}
+	if text != "" && unicode.IsDigit(rune(text[0])) {
+		text = numberBeforeNoun.ReplaceAllString(text, "$1 $2")
 	}
 	return norm.NFC.String(ligatures.Replace(text))
 }
@@ -104,7 +107,6 @@ func continuesWord(previous, next Word) bool {
 	if strings.Trim(next.Text, ".,)") == "" {
 		return gap < maxIconWidth
 	}
-	return gap < 0.08 && slices.ContainsFunc(ligatureSuffixes, func(suffix string) bool {
-		return strings.HasSuffix(previous.Text, suffix)
-	})
+	// Some producers write a space of no width after a ligature and before a hyphen.
+	return gap < 0.08 && (next.Text == "-" || startsWithLowercase(next.Text) && ligatureEnd.MatchString(previous.Text))
 }

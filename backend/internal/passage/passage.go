@@ -53,6 +53,8 @@ type Sentence struct {
 	Text string `json:"text"`
 	// Rects has one rectangle for each line that the sentence occupies on its passage's page.
 	Rects []Rect `json:"rects"`
+	// IsAside is true for text in italics or smaller than the body, as examples, notes and story text usually are.
+	IsAside bool `json:"isAside,omitempty"`
 }
 
 // Rect is a rectangle in fractions of the rendered page, from its top left corner.

@@ -6,12 +6,14 @@ import (
 	"regexp"
 
 	"github.com/klippa-app/go-pdfium/requests"
+	"github.com/klippa-app/go-pdfium/structs"
 
 	"quibble/backend/internal/layout"
 )
 
 var (
-	boldFontName = regexp.MustCompile(`(?i:bold|black|heavy|demi)|-Bd|[a-z]BI?$`)
+	boldFontName   = regexp.MustCompile(`(?i:bold|bld|black|heavy|demi)|-Bd|[a-z]BI?$`)
+	italicFontName = regexp.MustCompile(`(?i:italic|oblique|kursiv)|[a-z-]It$`)
 	// subsetTag is the prefix that tells the embedded subsets of one font apart.
 	subsetTag = regexp.MustCompile(`^[A-Z]{6}\+`)
 )
@@ -32,6 +34,19 @@ func (s textStyle) buildWord(text string, fontBox layout.Box) layout.Word {
 		word.Box = layout.NewTextBox(fontBox.Left, fontBox.Right, s.baseline, s.font.Size)
 	}
 	return word
+}
+
+// buildFont applies the text matrix, which scales nominalSize and can slant an upright font into an italic one.
+func buildFont(name string, nominalSize float64, matrix structs.FPDF_FS_MATRIX) layout.Font {
+	const minItalicSlant = 0.1
+	area := math.Abs(float64(matrix.A*matrix.D - matrix.B*matrix.C))
+	shear := math.Abs(float64(matrix.A*matrix.C + matrix.B*matrix.D))
+	return layout.Font{
+		Name:     subsetTag.ReplaceAllString(name, ""),
+		Size:     float32(math.Abs(nominalSize) * area / math.Hypot(float64(matrix.A), float64(matrix.B))),
+		IsBold:   boldFontName.MatchString(name),
+		IsItalic: italicFontName.MatchString(name) || shear > minItalicSlant*area,
+	}
 }
 
 // updateStyle sets r.style to that of the character at index, whose word occupies fontBox.
@@ -56,13 +71,9 @@ func (r *textReader) updateStyle(index int, fontBox layout.Box) error {
 	r.style = textStyle{
 		rawFontName: fontName,
 		fontBox:     fontBox,
-		font: layout.Font{
-			Name:   subsetTag.ReplaceAllString(fontName, ""),
-			Size:   float32(math.Abs(size.FontSize) * math.Hypot(float64(matrix.C), float64(matrix.D))),
-			IsBold: boldFontName.MatchString(fontName),
-		},
-		baseline:  r.transform.origin.y + r.transform.mapVector(float32(origin.X), float32(origin.Y)).y,
-		isRotated: direction.x < max(direction.y, -direction.y),
+		font:        buildFont(fontName, size.FontSize, matrix),
+		baseline:    r.transform.origin.y + r.transform.mapVector(float32(origin.X), float32(origin.Y)).y,
+		isRotated:   direction.x < max(direction.y, -direction.y),
 	}
 	return nil
 }

@@ -2,6 +2,7 @@ package pdf
 
 import (
 	"fmt"
+	"slices"
 	"unicode"
 	"unicode/utf16"
 
@@ -137,12 +138,22 @@ func areAdjacent(first, last layout.Box, betweenCount int) bool {
 }
 
 func (r *textReader) appendMeasuredWord(start, end int, fontBox layout.Box) error {
-	// The middle character avoids a drop cap and trailing punctuation, which often have another font.
-	if err := r.updateStyle((start+end-1)/2, fontBox); err != nil {
+	if err := r.updateStyle(r.selectStyleIndex(start, end), fontBox); err != nil {
 		return err
 	}
 	r.words = append(r.words, r.style.buildWord(string(utf16.Decode(r.codeUnits[start:end])), fontBox))
 	return nil
+}
+
+// selectStyleIndex returns the character that stands for the font of a word. That is its first lowercase
+// letter, since a drop cap, the initial of small capitals and punctuation often have another font.
+func (r *textReader) selectStyleIndex(start, end int) int {
+	for _, isPreferred := range []func(rune) bool{unicode.IsLower, unicode.IsLetter} {
+		if offset := slices.IndexFunc(r.codeUnits[start:end], func(codeUnit uint16) bool { return isPreferred(rune(codeUnit)) }); offset >= 0 {
+			return start + offset
+		}
+	}
+	return start
 }
 
 func (r *textReader) readBox(index int) (layout.Box, error) {
