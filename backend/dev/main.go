@@ -3,6 +3,7 @@ package main
 
 import (
 	"context"
+	"flag"
 	"fmt"
 	"log/slog"
 	"os"
@@ -32,7 +33,10 @@ type devSettings struct {
 	RedisURL    string `env:"REDIS_URL" envDefault:"redis://127.0.0.1:6379"`
 }
 
+var usesModel = flag.Bool("model", false, "answer and translate through the stand-in model server")
+
 func main() {
+	flag.Parse()
 	// go-redis would print each failed dial besides returning the error.
 	redislogging.Disable()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
@@ -65,12 +69,19 @@ func runDevServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	var model config.Model
+	if *usesModel {
+		model = startModelServer(ctx)
+	}
+	logger := logging.NewLogger(slog.NewTextHandler(os.Stdout, nil))
 	server := app.New(app.Dependencies{
 		Stores:         stores,
-		Logger:         logging.NewLogger(slog.NewTextHandler(os.Stdout, nil)),
+		Logger:         logger,
 		Now:            time.Now,
 		Limiter:        ratelimit.NewLimiter(stores.Redis, rateLimitMultiplier),
 		SessionSecret:  "development",
+		Generator:      app.NewGenerator(model, logger),
+		Translator:     app.NewTranslator(model),
 		BGG:            site.NewClient(),
 		PDFEngine:      pdfEngine,
 		DownloadPolicy: newDownloadPolicy(listener),

@@ -49,13 +49,16 @@ func runServer(ctx context.Context) error {
 	pdfEngine := pdf.NewEngine(pdf.Options{})
 	defer pdfEngine.Close()
 
+	logger := logging.NewLogger(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
 	limiter := ratelimit.NewLimiter(stores.Redis, 1)
 	server := app.New(app.Dependencies{
 		Stores:         stores,
-		Logger:         logging.NewLogger(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
+		Logger:         logger,
 		Now:            time.Now,
 		Limiter:        limiter,
 		SessionSecret:  settings.SessionSecret,
+		Generator:      app.NewGenerator(settings.Model, logger),
+		Translator:     app.NewTranslator(settings.Model),
 		BGG:            newBGGClient(settings.BGGToken, limiter),
 		PDFEngine:      pdfEngine,
 		DownloadPolicy: download.IsPublicAddress,

@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"quibble/backend/internal/answer"
 	"quibble/backend/internal/app"
 	"quibble/backend/internal/httpapi"
 	"quibble/backend/internal/pdf/pdftest"
@@ -80,6 +81,7 @@ func newDependencies(tb testing.TB, clock *testsupport.Clock) app.Dependencies {
 		Now:            clock.Now,
 		Limiter:        ratelimit.NewLimiter(redis, 1),
 		SessionSecret:  "session secret of the API tests",
+		Generator:      answer.ExtractiveGenerator{},
 		PDFEngine:      pdftest.Engine,
 		DownloadPolicy: func(netip.AddrPort) bool { return false },
 	}

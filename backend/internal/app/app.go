@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"quibble/backend/internal/account"
+	"quibble/backend/internal/answer"
 	"quibble/backend/internal/bgg"
 	"quibble/backend/internal/catalog"
 	"quibble/backend/internal/download"
@@ -15,6 +16,7 @@ import (
 	"quibble/backend/internal/jobs"
 	"quibble/backend/internal/ocr"
 	"quibble/backend/internal/pdf"
+	"quibble/backend/internal/question"
 	"quibble/backend/internal/ratelimit"
 	"quibble/backend/internal/rulebook"
 )
@@ -26,6 +28,9 @@ type Dependencies struct {
 	Now           func() time.Time
 	Limiter       *ratelimit.Limiter
 	SessionSecret string
+	Generator     answer.Generator
+	// Translator is nil on a server without a language model.
+	Translator catalog.Translator
 	// BGG is nil on a server that does not contact BoardGameGeek.
 	BGG       *bgg.Client
 	PDFEngine *pdf.Engine
@@ -51,10 +56,15 @@ func New(deps Dependencies) *App {
 	a.Accounts = account.NewService(deps.DB, deps.Limiter, deps.SessionSecret, deps.Now)
 	a.Catalog = catalog.NewService(catalog.Options{
 		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Logger: deps.Logger, Now: deps.Now, BGG: deps.BGG,
+		Translator: deps.Translator, CountUsersByGame: a.countUsersByGame,
 	})
 	a.Rulebooks = rulebook.NewService(rulebook.Dependencies{
 		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
 		PDFEngine: deps.PDFEngine, Recognizer: ocr.NewTesseract(), Downloader: download.NewClient(deps.DownloadPolicy),
+	})
+	a.Questions = question.NewService(question.Dependencies{
+		DB: deps.DB, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
+		Library: a.Rulebooks, Generator: deps.Generator, GetGameName: a.getGameName,
 	})
 
 	return a

@@ -30,6 +30,7 @@ type Stores struct {
 // Server holds the settings of `quibble serve`.
 type Server struct {
 	Stores         Stores
+	Model          Model
 	Port           uint16     `env:"PORT" envDefault:"8080"`
 	SessionSecret  string     `env:"SESSION_SECRET,notEmpty"`
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
@@ -49,6 +50,9 @@ func LoadServer() (Server, error) {
 		return Server{}, err
 	}
 	if err := validateSecret("SESSION_SECRET", settings.SessionSecret); err != nil {
+		return Server{}, err
+	}
+	if err := settings.Model.Validate(); err != nil {
 		return Server{}, err
 	}
 	return settings, nil

@@ -5,6 +5,7 @@ import (
 
 	"quibble/backend/internal/account"
 	"quibble/backend/internal/catalog"
+	"quibble/backend/internal/question"
 	"quibble/backend/internal/rulebook"
 )
 
@@ -15,5 +16,6 @@ type Services struct {
 
 	Accounts  *account.Service
 	Catalog   *catalog.Service
+	Questions *question.Service
 	Rulebooks *rulebook.Service
 }
