@@ -19,7 +19,8 @@ import (
 const Version = 1
 
 const (
-	targetLUFS = -18
+	// targetLUFS leaves room for the peaks of plucked notes.
+	targetLUFS = -20
 	// significantBits puts the quantisation noise 65 dB below the music.
 	significantBits = 14
 	// rumbleCutoffHz removes energy that uses headroom and that no small speaker reproduces.

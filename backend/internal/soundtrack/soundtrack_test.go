@@ -28,6 +28,16 @@ func composeExcerpt(t *testing.T, mood compose.Mood, seconds float64) Track {
 	return track
 }
 
+func measureInKeyEnergy(loop audio.Loop, key compose.Key) float64 {
+	var fraction float64
+	for pitch, energy := range audiotest.MeasurePitchEnergy(loop) {
+		if key.ContainsPitch(pitch) {
+			fraction += energy
+		}
+	}
+	return fraction
+}
+
 func TestEveryMood(t *testing.T) {
 	for _, mood := range compose.Moods {
 		track := composeExcerpt(t, mood, 4)
@@ -46,13 +56,7 @@ func TestEveryMood(t *testing.T) {
 			assert.InDelta(t, 0.55, audiotest.MeasureCorrelation(loop), 0.4)
 		})
 		t.Run(string(mood)+" has its energy on the pitches of its key", func(t *testing.T) {
-			var inKeyEnergy float64
-			for pitch, energy := range audiotest.MeasurePitchEnergy(loop) {
-				if track.score.Key.ContainsPitch(pitch) {
-					inKeyEnergy += energy
-				}
-			}
-			assert.Greater(t, inKeyEnergy, 0.9)
+			assert.Greater(t, measureInKeyEnergy(loop, track.score.Key), 0.9)
 		})
 	}
 }

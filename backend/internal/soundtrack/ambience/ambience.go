@@ -28,7 +28,7 @@ const (
 const (
 	loopSeconds = 24
 	// targetLUFS keeps an ambience at full volume below the music.
-	targetLUFS = -25
+	targetLUFS = -26
 	// significantBits is sufficient because noise masks its own quantisation error.
 	significantBits = 12
 )
