@@ -280,6 +280,59 @@ paths:
   # Community account
 
   # Music
+  /games/{gameId}/soundtrack:
+    post:
+      operationId: requestSoundtrack
+      tags: [music]
+      summary: Get a game's soundtrack in one mood, and start rendering it if it is not stored
+      description: |
+        Repeat the request until `status` is `ready`; the ambience can be played at once.
+        Fails with 403 `proRequired` when a free user requests a mood other than `original`,
+        and with 429 when the caller has requested too many new tracks.
+      parameters:
+        - $ref: '#/components/parameters/GameId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SoundtrackRequest' }
+      responses:
+        '200':
+          description: The soundtrack
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Soundtrack' }
+        default: { $ref: '#/components/responses/Error' }
+  /music/tracks/{trackId}/audio.flac:
+    get:
+      operationId: getTrackAudio
+      tags: [music]
+      summary: Get the audio at a soundtrack's `trackUrl`
+      description: After 403 `invalidSignature` or 404, request the soundtrack again.
+      security: []
+      x-timeout-seconds: 600
+      parameters:
+        - { name: trackId, in: path, required: true, schema: { type: string, pattern: '^[0-9a-f]{32}$' } }
+        - { name: expires, in: query, required: true, schema: { type: integer, format: int64 } }
+        - { name: signature, in: query, required: true, schema: { type: string, maxLength: 64 } }
+      responses:
+        '200': { $ref: '#/components/responses/Audio' }
+        '206': { $ref: '#/components/responses/Audio' }
+        default: { $ref: '#/components/responses/Error' }
+  /music/ambiences/{name}/audio.flac:
+    get:
+      operationId: getAmbienceAudio
+      tags: [music]
+      summary: Get the audio at an ambience's `url`
+      security: []
+      x-timeout-seconds: 120
+      parameters:
+        - { name: name, in: path, required: true, schema: { $ref: '#/components/schemas/AmbienceName' } }
+        - { name: version, in: query, description: Distinguishes cached copies, schema: { type: integer } }
+      responses:
+        '200': { $ref: '#/components/responses/Audio' }
+        '206': { $ref: '#/components/responses/Audio' }
+        default: { $ref: '#/components/responses/Error' }
 
   # Subscription
 
@@ -294,6 +347,11 @@ components:
       { name: rulebookId, in: path, required: true, schema: { type: string, format: uuid } }
 
   responses:
+    Audio:
+      description: A seamless loop, or the requested range of it
+      content:
+        audio/flac:
+          schema: { type: string, format: binary }
     Error:
       description: The request failed
       content:
@@ -578,5 +636,38 @@ components:
     # Community account
 
     # Music
+    Mood:
+      type: string
+      enum: [original, calm, tense, epic, whimsical]
+    SoundtrackRequest:
+      type: object
+      required: [mood]
+      properties:
+        mood: { $ref: '#/components/schemas/Mood' }
+        gameName:
+          type: string
+          maxLength: 500
+          description: Determines the theme of a game that is not in the catalogue
+    Soundtrack:
+      type: object
+      required: [id, title, durationSeconds, status, ambience]
+      properties:
+        id: { type: string, description: 'Changes whenever the audio does, so it is a cache key' }
+        title: { type: string }
+        durationSeconds: { type: number, format: double }
+        status: { type: string, enum: [rendering, ready] }
+        trackUrl: { type: string, description: A signed path on this server that expires. Present when ready }
+        byteCount: { type: integer, format: int64, description: Present when ready }
+        ambience: { $ref: '#/components/schemas/Ambience' }
+    AmbienceName:
+      type: string
+      enum: [fireside, forest, rain, sea, space, tavern, wind]
+    Ambience:
+      type: object
+      required: [id, name, url]
+      properties:
+        id: { type: string, description: 'Changes whenever the audio does, so it is a cache key' }
+        name: { $ref: '#/components/schemas/AmbienceName' }
+        url: { type: string, description: A path on this server }
 
     # Subscription

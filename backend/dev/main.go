@@ -19,12 +19,15 @@ import (
 	"quibble/backend/internal/config"
 	"quibble/backend/internal/httpapi"
 	"quibble/backend/internal/logging"
+	"quibble/backend/internal/music"
 	"quibble/backend/internal/pdf"
 	"quibble/backend/internal/ratelimit"
 )
 
 // rateLimitMultiplier lets browser tests create many users from one address.
 const rateLimitMultiplier = 1000
+
+const musicStorageMB = 200
 
 type devSettings struct {
 	Port uint16 `env:"PORT" envDefault:"8080"`
@@ -82,12 +85,14 @@ func runDevServer(ctx context.Context) error {
 		SessionSecret:  "development",
 		Generator:      app.NewGenerator(model, logger),
 		Translator:     app.NewTranslator(model),
+		Music:          music.NewSettings(musicStorageMB),
 		BGG:            site.NewClient(),
 		PDFEngine:      pdfEngine,
 		DownloadPolicy: newDownloadPolicy(listener),
 	})
 	server.AddStartupTask(func(ctx context.Context) error { return seedCatalog(ctx, stores.DB, server.Catalog, site) })
 	server.AddStartupTask(server.Rulebooks.SeedStarterLibrary)
+	go music.PreloadAmbiences()
 	return server.Serve(ctx, listener, httpapi.Options{
 		ExtendRouter: func(router *gin.Engine) {
 			addDevRoutes(router, server)

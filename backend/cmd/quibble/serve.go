@@ -14,6 +14,7 @@ import (
 	"quibble/backend/internal/download"
 	"quibble/backend/internal/httpapi"
 	"quibble/backend/internal/logging"
+	"quibble/backend/internal/music"
 	"quibble/backend/internal/pdf"
 	"quibble/backend/internal/ratelimit"
 	"quibble/backend/internal/starter"
@@ -59,11 +60,13 @@ func runServer(ctx context.Context) error {
 		SessionSecret:  settings.SessionSecret,
 		Generator:      app.NewGenerator(settings.Model, logger),
 		Translator:     app.NewTranslator(settings.Model),
+		Music:          music.NewSettings(settings.MusicStorageMB),
 		BGG:            newBGGClient(settings.BGGToken, limiter),
 		PDFEngine:      pdfEngine,
 		DownloadPolicy: download.IsPublicAddress,
 	})
 	server.AddStartupTask(func(ctx context.Context) error { return server.Catalog.SeedCatalog(ctx, starter.Games()) })
 	server.AddStartupTask(server.Rulebooks.SeedStarterLibrary)
+	go music.PreloadAmbiences()
 	return server.Serve(ctx, listener, httpapi.Options{TrustedProxies: settings.TrustedProxies})
 }

@@ -14,6 +14,7 @@ import (
 	"quibble/backend/internal/download"
 	"quibble/backend/internal/httpapi"
 	"quibble/backend/internal/jobs"
+	"quibble/backend/internal/music"
 	"quibble/backend/internal/ocr"
 	"quibble/backend/internal/pdf"
 	"quibble/backend/internal/question"
@@ -31,6 +32,7 @@ type Dependencies struct {
 	Generator     answer.Generator
 	// Translator is nil on a server without a language model.
 	Translator catalog.Translator
+	Music      music.Settings
 	// BGG is nil on a server that does not contact BoardGameGeek.
 	BGG       *bgg.Client
 	PDFEngine *pdf.Engine
@@ -65,6 +67,10 @@ func New(deps Dependencies) *App {
 	a.Questions = question.NewService(question.Dependencies{
 		DB: deps.DB, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
 		Library: a.Rulebooks, Generator: deps.Generator, GetGameName: a.getGameName,
+	})
+	a.Music = music.NewService(music.Options{
+		Settings: deps.Music, DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Limiter: deps.Limiter, Now: deps.Now,
+		Secret: deps.SessionSecret, GetGame: a.Catalog.GetGame,
 	})
 
 	return a

@@ -36,6 +36,7 @@ type Server struct {
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	BGGToken       string     `env:"BGG_TOKEN"`
+	MusicStorageMB uint32     `env:"MUSIC_STORAGE_MB" envDefault:"2000"`
 }
 
 // Load reads one group of settings. Its error names every variable that is missing.

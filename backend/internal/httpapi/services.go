@@ -5,6 +5,7 @@ import (
 
 	"quibble/backend/internal/account"
 	"quibble/backend/internal/catalog"
+	"quibble/backend/internal/music"
 	"quibble/backend/internal/question"
 	"quibble/backend/internal/rulebook"
 )
@@ -18,4 +19,5 @@ type Services struct {
 	Catalog   *catalog.Service
 	Questions *question.Service
 	Rulebooks *rulebook.Service
+	Music     *music.Service
 }

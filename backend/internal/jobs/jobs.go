@@ -17,7 +17,7 @@ import (
 
 const defaultTimeout = time.Minute
 
-// Priority selects a pool of workers. Each priority has its own, so neither can starve the other.
+// Priority selects a pool of workers. Each priority has its own, so none can starve another.
 type Priority string
 
 const (
@@ -25,6 +25,8 @@ const (
 	Interactive Priority = "interactive"
 	// Background is for work that is done ahead of need.
 	Background Priority = "background"
+	// Compute is for work that a user is waiting for and that occupies a core for seconds.
+	Compute Priority = "compute"
 )
 
 // Type describes a kind of job. Payload is its argument, and is stored as JSON.
