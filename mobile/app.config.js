@@ -34,6 +34,8 @@ module.exports = ({ projectRoot }) => {
     },
     plugins: [
       ['expo-router', { sitemap: false }],
+      // Soundtracks are FLAC, which Android decodes from API level 27.
+      ['expo-build-properties', { android: { minSdkVersion: 27 } }],
       'expo-sqlite',
       ['expo-localization', { supportedLocales: ['en', 'de', 'fr', 'es'] }],
       [
