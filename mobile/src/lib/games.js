@@ -1,3 +1,4 @@
+import { PLAYER_COLORS, PLAYER_PATTERNS } from './playerStyles.js';
 import { hashText } from './text.js';
 
 export const CUSTOM_GAME_ID_PREFIX = 'custom-';
@@ -43,3 +44,13 @@ export const getGameWebUrl = (gameId) => `${BOARD_GAME_GEEK_URL}/boardgame/${gam
 
 /** Returns the `files` path for the box art at `artUrl`. The URL changes with the art's version. */
 export const getArtFilePath = (gameId, artUrl) => `art/${gameId}-${hashText(artUrl)}.jpg`;
+
+/** Returns the colour and pattern of the cover that stands for a game's missing box art. */
+export function getGeneratedCoverStyle(gameId) {
+  const hash = hashText(gameId);
+  const patternIndex = Math.floor(hash / PLAYER_COLORS.length) % PLAYER_PATTERNS.length;
+  return {
+    color: PLAYER_COLORS[hash % PLAYER_COLORS.length],
+    pattern: PLAYER_PATTERNS[patternIndex],
+  };
+}

@@ -1,5 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { findGame, listRecentGames, saveRecentGame, searchStoredGames } from '../db/games.js';
+import {
+  findGame,
+  listRecentGames,
+  saveGameSummaries,
+  saveRecentGame,
+  searchStoredGames,
+} from '../db/games.js';
 import { mergeGameLists } from '../lib/games.js';
 import { normalizeSearchText } from '../lib/text.js';
 import { useLocalMutation, useLocalQuery } from './queries.js';
@@ -14,7 +20,8 @@ const MAX_REFRESH_POLL_COUNT = 15;
 
 /** A `refetchInterval` that polls while the server is fetching more from BoardGameGeek. */
 export function getRefreshPollInterval({ state }) {
-  const shouldPoll = state.data?.isRefreshing && state.dataUpdateCount < MAX_REFRESH_POLL_COUNT;
+  const requestCount = state.dataUpdateCount + state.errorUpdateCount;
+  const shouldPoll = state.data?.isRefreshing && requestCount < MAX_REFRESH_POLL_COUNT;
   return shouldPoll ? REFRESH_POLL_INTERVAL_MS : false;
 }
 
@@ -72,3 +79,7 @@ export function useSaveRecentGame() {
   const { clock } = useServices();
   return useLocalMutation((connection, game) => saveRecentGame(connection, game, clock.now()));
 }
+
+/** Returns a mutation that stores a game from a list. */
+export const useSaveGameSummary = () =>
+  useLocalMutation((connection, game) => saveGameSummaries(connection, [game]));

@@ -1,9 +1,10 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PLAYER_COLORS, PLAYER_PATTERNS } from '../../lib/playerStyles.js';
-import { getInitials, hashText } from '../../lib/text.js';
-import { useRuntime } from '../../state/runtime.js';
+import { getGeneratedCoverStyle } from '../../lib/games.js';
+import { getInitials } from '../../lib/text.js';
+import { useGameArtUri } from '../../state/gameDetails.js';
+import { useIsOnline } from '../../state/queries.js';
 import { radii, useTheme } from '../../theme/index.js';
 import { PatternFill } from '../ui/PatternFill.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -12,12 +13,10 @@ const MAX_THUMBNAIL_SIZE = 96;
 
 function GeneratedCover({ game, size }) {
   const { colors } = useTheme();
-  const hash = hashText(game.id);
-  const backgroundColor = PLAYER_COLORS[hash % PLAYER_COLORS.length];
-  const patternIndex = Math.floor(hash / PLAYER_COLORS.length) % PLAYER_PATTERNS.length;
+  const { color, pattern } = getGeneratedCoverStyle(game.id);
   return (
-    <View style={[styles.generated, { backgroundColor }]}>
-      <PatternFill pattern={PLAYER_PATTERNS[patternIndex]} color={colors.textOnPlayer} />
+    <View style={[styles.generated, { backgroundColor: color }]}>
+      <PatternFill pattern={pattern} color={colors.textOnPlayer} />
       <Text
         variant="numeral"
         color="textOnPlayer"
@@ -32,18 +31,19 @@ function GeneratedCover({ game, size }) {
 
 /** A game's box art, or a cover generated from its id and name when the art is unavailable. */
 export function GameCover({ game, size = 52, radius = radii.thumbnail, style }) {
-  const { api } = useRuntime();
-  const [failedPath, setFailedPath] = useState(null);
-  const artPath = size > MAX_THUMBNAIL_SIZE ? game.imageUrl : game.thumbnailUrl;
+  const uri = useGameArtUri(game.id, size > MAX_THUMBNAIL_SIZE ? game.imageUrl : game.thumbnailUrl);
+  // Art that failed to load is tried again when the connection changes.
+  const attemptKey = `${uri} ${useIsOnline()}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState(null);
   const frame = { width: size, height: size, borderRadius: radius };
   return (
     <View aria-hidden style={[styles.cover, frame, style]}>
-      {artPath && artPath !== failedPath ? (
+      {uri && attemptKey !== failedAttemptKey ? (
         <Image
-          source={api.resolveUrl(artPath)}
+          source={uri}
           recyclingKey={game.id}
           cachePolicy="memory-disk"
-          onError={() => setFailedPath(artPath)}
+          onError={() => setFailedAttemptKey(attemptKey)}
           style={[styles.art, { backgroundColor: game.themeColor || undefined }]}
         />
       ) : (
