@@ -1,0 +1,50 @@
+import { useMutation } from '@tanstack/react-query';
+import { readMergedWishlistItem, replaceGame } from '../db/replaceGame.js';
+import { getRulebookPreferencesStore } from './rulebooks/preferences.js';
+import { refreshRulebooks } from './rulebooks/rulebookList.js';
+import { useRuntime } from './runtime.js';
+
+async function moveRulebooks({ api }, sourceId, targetId) {
+  const { items } = await api.listRulebooks({ path: { gameId: sourceId } });
+  for (const rulebook of items.filter(({ origin }) => origin === 'player')) {
+    await api.updateRulebook({ path: { rulebookId: rulebook.id }, body: { gameId: targetId } });
+  }
+}
+
+function moveRulebookPreferences(runtime, sourceId, targetId) {
+  getRulebookPreferencesStore(runtime).setState(({ excludedIdsByGame, savedRulebooks }) => {
+    const { [sourceId]: sourceIds = [], [targetId]: targetIds = [], ...others } = excludedIdsByGame;
+    return {
+      excludedIdsByGame: { ...others, [targetId]: [...targetIds, ...sourceIds] },
+      savedRulebooks: savedRulebooks.map((rulebook) =>
+        rulebook.gameId === sourceId ? { ...rulebook, gameId: targetId } : rulebook,
+      ),
+    };
+  });
+}
+
+/**
+ * Replaces the game `sourceId`, which was added by name, with the catalogue's `targetGame`. The
+ * rulebooks move first: after a failure the source game still exists, and a retry moves the rest.
+ */
+export async function matchGame(runtime, { sourceId, targetGame }) {
+  const { database, services } = runtime;
+  // Notes that cannot be merged are refused before anything has moved.
+  await database.read((connection) => readMergedWishlistItem(connection, sourceId, targetGame.id));
+  await moveRulebooks(runtime, sourceId, targetGame.id);
+  await database.write((connection) =>
+    replaceGame(connection, { sourceId, targetGame, now: services.clock.now() }),
+  );
+  moveRulebookPreferences(runtime, sourceId, targetGame.id);
+  refreshRulebooks(runtime, targetGame.id);
+}
+
+/** Returns a mutation of the target game. `onMatched(targetGame)` runs even after an unmount. */
+export function useMatchGame(sourceId, onMatched) {
+  const runtime = useRuntime();
+  return useMutation({
+    mutationFn: (targetGame) => matchGame(runtime, { sourceId, targetGame }),
+    onSuccess: (_result, targetGame) => onMatched(targetGame),
+    meta: { isErrorHandled: true },
+  });
+}
