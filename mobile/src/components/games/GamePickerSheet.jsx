@@ -1,17 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { describeError } from '../../i18n/describeError.js';
-import { buildCustomGame } from '../../lib/games.js';
 import { useGameChoices, useSaveRecentGame } from '../../state/games.js';
-import { useServices } from '../../state/runtime.js';
 import { spacing } from '../../theme/index.js';
-import { ListRow } from '../ui/ListRow.jsx';
 import { ListSkeleton } from '../ui/ListSkeleton.jsx';
-import { Notice } from '../ui/Notice.jsx';
+import { QueryNotice } from '../ui/QueryNotice.jsx';
 import { SearchField } from '../ui/SearchField.jsx';
 import { Sheet } from '../ui/Sheet.jsx';
 import { Text } from '../ui/Text.jsx';
+import { AddByNameRow } from './AddByNameRow.jsx';
 import { GameRow } from './GameRow.jsx';
 
 function GameGroup({ title, games, onSelect }) {
@@ -28,34 +25,8 @@ function GameGroup({ title, games, onSelect }) {
   );
 }
 
-function CatalogNotice({ query }) {
-  const { t } = useTranslation();
-  if (query.isPaused) {
-    return (
-      <Notice
-        icon="cloud-offline-outline"
-        title={t('common.offline.title')}
-        message={t('games.picker.offline')}
-        style={styles.spaced}
-      />
-    );
-  }
-  if (!query.isError) return null;
-  return (
-    <Notice
-      icon="alert-circle-outline"
-      tone="danger"
-      title={t('games.picker.searchFailed')}
-      message={describeError(t, query.error)}
-      action={{ label: t('common.retry'), onPress: () => query.refetch() }}
-      style={styles.spaced}
-    />
-  );
-}
-
 function GamePicker({ onSelect }) {
   const { t } = useTranslation();
-  const { createUuid } = useServices();
   const [text, setText] = useState('');
   const name = text.trim();
   const { recentGames, otherGames, catalogQuery, isSearching, canAddByName } = useGameChoices(name);
@@ -69,7 +40,11 @@ function GamePicker({ onSelect }) {
         style={styles.search}
       />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.results}>
-        <CatalogNotice query={catalogQuery} />
+        <QueryNotice
+          query={catalogQuery}
+          offlineMessage={t('games.picker.offline')}
+          style={styles.spaced}
+        />
         <GameGroup title={t('games.picker.recent')} games={recentGames} onSelect={onSelect} />
         <GameGroup
           title={name ? t('games.picker.results') : t('games.picker.suggested')}
@@ -79,15 +54,7 @@ function GamePicker({ onSelect }) {
         {isSearching && otherGames.length === 0 && (
           <ListSkeleton rowCount={2} style={styles.skeleton} />
         )}
-        {canAddByName && (
-          <ListRow
-            icon="add-circle-outline"
-            title={t('games.picker.addByName', { name })}
-            subtitle={t('games.picker.addByNameHint')}
-            trailing={null}
-            onPress={() => onSelect(buildCustomGame({ uuid: createUuid(), name }))}
-          />
-        )}
+        {canAddByName && <AddByNameRow name={name} onAdd={onSelect} />}
       </ScrollView>
     </>
   );

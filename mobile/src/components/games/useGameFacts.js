@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../i18n/useFormatters.js';
 
+const ONE_DECIMAL = { minimumFractionDigits: 1, maximumFractionDigits: 1 };
+
 /** Returns a game's facts as text. A fact that the catalogue lacks is null. */
-export function useGameFacts({ minPlayers, maxPlayers, playingTimeMin, year, isExpansion }) {
+export function useGameFacts(game) {
+  const { minPlayers, maxPlayers, playingTimeMin, minAge, year, rating, complexity } = game;
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { formatDuration, formatNumber } = useFormatters();
   const playerCount =
     maxPlayers > minPlayers
       ? t('games.playerRange', { min: minPlayers, max: maxPlayers })
@@ -12,7 +15,10 @@ export function useGameFacts({ minPlayers, maxPlayers, playingTimeMin, year, isE
   return {
     playerCount: minPlayers ? playerCount : null,
     playingTime: playingTimeMin ? formatDuration(playingTimeMin) : null,
+    minAge: minAge ? t('games.minAge', { age: minAge }) : null,
     year: year > 0 ? String(year) : null,
-    kind: isExpansion ? t('games.expansion') : null,
+    kind: game.isExpansion ? t('games.expansion') : null,
+    rating: rating ? formatNumber(rating, ONE_DECIMAL) : null,
+    complexity: complexity ? formatNumber(complexity, ONE_DECIMAL) : null,
   };
 }

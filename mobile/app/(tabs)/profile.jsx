@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { CollectionCard } from '../../src/components/profile/CollectionCard.jsx';
+import { RowCard } from '../../src/components/profile/RowCard.jsx';
+import { WishlistCard } from '../../src/components/profile/WishlistCard.jsx';
+import { IconButton } from '../../src/components/ui/IconButton.jsx';
+import { ListRow } from '../../src/components/ui/ListRow.jsx';
+import { Screen } from '../../src/components/ui/Screen.jsx';
+import { ScreenHeader } from '../../src/components/ui/ScreenHeader.jsx';
+import { ScrollBody } from '../../src/components/ui/ScrollBody.jsx';
+
+export default function ProfileScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen isTab>
+      <ScreenHeader isTab title={t('common.tabs.profile')}>
+        <IconButton
+          icon="settings-outline"
+          label={t('profile.settings.title')}
+          onPress={() => router.navigate('/settings')}
+        />
+      </ScreenHeader>
+      <ScrollBody>
+        <CollectionCard />
+        <WishlistCard />
+        <RowCard>
+          <ListRow
+            icon="time-outline"
+            title={t('profile.history')}
+            onPress={() => router.navigate('/history')}
+          />
+        </RowCard>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { radii, shadows, spacing, useTheme } from '../../theme/index.js';
+import { GameCover } from '../games/GameCover.jsx';
+import { RatingLine } from '../games/RatingLine.jsx';
+import { useGameFacts } from '../games/useGameFacts.js';
+import { PressableScale } from '../ui/PressableScale.jsx';
+import { Text } from '../ui/Text.jsx';
+import { RankMovement } from './RankMovement.jsx';
+
+const MAX_LARGE_NAME_LENGTH = 9;
+
+/** The first entry of the ranking. It needs a GameTheme above it. */
+export function TopGameCard({ entry: { rank, movement, game }, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const facts = useGameFacts(game);
+  return (
+    <PressableScale onPress={onPress}>
+      <LinearGradient
+        colors={[colors.tint, colors.primarySubtle]}
+        start={{ x: 0, y: 0 }}
+        end={{ x: 1, y: 1 }}
+        style={styles.card}
+      >
+        <GameCover game={game} size={116} style={styles.cover} />
+        <View style={styles.details}>
+          <View style={styles.rank}>
+            <Text variant="caption" color="primary">
+              {t('discover.rank', { rank })}
+            </Text>
+            <RankMovement movement={movement} color="primary" />
+          </View>
+          <Text
+            variant={game.name.length > MAX_LARGE_NAME_LENGTH ? 'sectionTitle' : 'screenTitle'}
+            maxFontSizeMultiplier={1.3}
+            numberOfLines={3}
+          >
+            {game.name}
+          </Text>
+          <RatingLine rating={facts.rating} details={[facts.playerCount]} color="primary" />
+        </View>
+      </LinearGradient>
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    marginBottom: spacing.sm,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+  },
+  cover: { boxShadow: shadows.floating },
+  details: { flex: 1, gap: 2 },
+  rank: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+});

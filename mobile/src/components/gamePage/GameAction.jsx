@@ -1,0 +1,36 @@
+import { View } from 'react-native';
+import tinycolor from 'tinycolor2';
+import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { Icon } from '../ui/Icon.jsx';
+import { PressableScale } from '../ui/PressableScale.jsx';
+import { Text } from '../ui/Text.jsx';
+
+const DISC_SIZE = 52;
+
+/** One round action under the game's name. An active one also needs its own icon or label. */
+export function GameAction({ icon, label, isActive = false, ...pressableProps }) {
+  const styles = useStyles();
+  return (
+    <PressableScale aria-label={label} style={styles.action} {...pressableProps}>
+      <View style={[styles.disc, isActive && styles.activeDisc]}>
+        <Icon name={icon} size={22} color={isActive ? 'textOnPrimary' : 'textPrimary'} />
+      </View>
+      <Text variant="caption" align="center">
+        {label}
+      </Text>
+    </PressableScale>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  action: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, minWidth: '23%', maxWidth: '100%' },
+  disc: {
+    width: DISC_SIZE,
+    height: DISC_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: tinycolor(colors.textPrimary).setAlpha(0.1).toRgbString(),
+  },
+  activeDisc: { backgroundColor: colors.primary },
+}));

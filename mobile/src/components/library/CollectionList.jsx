@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { useRemoveFromCollection } from '../../state/library/collection.js';
+import { useLibraryView } from '../../state/library/useLibraryView.js';
+import { LibraryList } from './LibraryList.jsx';
+import { LibraryRow } from './LibraryRow.jsx';
+
+export function CollectionList({ items, onAdd }) {
+  const { t } = useTranslation();
+  const view = useLibraryView('collection', items);
+  const removeFromCollection = useRemoveFromCollection();
+
+  function renderItem({ item: { game } }) {
+    const count = view.playCounts.get(game.id);
+    return (
+      <LibraryRow
+        game={game}
+        status={count ? t('collection.playCount', { count }) : t('collection.unplayed')}
+        onRemove={() => removeFromCollection.mutate(game.id)}
+      />
+    );
+  }
+
+  return (
+    <LibraryList
+      view={view}
+      data={view.items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.gameId}
+      searchLabel={t('collection.search')}
+      emptyState={{
+        icon: 'library-outline',
+        title: t('collection.empty.title'),
+        message: t('collection.empty.message'),
+      }}
+      onAdd={onAdd}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getComplexityBand } from '../../lib/gameFilters.js';
+import { joinDetails } from '../../lib/text.js';
+import { spacing } from '../../theme/index.js';
+import { GameCover } from '../games/GameCover.jsx';
+import { RatingLine } from '../games/RatingLine.jsx';
+import { useGameFacts } from '../games/useGameFacts.js';
+import { navigateToGame } from '../games/useOpenGame.js';
+import { Card } from '../ui/Card.jsx';
+import { PressableScale } from '../ui/PressableScale.jsx';
+import { SwipeToDelete } from '../ui/SwipeToDelete.jsx';
+import { Text } from '../ui/Text.jsx';
+
+/**
+ * A game in Collection or Wishlist. It opens the game's page, and a swipe removes it.
+ * @param {object} props
+ * @param {string} [props.status] Ends the line that has the rating.
+ * @param {React.ReactNode} [props.trailing] A control beside the row's own button.
+ */
+export function LibraryRow({ game, status, note, trailing, onRemove }) {
+  const { t } = useTranslation();
+  const facts = useGameFacts(game);
+  const band = getComplexityBand(game.complexity);
+  const details = joinDetails([facts.kind, facts.playerCount, facts.playingTime]);
+  return (
+    <View style={styles.row}>
+      <SwipeToDelete key={game.id} onDelete={onRemove}>
+        {(accessibilityProps) => (
+          <Card style={styles.card}>
+            <PressableScale
+              onPress={() => navigateToGame(game.id)}
+              style={styles.button}
+              {...accessibilityProps}
+            >
+              <GameCover game={game} size={60} />
+              <View style={styles.details}>
+                <Text variant="bodyStrong" numberOfLines={3}>
+                  {game.name}
+                </Text>
+                {details !== '' && (
+                  <Text variant="caption" color="textSecondary">
+                    {details}
+                  </Text>
+                )}
+                <RatingLine
+                  rating={facts.rating}
+                  details={[band && t(`collection.complexity.${band}`), status]}
+                />
+                {Boolean(note) && (
+                  <Text variant="detail" numberOfLines={3} style={styles.note}>
+                    {note}
+                  </Text>
+                )}
+              </View>
+            </PressableScale>
+            {trailing}
+          </Card>
+        )}
+      </SwipeToDelete>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: spacing.sm },
+  card: { flexDirection: 'row', alignItems: 'center', padding: 0 },
+  button: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  details: { flex: 1, justifyContent: 'center', gap: 1 },
+  note: { marginTop: spacing.xs },
+});

@@ -1,0 +1,15 @@
+import { createOfflineError } from '../../api/ApiError.js';
+import { completeStoredGames } from '../offlineGames.js';
+import { isDeviceOnline } from '../queries.js';
+import { useRuntime } from '../runtime.js';
+
+async function refreshLibrary(runtime) {
+  if (!isDeviceOnline()) throw createOfflineError();
+  await completeStoredGames(runtime);
+}
+
+/** Returns the pull-to-refresh action of Collection and Wishlist. A failure shows a toast. */
+export function useRefreshLibrary() {
+  const runtime = useRuntime();
+  return () => refreshLibrary(runtime).catch(runtime.showError);
+}
