@@ -41,7 +41,7 @@ func seedCatalog(ctx context.Context, db *gorm.DB, games *catalog.Service, site 
 func buildPreviousSnapshot(now time.Time) *catalog.RankingSnapshot {
 	const shuffleGroupSize = 5
 	gameIDs := slices.DeleteFunc(slices.Clone(bggsite.HotGameIDs), func(gameID string) bool { return gameID == bggsite.LongNameGameID })
-	random := rand.New(rand.NewPCG(1, 1))
+	random := rand.New(rand.NewPCG(3, 1))
 	for group := range slices.Chunk(gameIDs, shuffleGroupSize) {
 		random.Shuffle(len(group), func(left, right int) { group[left], group[right] = group[right], group[left] })
 	}

@@ -1,7 +1,6 @@
 package bggsite
 
 import (
-	"io"
 	"net/http"
 	"net/http/httptest"
 	"slices"
@@ -38,10 +37,12 @@ const (
 	FaultChallenge
 	// FaultServerError answers 503.
 	FaultServerError
-	// FaultNoResponse holds the request until the client disconnects.
+	// FaultNoResponse holds the request until ClearFaults, then closes the connection.
 	FaultNoResponse
 	// FaultLostResponse applies the request, then closes the connection without answering.
 	FaultLostResponse
+	// FaultQueuedListing answers a collection request with 202.
+	FaultQueuedListing
 	// FaultEmptyListing answers a collection or plays request with no rows and a total of 0.
 	FaultEmptyListing
 	// FaultPartialListing answers with half of the rows under the true total.
@@ -73,6 +74,15 @@ func (s *Site) ClearFaults() {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	clear(s.faults)
+	s.faultsCleared.Broadcast()
+}
+
+func (s *Site) waitUntilFaultsCleared() {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	if len(s.faults) > 0 {
+		s.faultsCleared.Wait()
+	}
 }
 
 // CountRequests returns the number of requests that endpoints have received, failed ones included.
@@ -116,9 +126,8 @@ func (s *Site) applyFaults(endpoint Endpoint, handle endpointHandler) http.Handl
 		case FaultServerError:
 			e.sendText(http.StatusServiceUnavailable, "text/html", "<h1>Service Unavailable</h1>")
 		case FaultNoResponse:
-			// net/http notices a disconnection only once the body has been read.
-			_, _ = io.Copy(io.Discard, request.Body)
-			<-request.Context().Done()
+			s.waitUntilFaultsCleared()
+			panic(http.ErrAbortHandler)
 		case FaultLostResponse:
 			e.writer = httptest.NewRecorder()
 			handleLocked(e)

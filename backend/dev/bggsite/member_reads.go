@@ -24,8 +24,8 @@ func (s *Site) handleCollection(e exchange) {
 		e.sendText(http.StatusOK, "text/xml", "<errors><error><message>Invalid username specified</message></error></errors>")
 		return
 	}
-	// A request with a listing fault skips the queue, so that a 202 cannot consume the fault.
-	if e.fault == FaultNone && !slices.Contains(target.preparedQueries, e.URL.RawQuery) {
+	// A request with another listing fault skips the queue, so that a 202 cannot consume the fault.
+	if e.fault == FaultQueuedListing || (e.fault == FaultNone && !slices.Contains(target.preparedQueries, e.URL.RawQuery)) {
 		target.preparedQueries = append(target.preparedQueries, e.URL.RawQuery)
 		e.sendText(http.StatusAccepted, "text/xml", "<message>The collection is being prepared.</message>")
 		return

@@ -36,6 +36,9 @@ func (s *Site) savePlay(e exchange, caller *member) {
 	case play.ID != "" && owner != caller:
 		e.sendMessageBox("You are not permitted to edit this play.")
 	default:
+		if owner != nil && owner.Plays[index].Item.ID == play.Item.ID {
+			play.Item = owner.Plays[index].Item
+		}
 		play = s.completePlay(play)
 		if owner == nil {
 			caller.Plays = append(caller.Plays, play)

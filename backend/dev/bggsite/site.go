@@ -36,13 +36,14 @@ type Site struct {
 	imageCache sync.Map
 
 	// mutex guards the fields below, and is held while a request other than for an image is handled.
-	mutex        sync.Mutex
-	gameByID     map[string]game
-	hotGameIDs   []string
-	members      []*member
-	lastID       int
-	faults       map[Endpoint][]Fault
-	requestCount map[Endpoint]int
+	mutex         sync.Mutex
+	gameByID      map[string]game
+	hotGameIDs    []string
+	members       []*member
+	lastID        int
+	faults        map[Endpoint][]Fault
+	faultsCleared *sync.Cond
+	requestCount  map[Endpoint]int
 }
 
 // New returns a Site with the invented games, the starter games and the development account.
@@ -63,6 +64,7 @@ func New(options Options) (*Site, error) {
 		faults:       map[Endpoint][]Fault{},
 		requestCount: map[Endpoint]int{},
 	}
+	s.faultsCleared = sync.NewCond(&s.mutex)
 	s.handler = http.StripPrefix(s.basePath, s.buildRouter())
 	s.SetAccount(buildDevAccount(gameByID))
 	return s, nil
@@ -81,7 +83,7 @@ func Start(tb testing.TB, options Options) *Site {
 	server.Config.Handler = site
 	server.Start()
 	// Close would wait for a request that FaultNoResponse holds.
-	tb.Cleanup(server.CloseClientConnections)
+	tb.Cleanup(site.ClearFaults)
 	return site
 }
 

@@ -19,6 +19,10 @@ var (
 	// declares. It also matches ErrUnreachable.
 	ErrIncompleteListing = fmt.Errorf("%w: incomplete listing", ErrUnreachable)
 
+	// ErrCollectionQueued reports that the site was still preparing a collection after every retry,
+	// as it can be for minutes. It also matches ErrUnreachable.
+	ErrCollectionQueued = fmt.Errorf("%w: the collection is being prepared", ErrUnreachable)
+
 	// ErrAuthenticationFailed reports a wrong password or an expired Session.
 	ErrAuthenticationFailed = errors.New("BoardGameGeek authentication failed")
 

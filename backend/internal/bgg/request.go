@@ -63,6 +63,8 @@ func getBody(ctx context.Context, httpClient *http.Client, address string, heade
 		return nil, fmt.Errorf("%w: %w", ErrUnreachable, err)
 	case result.statusCode == http.StatusBadRequest || result.statusCode == http.StatusNotFound:
 		return nil, &RejectedError{Message: http.StatusText(result.statusCode)}
+	case result.statusCode == http.StatusAccepted:
+		return nil, ErrCollectionQueued
 	case result.statusCode == http.StatusUnauthorized:
 		return nil, fmt.Errorf("%w: GET %s: the application token was refused", ErrUnreachable, request.URL.Path)
 	case result.statusCode != http.StatusOK || result.isChallenge():

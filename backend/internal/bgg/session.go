@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
+	"log/slog"
 	"net/http"
 	"net/url"
 	"slices"
@@ -28,6 +29,9 @@ type Session struct {
 
 // String keeps the cookies out of formatted output.
 func (Session) String() string { return "bgg.Session" }
+
+// LogValue keeps the cookies out of JSON logs.
+func (s Session) LogValue() slog.Value { return slog.StringValue(s.String()) }
 
 // GetUser looks up username. It returns ErrUserNotFound when there is no such member.
 func (c *Client) GetUser(ctx context.Context, username string) (User, error) {

@@ -43,6 +43,9 @@ func (c *Client) postForm(ctx context.Context, session Session, path string, for
 	}
 
 	switch message := findErrorMessage(result.body); {
+	case message == "" && bytes.Contains(result.body, []byte("<html")):
+		// A write is answered with JSON or an HTML fragment, and a maintenance notice with a page.
+		return nil, fmt.Errorf("%w: POST %s: unexpected HTML page", ErrOutcomeUnknown, path)
 	case message == "":
 		return result.body, nil
 	case signedOutPattern.MatchString(message):
