@@ -44,9 +44,10 @@ CREATE TABLE game_names (
 
 CREATE INDEX game_names_game_id_index ON game_names (game_id);
 CREATE INDEX game_names_name_key_index ON game_names (name_key);
-CREATE INDEX game_names_popularity_index ON game_names (popularity DESC);
 -- Every search would scan the pending list that fastupdate keeps.
 CREATE INDEX game_names_terms_index ON game_names USING gin (terms) WITH (fastupdate = off);
+CREATE INDEX game_names_popular_terms_index ON game_names USING gin (terms) WITH (fastupdate = off)
+WHERE popularity >= 3;
 
 -- Two words share a key when their first five letters differ by at most one edit.
 CREATE FUNCTION list_spelling_keys(word text) RETURNS text[]

@@ -25,15 +25,20 @@ type GamePage struct {
 // otherwise in English. For a game that is not stored it asks the site, and returns an
 // apperror.NotFound error or, when the site does not answer, an apperror.Unavailable error.
 func (s *Service) GetGamePage(ctx context.Context, gameID, languageTag string) (GamePage, error) {
-	game, err := s.GetGame(ctx, gameID)
+	_, err := s.GetGame(ctx, gameID)
 	if err != nil && apperror.From(err).Kind == apperror.NotFound && s.options.BGG != nil && catalogIDPattern.MatchString(gameID) {
-		game, err = s.fetchUnknownGame(ctx, gameID)
+		err = s.fetchUnknownGame(ctx, gameID)
 	}
 	if err != nil {
 		return GamePage{}, err
 	}
 
 	isFetchingDetails := s.requestDetails(ctx, gameID)
+	// Reading after that check keeps a refresh that has just finished from being missed.
+	game, err := s.GetGame(ctx, gameID)
+	if err != nil {
+		return GamePage{}, err
+	}
 	description, isTranslating, err := s.getDescription(ctx, gameID, languageTag)
 	if err != nil {
 		return GamePage{}, err
@@ -41,16 +46,21 @@ func (s *Service) GetGamePage(ctx context.Context, gameID, languageTag string) (
 	return GamePage{Game: game, Description: description, IsRefreshing: isFetchingDetails || isTranslating}, nil
 }
 
-func (s *Service) fetchUnknownGame(ctx context.Context, gameID string) (Game, error) {
+func (s *Service) fetchUnknownGame(ctx context.Context, gameID string) error {
 	fetchCtx, cancel := context.WithTimeout(ctx, unknownGameTimeout)
 	defer cancel()
+	if err := s.refreshSlots.Acquire(fetchCtx, 1); err != nil {
+		return apperror.New(apperror.Unavailable, "game %s is not stored, and too many requests await BoardGameGeek", gameID)
+	}
+	defer s.refreshSlots.Release(1)
 	remoteGames, err := s.options.BGG.GetGames(fetchCtx, []string{gameID})
 	if err != nil {
 		s.options.Logger.WarnContext(ctx, "cannot look up an unknown game", "gameId", gameID, "error", err)
-		return Game{}, apperror.New(apperror.Unavailable, "game %s is not stored, and BoardGameGeek did not answer", gameID)
+		return apperror.New(apperror.Unavailable, "game %s is not stored, and BoardGameGeek did not answer", gameID)
 	}
 	if err := s.saveRemoteGames(ctx, remoteGames); err != nil {
-		return Game{}, err
+		return err
 	}
-	return s.GetGame(ctx, gameID)
+	_, err = s.GetGame(ctx, gameID)
+	return err
 }

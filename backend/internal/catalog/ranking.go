@@ -128,7 +128,7 @@ func (s *Service) storeActivityRanking(ctx context.Context) (err error) {
 		return cmp.Or(cmp.Compare(userCountByGameID[right], userCountByGameID[left]), cmp.Compare(left, right))
 	})
 	games, err := s.listPopularGames(ctx, activeIDs, rankingLength)
-	if err != nil {
+	if err != nil || len(games) == 0 {
 		return err
 	}
 	return s.saveSnapshot(ctx, RankingFromActivity, listGameIDs(games))

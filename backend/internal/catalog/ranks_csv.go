@@ -1,7 +1,6 @@
 package catalog
 
 import (
-	"bytes"
 	"encoding/csv"
 	"errors"
 	"fmt"
@@ -20,7 +19,11 @@ const (
 	maxRowsBeforeHeader = 20
 )
 
-var columnNameReplacer = strings.NewReplacer(" ", "", "_", "", "-", "")
+var (
+	columnNameReplacer = strings.NewReplacer(" ", "", "_", "", "-", "")
+	// encoding/csv does not end a line at the lone CR of Excel's Macintosh format.
+	lineEndingReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n")
+)
 
 // ReadRanksCSV parses BoardGameGeek's ranks file, also after a spreadsheet has saved it again.
 // Only the columns id and name are required. Its error names the line of the first bad row.
@@ -32,7 +35,7 @@ func ReadRanksCSV(input io.Reader) ([]Game, error) {
 	if len(data) > maxCSVBytes {
 		return nil, fmt.Errorf("the file exceeds %d MB", maxCSVBytes>>20)
 	}
-	reader, columns, err := readHeader(data)
+	reader, columns, err := readHeader(lineEndingReplacer.Replace(string(data)))
 	if err != nil {
 		return nil, err
 	}
@@ -59,9 +62,9 @@ func ReadRanksCSV(input io.Reader) ([]Game, error) {
 }
 
 // readHeader returns a reader positioned after the header row, which also determines the delimiter.
-func readHeader(data []byte) (*csv.Reader, []string, error) {
+func readHeader(text string) (*csv.Reader, []string, error) {
 	for _, delimiter := range ",;\t" {
-		reader := csv.NewReader(bytes.NewReader(data))
+		reader := csv.NewReader(strings.NewReader(text))
 		reader.Comma, reader.FieldsPerRecord, reader.TrimLeadingSpace = delimiter, -1, delimiter != '\t'
 		for range maxRowsBeforeHeader {
 			// A row that this delimiter cannot parse is not the header.

@@ -89,7 +89,7 @@ func (r *ranksRow) parseInteger(column string, minValue int64) int {
 	if groupedIntegerPattern.MatchString(text) {
 		text = groupSeparatorPattern.ReplaceAllString(text, "")
 	}
-	value, err := strconv.ParseInt(text, 10, 32)
+	value, err := strconv.ParseInt(strings.Replace(text, "−", "-", 1), 10, 32)
 	if err != nil || value < minValue {
 		r.rejectCell(column, fmt.Sprintf("a whole number of at least %d", minValue))
 	}

@@ -66,41 +66,47 @@ func (k refreshKind) getJobType() jobs.Type[refreshPayload] {
 // requestRefresh enqueues a job for the subjects that are due, and reports whether any subject is
 // being fetched. It only logs a failure, since the caller still has stored data to return.
 func (s *Service) requestRefresh(ctx context.Context, kind refreshKind, subjects ...string) bool {
-	claimedSubjects, isPending, err := s.claimRefresh(ctx, kind, subjects)
-	if err == nil && len(claimedSubjects) > 0 {
-		// The claim is stored, so a client that disconnects must not cancel its job.
-		err = kind.getJobType().Enqueue(context.WithoutCancel(ctx), s.options.Queue, refreshPayload{kind, claimedSubjects})
+	isDue, isPending, err := s.getRefreshState(ctx, kind, subjects)
+	if isDue {
+		// A client that disconnects must not leave a claim without its job.
+		err = s.enqueueRefresh(context.WithoutCancel(ctx), kind, subjects)
 	}
 	if err != nil && ctx.Err() == nil {
 		s.options.Logger.WarnContext(ctx, "cannot request a catalogue refresh", "kind", kind, "error", err)
 	}
-	return isPending && err == nil
+	return err == nil && (isDue || isPending)
 }
 
-// claimRefresh marks the due subjects as pending, and returns those that no other request claimed first.
-func (s *Service) claimRefresh(ctx context.Context, kind refreshKind, subjects []string) (claimedSubjects []string, isPending bool, err error) {
-	now := s.options.Now()
-	var current []catalogRefresh
-	if err := s.getDB(ctx).Find(&current, "kind = ? AND subject IN ? AND expires_at > ?", kind, subjects, now).Error; err != nil {
-		return nil, false, fmt.Errorf("load %s refreshes: %w", kind, err)
+// getRefreshState reports whether any of the distinct subjects is due, and whether any is pending.
+func (s *Service) getRefreshState(ctx context.Context, kind refreshKind, subjects []string) (isDue, isPending bool, err error) {
+	var pendingFlags []bool
+	err = s.getDB(ctx).Model(&catalogRefresh{}).
+		Where("kind = ? AND subject IN ? AND expires_at > ?", kind, subjects, s.options.Now()).Pluck("is_pending", &pendingFlags).Error
+	if err != nil {
+		return false, false, fmt.Errorf("load %s refreshes: %w", kind, err)
 	}
-	if len(current) == len(subjects) {
-		return nil, slices.ContainsFunc(current, func(refresh catalogRefresh) bool { return refresh.IsPending }), nil
-	}
+	return len(pendingFlags) < len(subjects), slices.Contains(pendingFlags, true), nil
+}
+
+// enqueueRefresh claims the due subjects, and enqueues those that no other request claimed first.
+func (s *Service) enqueueRefresh(ctx context.Context, kind refreshKind, subjects []string) error {
 	const claimSubjects = `
 		INSERT INTO catalog_refreshes (kind, subject, is_pending, expires_at)
 		SELECT ?, subject, true, ? FROM string_to_table(?, E'\n') AS subject ORDER BY subject COLLATE "C"
 		ON CONFLICT (kind, subject) DO UPDATE SET is_pending = true, expires_at = excluded.expires_at
 		WHERE catalog_refreshes.expires_at <= ?
 		RETURNING subject`
+	jobType, now := kind.getJobType(), s.options.Now()
 	// The claim expires, so a refresh whose job was lost is requested again.
-	expiresAt := now.Add(2 * kind.getJobType().Timeout)
-	err = s.getDB(context.WithoutCancel(ctx)).
-		Raw(claimSubjects, kind, expiresAt, strings.Join(subjects, "\n"), now).Scan(&claimedSubjects).Error
-	if err != nil {
-		return nil, false, fmt.Errorf("claim %s refreshes: %w", kind, err)
+	expiresAt := now.Add(2 * jobType.Timeout)
+	var claimedSubjects []string
+	if err := s.getDB(ctx).Raw(claimSubjects, kind, expiresAt, strings.Join(subjects, "\n"), now).Scan(&claimedSubjects).Error; err != nil {
+		return fmt.Errorf("claim %s refreshes: %w", kind, err)
 	}
-	return claimedSubjects, true, nil
+	if len(claimedSubjects) == 0 {
+		return nil
+	}
+	return jobType.Enqueue(ctx, s.options.Queue, refreshPayload{kind, claimedSubjects})
 }
 
 func (s *Service) runFetchJob(ctx context.Context, payload refreshPayload) error {

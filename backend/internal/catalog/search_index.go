@@ -99,11 +99,22 @@ func listCorrections(db *gorm.DB, queryWord string) ([]string, error) {
 	return truncateSlice(corrections, maxCorrectionCount), nil
 }
 
-// listCandidates returns the most popular names that satisfy condition.
-func listCandidates(db *gorm.DB, condition, argument string) ([]gameName, error) {
+// listCandidatesWithTerms returns the most popular names that match a tsquery. Normalized words hold
+// only letters and digits, so none can be read as one of its operators.
+func listCandidatesWithTerms(db *gorm.DB, tsquery string) ([]gameName, error) {
+	// A common term matches tens of thousands of names, and enough of them are in the small
+	// game_names_popular_terms_index.
+	names, err := listCandidates(db.Where("terms @@ ?::tsquery AND popularity >= 3", tsquery))
+	if err != nil || len(names) == maxCandidateCount {
+		return names, err
+	}
+	return listCandidates(db.Where("terms @@ ?::tsquery", tsquery))
+}
+
+// listCandidates returns the most popular of the names that selection matches.
+func listCandidates(selection *gorm.DB) ([]gameName, error) {
 	var names []gameName
-	err := db.Select("game_id", "words", "popularity").Where(condition, argument).
-		Order("popularity DESC").Limit(maxCandidateCount).Find(&names).Error
+	err := selection.Select("game_id", "words", "popularity").Order("popularity DESC").Limit(maxCandidateCount).Find(&names).Error
 	if err != nil {
 		return nil, fmt.Errorf("list candidate names: %w", err)
 	}

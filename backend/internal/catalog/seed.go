@@ -28,7 +28,7 @@ func (s *Service) SeedCatalog(ctx context.Context, starterGames []starter.Game) 
 	}
 
 	latest, _, err := s.loadSnapshots(ctx)
-	if err != nil || len(latest.GameIDs) > 0 {
+	if err != nil || !latest.Date.IsZero() {
 		return err
 	}
 	return s.storeActivityRanking(ctx)

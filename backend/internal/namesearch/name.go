@@ -21,6 +21,9 @@ var letterReplacer = strings.NewReplacer(
 
 var stopWords = []string{"a", "an", "and", "at", "for", "in", "of", "on", "the", "to"}
 
+// genericWords are what players add to a name, as in "azul board game".
+var genericWords = []string{"board", "boardgame", "edition", "expansion", "game"}
+
 // Name is a game's name or a query, as lower-case words without accents or punctuation.
 type Name []string
 
@@ -68,6 +71,11 @@ func (n Name) ListKeywords() Name {
 		return keywords
 	}
 	return n
+}
+
+// RemoveGenericWords returns a copy without words such as "game", which may be empty.
+func (n Name) RemoveGenericWords() Name {
+	return slices.DeleteFunc(slices.Clone(n), func(word string) bool { return slices.Contains(genericWords, word) })
 }
 
 func (n Name) joinWords() string { return strings.Join(n, "") }
