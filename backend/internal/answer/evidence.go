@@ -1,16 +1,10 @@
 package answer
 
 import (
+	"slices"
 	"strings"
 
-	"quibble/backend/internal/passage"
 	"quibble/backend/internal/retrieval"
-)
-
-const (
-	minCoverage         = 0.25
-	maxContextWordCount = 3000
-	maxAlternativeCount = 5
 )
 
 // Evidence is the result of retrieval, which every Generator starts from.
@@ -18,53 +12,52 @@ type Evidence struct {
 	Question Question
 	// SearchedPageCount is the number of pages of the rulebooks that were searched.
 	SearchedPageCount int
-	hits              []retrieval.Hit
+	// Findings has one element for each clause of the question.
+	Findings []Finding
 }
 
 // FindEvidence searches index for question. Equal arguments give equal evidence.
 func FindEvidence(index *retrieval.Index, question Question) Evidence {
-	return Evidence{Question: question, SearchedPageCount: index.PageCount, hits: index.Search(question.Text)}
+	return trainedModel.AssessSearch(SearchIndex(index, question))
+}
+
+// AssessSearch ranks the candidates of search and estimates how well they answer each clause.
+func (m Model) AssessSearch(search Search) Evidence {
+	evidence := Evidence{Question: search.Question, SearchedPageCount: search.Collection.PageCount()}
+	coveredCount := 0
+	for _, clause := range search.Clauses {
+		finding := m.assessClause(search.Collection, clause)
+		evidence.Findings = append(evidence.Findings, finding)
+		if finding.isCovered() {
+			coveredCount++
+		}
+	}
+	for index := range evidence.Findings {
+		if finding := &evidence.Findings[index]; finding.isCovered() {
+			finding.applyBudget(answerBudget.divide(coveredCount))
+		}
+	}
+	return evidence
 }
 
 // IsFound reports whether a rule matches. If none does, the status is StatusNotFound and no Generator is needed.
-func (e Evidence) IsFound() bool {
-	return len(e.hits) > 0 && e.hits[0].Coverage >= minCoverage
-}
+func (e Evidence) IsFound() bool { return slices.ContainsFunc(e.Findings, Finding.isCovered) }
 
-// ListContextPassages returns whole passages for a language model, best first, of up to 3,000 words in total.
-func (e Evidence) ListContextPassages() []Source {
-	var sources []Source
-	isListed := map[*passage.Passage]bool{}
-	wordCount := 0
-	for _, hit := range e.hits {
-		if isListed[hit.Passage] {
-			continue
+// decideOutcome returns the status of evidence that is found, and the part of the question that it leaves open.
+func (e Evidence) decideOutcome() Result {
+	result := Result{Status: StatusAnswered}
+	var uncoveredTexts []string
+	for _, finding := range e.Findings {
+		switch {
+		case finding.isConflicting:
+			return Result{Status: StatusConflicting}
+		case !finding.isCovered():
+			result.Status = StatusPartial
+			uncoveredTexts = append(uncoveredTexts, finding.Text)
+		case finding.Confidence < minConfidence:
+			result.Status = StatusPartial
 		}
-		isListed[hit.Passage] = true
-		source := buildSource(hit)
-		if wordCount += len(strings.Fields(source.Excerpt)); wordCount > maxContextWordCount {
-			break
-		}
-		sources = append(sources, source)
 	}
-	return sources
-}
-
-// ListAlternatives returns the best passages that the extractive answer does not quote.
-func (e Evidence) ListAlternatives() []Source {
-	sources := e.ListContextPassages()
-	return sources[min(1, len(sources)):min(1+maxAlternativeCount, len(sources))]
-}
-
-func buildSource(hit retrieval.Hit) Source {
-	return Source{
-		RulebookID:    hit.Rulebook.ID,
-		RulebookTitle: hit.Rulebook.Title,
-		Language:      hit.Rulebook.Document.Language,
-		Page:          hit.Passage.Page,
-		PageCount:     hit.Rulebook.Document.PageCount,
-		Section:       hit.Passage.Section,
-		Excerpt:       hit.Passage.Text(),
-		Rects:         hit.Sentence.Rects,
-	}
+	result.UncoveredText = strings.Join(uncoveredTexts, omissionMark)
+	return result
 }

@@ -3,7 +3,6 @@ package retrieval
 
 import (
 	"cmp"
-	"math"
 	"slices"
 
 	"github.com/google/uuid"
@@ -11,8 +10,6 @@ import (
 	"quibble/backend/internal/passage"
 	"quibble/backend/internal/retrieval/analysis"
 )
-
-const bytesPerTextByte = 8
 
 // Rulebook is one document of a game.
 type Rulebook struct {
@@ -23,58 +20,32 @@ type Rulebook struct {
 
 // Index holds the rulebooks of one game. It is immutable and safe for concurrent use.
 type Index struct {
-	// PageCount is the number of pages of all rulebooks.
-	PageCount int
-	sentences []Hit
-	postings  map[string][]int
-	byteSize  int
-}
-
-// Hit is a sentence that matches a question.
-type Hit struct {
-	Rulebook *Rulebook
-	Passage  *passage.Passage
-	Sentence passage.Sentence
-	// Coverage is the share of the question's inverse document frequency that the sentence contains.
-	Coverage float64
+	collections []*Collection
 }
 
 // NewIndex indexes rulebooks. The caller must not modify them afterwards.
 func NewIndex(rulebooks []Rulebook) *Index {
-	index := &Index{postings: map[string][]int{}}
+	rulebooksByLanguage := map[string][]*Rulebook{}
 	for _, rulebook := range rulebooks {
-		index.PageCount += rulebook.Document.PageCount
-		for _, block := range rulebook.Document.Passages {
-			for _, sentence := range block.Sentences {
-				for _, stem := range slices.Compact(slices.Sorted(slices.Values(analysis.ListStems(sentence.Text)))) {
-					index.postings[stem] = append(index.postings[stem], len(index.sentences))
-				}
-				index.sentences = append(index.sentences, Hit{Rulebook: &rulebook, Passage: &block, Sentence: sentence})
-				index.byteSize += bytesPerTextByte * len(sentence.Text)
-			}
-		}
+		language := rulebook.Document.Language
+		rulebooksByLanguage[language] = append(rulebooksByLanguage[language], &rulebook)
 	}
+	if len(rulebooks) == 0 {
+		rulebooksByLanguage[analysis.English] = nil
+	}
+	index := &Index{}
+	for language, group := range rulebooksByLanguage {
+		index.collections = append(index.collections, buildCollection(language, group))
+	}
+	slices.SortFunc(index.collections, func(left, right *Collection) int { return cmp.Compare(left.Language, right.Language) })
 	return index
 }
 
 // ByteSize returns the approximate memory that the index retains, its rulebooks included.
-func (i *Index) ByteSize() int { return i.byteSize }
-
-// Search returns the sentences that share a term with text, best first.
-func (i *Index) Search(text string) []Hit {
-	hits := slices.Clone(i.sentences)
-	totalWeight := 0.0
-	for _, stem := range analysis.ListStems(text) {
-		weight := math.Log(1 + float64(len(hits))/float64(1+len(i.postings[stem])))
-		totalWeight += weight
-		for _, sentenceIndex := range i.postings[stem] {
-			hits[sentenceIndex].Coverage += weight
-		}
+func (i *Index) ByteSize() int {
+	byteSize := 0
+	for _, collection := range i.collections {
+		byteSize += collection.estimateByteSize()
 	}
-	hits = slices.DeleteFunc(hits, func(hit Hit) bool { return hit.Coverage == 0 })
-	for index := range hits {
-		hits[index].Coverage /= totalWeight
-	}
-	slices.SortStableFunc(hits, func(left, right Hit) int { return cmp.Compare(right.Coverage, left.Coverage) })
-	return hits
+	return byteSize
 }
