@@ -30,6 +30,10 @@
       textarea {
         field-sizing: content;
       }
+      /* A phone keeps `thumbColor` on a switch that is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
       @media (min-width: 1000px) {
         #root {
           max-width: 430px;

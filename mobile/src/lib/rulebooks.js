@@ -39,7 +39,8 @@ export function getRulebookAvailability({ items, searchStatus }, excludedIds) {
   return searchStatus === 'searching' ? 'searching' : 'missing';
 }
 
-/** Returns the first rulebook in the language of `languageTag`, or else the first rulebook. */
-export function findPreferredRulebook(rulebooks, languageTag) {
-  return rulebooks.find(({ lang }) => lang === getBaseLanguage(languageTag)) ?? rulebooks[0];
+/** Lists the rulebooks in the language of `languageTag`, or all of them when there is none. */
+export function listPreferredRulebooks(rulebooks, languageTag) {
+  const matches = rulebooks.filter(({ lang }) => lang === getBaseLanguage(languageTag));
+  return matches.length > 0 ? matches : rulebooks;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
+import { listPreferredRulebooks } from '../../lib/rulebooks.js';
 import { useConversation } from '../../state/ask/conversation.js';
 import { useRulebookStatus } from '../../state/rulebooks/rulebookList.js';
 import { radii, spacing } from '../../theme/index.js';
@@ -30,7 +31,7 @@ function useWaitingQuestions(questions, isRulebookReady) {
 
 /** The questions and answers about one game, above the composer. */
 export function Conversation({ game, onChangeGame }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const questions = useConversation(game.id);
@@ -44,7 +45,11 @@ export function Conversation({ game, onChangeGame }) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.conversation}>
-      <GameBar game={game} rulebookCount={activeRulebooks.length} onChangeGame={onChangeGame} />
+      <GameBar
+        game={game}
+        rulebookCount={listPreferredRulebooks(activeRulebooks, i18n.language).length}
+        onChangeGame={onChangeGame}
+      />
       <ScrollView
         ref={scrollRef}
         keyboardDismissMode="on-drag"

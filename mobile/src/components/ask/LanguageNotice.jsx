@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { getBaseLanguage } from '../../lib/language.js';
-import { findPreferredRulebook } from '../../lib/rulebooks.js';
+import { listPreferredRulebooks } from '../../lib/rulebooks.js';
 import { Notice } from '../ui/Notice.jsx';
 
 /** Names the language of `rulebooks` when none is in the user's. */
 export function LanguageNotice({ rulebooks }) {
   const { t, i18n } = useTranslation();
-  const rulebook = findPreferredRulebook(rulebooks, i18n.language);
+  const [rulebook] = listPreferredRulebooks(rulebooks, i18n.language);
   if (!rulebook?.lang || rulebook.lang === getBaseLanguage(i18n.language)) return null;
 
   const language = t(`rulebooks.languages.${rulebook.lang}`, { defaultValue: rulebook.lang });

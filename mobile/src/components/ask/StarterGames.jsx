@@ -39,6 +39,6 @@ export function StarterGames({ onSelect }) {
 const styles = StyleSheet.create({
   // The height is reserved so that the screen does not jump when the games arrive.
   section: { alignSelf: 'stretch', gap: spacing.md, minHeight: 112, marginTop: spacing.xl },
-  games: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  game: { flexGrow: 1, alignItems: 'center', gap: 6, minWidth: '23%', maxWidth: '100%' },
+  games: { flexDirection: 'row', gap: spacing.xs },
+  game: { flex: 1, alignItems: 'center', gap: 6 },
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { findPreferredRulebook, listActiveRulebooks } from '../../lib/rulebooks.js';
+import { listPreferredRulebooks, listActiveRulebooks } from '../../lib/rulebooks.js';
 import { useExcludedRulebookIds } from '../../state/rulebooks/preferences.js';
 import { useRulebookList } from '../../state/rulebooks/rulebookList.js';
 import { ReaderSheet } from '../rulebooks/ReaderSheet.jsx';
@@ -12,7 +12,7 @@ function NotFoundNotice({ title, question: { gameId, searchedPageCount } }) {
   const reader = useSheet();
   const rulebooks = useRulebookList(gameId).data?.items ?? [];
   const activeRulebooks = listActiveRulebooks(rulebooks, useExcludedRulebookIds(gameId));
-  const rulebook = findPreferredRulebook(activeRulebooks, i18n.language);
+  const [rulebook] = listPreferredRulebooks(activeRulebooks, i18n.language);
   return (
     <Notice
       icon="help-circle-outline"
