@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../../lib/text.js';
-import { parseGameRow } from '../games.js';
+import { GAME_SUMMARY_SELECTION, parseGameRow } from '../games.js';
 import { readPlays } from './records.js';
 import { IN_JSON_ARRAY } from './sql.js';
 
@@ -48,9 +48,10 @@ function buildConditions({ text = '', gameId, playerId, place, minDurationMin, m
 
 /** Returns the stored games among `gameIds`, by id. */
 export async function readGamesById(connection, gameIds) {
-  const rows = await connection.getAllAsync(`SELECT * FROM games WHERE id ${IN_JSON_ARRAY}`, [
-    JSON.stringify(gameIds),
-  ]);
+  const rows = await connection.getAllAsync(
+    `SELECT ${GAME_SUMMARY_SELECTION} FROM games WHERE id ${IN_JSON_ARRAY}`,
+    [JSON.stringify(gameIds)],
+  );
   return new Map(rows.map((row) => [row.id, parseGameRow(row)]));
 }
 
@@ -120,7 +121,7 @@ export async function listPlayPage(connection, filters, cursor) {
 /** Lists the places, most recent first. Spellings that differ in case or accents are one place. */
 export function listPlaces(connection) {
   return connection.getAllAsync(
-    `SELECT place AS name, max(playedAt) AS lastPlayedAt, count(*) AS playCount
+    `SELECT searchPlace AS id, place AS name, max(playedAt) AS lastPlayedAt, count(*) AS playCount
      FROM plays WHERE searchPlace > '' GROUP BY searchPlace
      ORDER BY lastPlayedAt DESC, playCount DESC`,
   );
@@ -129,7 +130,7 @@ export function listPlaces(connection) {
 /** Lists the games that have a play, most played first. */
 export async function listPlayedGames(connection) {
   const rows = await connection.getAllAsync(
-    `SELECT games.*, playCount
+    `SELECT ${GAME_SUMMARY_SELECTION}, playCount
      FROM (SELECT gameId, sum(statsWeight) AS playCount FROM plays GROUP BY gameId)
      JOIN games ON games.id = gameId ORDER BY playCount DESC, searchName`,
   );

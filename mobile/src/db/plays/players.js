@@ -64,7 +64,7 @@ export async function createMissingPlayers(connection, plays) {
 export async function listPlayers(connection) {
   const rows = await connection.getAllAsync(
     `SELECT id, name, color, updatedAt, id IS ${OWN_PLAYER_ID} AS isMe,
-       (SELECT total(statsWeight) FROM playPlayers WHERE playerId = players.id) AS playCount,
+       (SELECT count(*) FROM playPlayers WHERE playerId = players.id) AS playCount,
        (SELECT max(playedAt) FROM playPlayers WHERE playerId = players.id) AS lastPlayedAt
      FROM players ORDER BY isMe DESC, lastPlayedAt DESC, playCount DESC, searchName`,
   );
@@ -79,6 +79,10 @@ export function setOwnPlayer(connection, playerId, now) {
   );
 }
 
+/** Deletes a player. The foreign key refuses one who has plays. */
+export const deletePlayer = (connection, playerId) =>
+  connection.runAsync('DELETE FROM players WHERE id = ?', [playerId]);
+
 /** Moves the plays and the "me" mark of `sourceId` to `targetId`, then deletes `sourceId`. */
 export async function mergePlayers(connection, { sourceId, targetId }, now) {
   if (sourceId === targetId) throw new Error(`sourceId and targetId are both ${sourceId}`);
@@ -92,6 +96,6 @@ export async function mergePlayers(connection, { sourceId, targetId }, now) {
     targetId,
     sourceId,
   ]);
-  await connection.runAsync('DELETE FROM players WHERE id = ?', [sourceId]);
+  await deletePlayer(connection, sourceId);
   await refreshSearchPlayers(connection, [targetId]);
 }

@@ -1,10 +1,10 @@
-import { STATS_PERIODS } from '../../lib/plays/stats.js';
+import { DATE_UNITS } from '../../lib/plays/stats.js';
 import { OWN_PLAYER_ID } from './players.js';
 
 /**
  * @typedef {object} StatsScope
- * @property {{ startDate: string, endDate: string } | null} [range] Inclusive. Without a range,
- *   undated plays count too.
+ * @property {{ startDate: string, endDate: string, unit: string } | null} [range] Inclusive.
+ *   Without a range, undated plays count too.
  * @property {string | null} [gameId]
  */
 
@@ -31,7 +31,7 @@ function buildScopeCondition({ range, gameId }) {
 export function listGameStats(connection, scope) {
   const { sql, parameters } = buildScopeCondition(scope);
   return connection.getAllAsync(
-    `SELECT games.*, playCount, durationMin, averageScore, bestScore
+    `SELECT id, name, thumbnailUrl, themeColor, playCount, durationMin, averageScore, bestScore
      FROM (
        SELECT gameId, sum(statsWeight) AS playCount, total(durationMin) AS durationMin,
          sum(scoreSum) / sum(scoreCount) AS averageScore,
@@ -91,10 +91,10 @@ export function readPlayTotals(connection, gameId) {
 
 /**
  * Reads everything that the stats screen draws.
- * @param {StatsScope & { period: keyof typeof STATS_PERIODS }} scope
+ * @param {StatsScope} scope
  */
 export async function readStats(connection, scope) {
-  const { keyLength } = STATS_PERIODS[scope.period];
+  const { keyLength } = DATE_UNITS[scope.range?.unit ?? 'month'];
   return {
     games: await listGameStats(connection, scope),
     players: await listPlayerStats(connection, scope),

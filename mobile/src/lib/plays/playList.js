@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 export const PLAY_SORTS = ['newest', 'oldest', 'longest', 'shortest', 'game'];
 
 /**
@@ -34,3 +36,17 @@ export function buildPlayListRows(plays, sort) {
     return [{ type: 'day', id: `day-${play.id}`, date, totals }, playRow];
   });
 }
+
+const durationBoundSchema = z
+  .string()
+  .trim()
+  .regex(/^\d*$/, 'plays.filter.invalidMinutes')
+  .transform((text) => Number(text) || null);
+
+/** Validates the typed bounds of the duration filter. Its messages are i18n keys. */
+export const durationRangeSchema = z
+  .object({ minDurationMin: durationBoundSchema, maxDurationMin: durationBoundSchema })
+  .refine((range) => range.minDurationMin <= (range.maxDurationMin ?? Infinity), {
+    path: ['maxDurationMin'],
+    message: 'plays.filter.reversedRange',
+  });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { PLAYER_COLORS } from '../playerStyles.js';
-import { hashText } from '../text.js';
+import { hashText, normalizeSearchText } from '../text.js';
 
 export const PLAY_MODES = ['competitive', 'teams', 'cooperative'];
 
@@ -28,7 +28,20 @@ export const playerSchema = z.object({
   updatedAt: z.iso.datetime(),
 });
 
-export const playPlayerSchema = z.object({
+/** Validates a new name for a player. Its messages are i18n keys. */
+export const createPlayerNameSchema = (otherPlayers) =>
+  shortTextSchema
+    .trim()
+    .min(1, 'plays.players.missingName')
+    .refine(
+      (name) =>
+        otherPlayers.every(
+          (other) => normalizeSearchText(other.name) !== normalizeSearchText(name),
+        ),
+      'plays.players.duplicateName',
+    );
+
+const playPlayerSchema = z.object({
   playerId: z.guid(),
   name: playerSchema.shape.name,
   /** As it was entered: "42", "7.5", "31+3" or "second". */

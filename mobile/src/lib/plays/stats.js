@@ -1,17 +1,23 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { eachYearOfInterval } from 'date-fns/eachYearOfInterval';
+import { min } from 'date-fns/min';
 import { parseISO } from 'date-fns/parseISO';
 import { formatCalendarDate } from '../calendarDate.js';
 
-const MAX_CHART_YEAR_COUNT = 20;
+export const STATS_PERIODS = ['month', 'year', 'all'];
 
-/** A chart has one bar for each distinct prefix of `keyLength` characters of a date. */
-export const STATS_PERIODS = {
-  month: { keyLength: 'YYYY-MM-DD'.length, listBarDates: eachDayOfInterval },
-  year: { keyLength: 'YYYY-MM'.length, listBarDates: eachMonthOfInterval },
-  all: { keyLength: 'YYYY'.length, listBarDates: eachYearOfInterval },
+/** The first `keyLength` characters of a date identify its day, month or year. */
+export const DATE_UNITS = {
+  day: { keyLength: 'YYYY-MM-DD'.length, listStartDates: eachDayOfInterval },
+  month: { keyLength: 'YYYY-MM'.length, listStartDates: eachMonthOfInterval },
+  year: { keyLength: 'YYYY'.length, listStartDates: eachYearOfInterval },
 };
+
+const MIN_MONTH_BAR_COUNT = 6;
+const MAX_MONTH_BAR_COUNT = 36;
+const MAX_YEAR_BAR_COUNT = 30;
 
 /** Returns the month or year that is `offset` after the one of `now`, or null for all time. */
 export function getPeriodRange(period, offset, now) {
@@ -19,31 +25,42 @@ export function getPeriodRange(period, offset, now) {
   const firstMonthIndex = period === 'month' ? now.getMonth() + offset : offset * 12;
   const monthCount = period === 'month' ? 1 : 12;
   return {
+    unit: period === 'month' ? 'day' : 'month',
     startDate: formatCalendarDate(new Date(now.getFullYear(), firstMonthIndex, 1)),
     endDate: formatCalendarDate(new Date(now.getFullYear(), firstMonthIndex + monthCount, 0)),
   };
 }
 
-function getAllTimeInterval(playCounts, now) {
-  const firstYear = playCounts
-    .map(({ dateKey }) => Number(dateKey))
-    .find((year) => year > now.getFullYear() - MAX_CHART_YEAR_COUNT && year <= now.getFullYear());
-  return { start: firstYear ? new Date(firstYear, 0, 1) : now, end: now };
+/** BoardGameGeek holds dates such as 1111-01-01, which would flatten the chart of all time. */
+function getAllTimeAxis(playCounts, now) {
+  const firstDate = min([
+    new Date(now.getFullYear(), now.getMonth() - MIN_MONTH_BAR_COUNT + 1),
+    ...playCounts
+      .map(({ dateKey }) => parseISO(dateKey))
+      .filter((date) => date.getFullYear() > now.getFullYear() - MAX_YEAR_BAR_COUNT),
+  ]);
+  const unit = differenceInCalendarMonths(now, firstDate) < MAX_MONTH_BAR_COUNT ? 'month' : 'year';
+  return { unit, start: firstDate, end: now };
+}
+
+function getRangeAxis({ unit, startDate, endDate }) {
+  return { unit, start: parseISO(startDate), end: parseISO(endDate) };
 }
 
 /**
- * Returns one `{ date, playCount }` for each day, month or year of the period, empty ones too.
- * @param {{ dateKey: string, playCount: number }[]} playCounts In date order.
+ * Returns the chart's `unit`, and one bar `{ date, playCount }` for each unit, empty ones too.
+ * @param {{ dateKey: string, playCount: number }[]} playCounts
  */
-export function buildTimeline(playCounts, { period, range, now }) {
-  const { keyLength, listBarDates } = STATS_PERIODS[period];
-  const countsByKey = new Map(playCounts.map(({ dateKey, playCount }) => [dateKey, playCount]));
-  const interval = range
-    ? { start: parseISO(range.startDate), end: parseISO(range.endDate) }
-    : getAllTimeInterval(playCounts, now);
-  return listBarDates(interval)
+export function buildTimeline(playCounts, range, now) {
+  const { unit, ...interval } = range ? getRangeAxis(range) : getAllTimeAxis(playCounts, now);
+  const { keyLength, listStartDates } = DATE_UNITS[unit];
+  const bars = listStartDates(interval)
     .map(formatCalendarDate)
-    .map((date) => ({ date, playCount: countsByKey.get(date.slice(0, keyLength)) ?? 0 }));
+    .map((date) => {
+      const rows = playCounts.filter(({ dateKey }) => dateKey.startsWith(date.slice(0, keyLength)));
+      return { date, playCount: sumField(rows, 'playCount') };
+    });
+  return { unit, bars };
 }
 
 /**

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '../../i18n/useFormatters.js';
+import { joinDetails } from '../../lib/text.js';
+import { spacing } from '../../theme/index.js';
+import { GameCover } from '../games/GameCover.jsx';
+import { Card } from '../ui/Card.jsx';
+import { Icon } from '../ui/Icon.jsx';
+import { Text } from '../ui/Text.jsx';
+import { PlayOutcome } from './PlayOutcome.jsx';
+import { usePlayText } from './usePlayText.js';
+
+function PlayIndicators({ play }) {
+  return (
+    <View style={styles.indicators}>
+      {play.photoIds.length > 0 && (
+        <View style={styles.photoCount}>
+          <Icon name="images-outline" size={16} color="textSecondary" />
+          <Text variant="caption" color="textSecondary">
+            {play.photoIds.length}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/**
+ * Opens the play's detail.
+ * @param {{ context?: 'day' | 'game' }} props What the surroundings already say about the play.
+ */
+export function PlayRow({ play, context, style }) {
+  const { t } = useTranslation();
+  const { formatDate, formatDuration } = useFormatters();
+  const { describeDay, describeOutcome } = usePlayText();
+  const { game, playedAt, players, durationMin, quantity, photoIds } = play;
+  const title = context === 'game' ? describeDay(playedAt) : game.name;
+  const playerCount = players.length > 0 && t('common.playerCount', { count: players.length });
+  const details = joinDetails([
+    context ? playerCount : playedAt && formatDate(playedAt),
+    quantity > 1 && t('plays.playCount', { count: quantity }),
+    durationMin && formatDuration(durationMin),
+    play.place,
+  ]);
+  const photoCount = photoIds.length > 0 && t('plays.photoCount', { count: photoIds.length });
+
+  return (
+    <Card
+      aria-label={joinDetails([title, describeOutcome(play), details, photoCount])}
+      onPress={() => router.push(`/play/${play.id}`)}
+      style={[styles.row, context === 'game' && styles.rowWithoutCover, style]}
+    >
+      {context !== 'game' && <GameCover game={game} size={60} />}
+      <View style={styles.content}>
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {title}
+        </Text>
+        <PlayOutcome play={play} numberOfLines={2} />
+        {details !== '' && (
+          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+            {details}
+          </Text>
+        )}
+      </View>
+      <PlayIndicators play={play} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  rowWithoutCover: { paddingHorizontal: spacing.lg },
+  content: { flex: 1 },
+  indicators: { alignItems: 'flex-end', gap: spacing.xs },
+  photoCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

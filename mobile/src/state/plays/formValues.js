@@ -1,0 +1,77 @@
+import { useId } from 'react';
+import { findGame } from '../../db/games.js';
+import { findPlay, listLatestPlays } from '../../db/plays/list.js';
+import { listPlayers } from '../../db/plays/players.js';
+import { formatCalendarDate } from '../../lib/calendarDate.js';
+import { addPlayer } from '../../lib/plays/lineup.js';
+import {
+  getGameDefaults,
+  getRematchFields,
+  parsePlayDraft,
+  resolveDraftPlayers,
+} from '../../lib/plays/newPlay.js';
+import { buildFormValues } from '../../lib/plays/playForm.js';
+import { PLAY_DEFAULTS } from '../../lib/plays/playRecord.js';
+import { useLocalQuery } from '../queries.js';
+import { useRuntime, useServices } from '../runtime.js';
+
+async function readGameDefaults(connection, game) {
+  const [previousPlay] = game ? await listLatestPlays(connection, { gameId: game.id }, 1) : [];
+  return getGameDefaults(game, previousPlay);
+}
+
+/** Returns an async function that gives the rules and the duration to suggest for a game. */
+export function useReadGameDefaults() {
+  const { database } = useRuntime();
+  return (game) => database.read((connection) => readGameDefaults(connection, game));
+}
+
+/**
+ * Reads the initial values of a new play.
+ * @param {{ gameId?: string, draft?: string, rematchId?: string }} parameters Of the route.
+ */
+export async function readNewPlayValues(connection, parameters, { clock, createUuid }) {
+  const today = formatCalendarDate(clock.now());
+  const [latestPlay] = await listLatestPlays(connection, {}, 1);
+  const play = {
+    ...PLAY_DEFAULTS,
+    game: await findGame(connection, parameters.gameId ?? null),
+    expansions: [],
+    playedAt: today,
+    place: latestPlay?.playedAt === today ? latestPlay.place : '',
+  };
+
+  const repeatedPlay = parameters.rematchId && (await findPlay(connection, parameters.rematchId));
+  if (repeatedPlay) return buildFormValues({ ...play, ...getRematchFields(repeatedPlay) });
+
+  const knownPlayers = await listPlayers(connection);
+  const draft = parsePlayDraft(parameters.draft);
+  if (draft) {
+    const players = resolveDraftPlayers(draft, knownPlayers, createUuid);
+    return buildFormValues({ ...play, ...draft, players });
+  }
+
+  const values = buildFormValues({ ...play, ...(await readGameDefaults(connection, play.game)) });
+  const ownPlayer = knownPlayers.find((player) => player.isMe);
+  return ownPlayer ? { ...values, lineup: addPlayer(values.lineup, ownPlayer) } : values;
+}
+
+/** A form keeps its first values, so they are read once for each mount and never cached. */
+const useSnapshotQuery = (readData) =>
+  useLocalQuery(['playFormValues', useId()], readData, { gcTime: 0, staleTime: 'static' });
+
+/** Queries `{ playId, values }` for a new play. */
+export function useNewPlayValues(parameters) {
+  const services = useServices();
+  return useSnapshotQuery(async (connection) => ({
+    playId: services.createUuid(),
+    values: await readNewPlayValues(connection, parameters, services),
+  }));
+}
+
+/** Queries the form's values for a stored play, or null when it does not exist. */
+export const useStoredPlayValues = (playId) =>
+  useSnapshotQuery(async (connection) => {
+    const play = await findPlay(connection, playId);
+    return play && buildFormValues(play);
+  });
