@@ -6,6 +6,7 @@ import { mergeGameLists } from '../../lib/games.js';
 import { setLowestScoreBest, setMode } from '../../lib/plays/lineup.js';
 import { PLAY_LIMITS, PLAY_MODES } from '../../lib/plays/playRecord.js';
 import { joinDetails } from '../../lib/text.js';
+import { spacing } from '../../theme/index.js';
 import { GameCover } from '../games/GameCover.jsx';
 import { GamePickerSheet } from '../games/GamePickerSheet.jsx';
 import { usePlayText } from '../plays/usePlayText.js';

@@ -136,11 +136,3 @@ export async function listPlayedGames(connection) {
   );
   return rows.map(parseGameRow);
 }
-
-/** Selects the id of each game that was played, on its own or as an expansion. */
-export const PLAYED_GAME_IDS = 'SELECT gameId FROM plays UNION SELECT gameId FROM playExpansions';
-
-export async function listPlayedGameIds(connection) {
-  const rows = await connection.getAllAsync(PLAYED_GAME_IDS);
-  return rows.map((row) => row.gameId);
-}

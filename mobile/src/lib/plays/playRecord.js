@@ -18,7 +18,12 @@ export const PLAY_LIMITS = {
 };
 
 const shortTextSchema = z.string().max(PLAY_LIMITS.nameLength);
-const externalIdSchema = z.string().min(1).max(PLAY_LIMITS.idLength);
+
+/** An id of the catalogue or of a custom game. It is safe inside a file name or a URL. */
+export const externalIdSchema = z
+  .string()
+  .max(PLAY_LIMITS.idLength)
+  .regex(/^[\w-]+$/);
 
 export const playerSchema = z.object({
   id: z.guid(),

@@ -4,7 +4,6 @@ import {
   findPlay,
   listLatestPlays,
   listPlaces,
-  listPlayedGameIds,
   listPlayedGames,
   listPlayPage,
 } from '../../db/plays/list.js';
@@ -53,12 +52,6 @@ export const useLatestPlays = ({ gameId, limit }) =>
 export const usePlaces = (options) => useLocalQuery(['places'], listPlaces, options);
 
 export const usePlayedGames = (options) => useLocalQuery(['playedGames'], listPlayedGames, options);
-
-const convertToSet = (values) => new Set(values);
-
-/** Queries the Set of the ids of games that have a play, as the game or as an expansion. */
-export const usePlayedGameIds = () =>
-  useLocalQuery(['playedGameIds'], listPlayedGameIds, { select: convertToSet });
 
 /** Returns a mutation that applies `fields` to the stored play of their `id`, or creates it. */
 export function useSavePlay() {

@@ -20,6 +20,3 @@ export function useStats(scope) {
 /** Queries the all-time totals of one game, or of all games. */
 export const usePlayTotals = (gameId) =>
   useLocalQuery(['playTotals', gameId], (connection) => readPlayTotals(connection, gameId));
-
-/** Returns how often a game was played. */
-export const useGamePlayCount = (gameId) => usePlayTotals(gameId).data?.playCount ?? 0;
