@@ -9,15 +9,16 @@ const routeContext = require.context('../app', true, /\.jsx$/);
 /**
  * Registers the root component.
  * @param {() => object | Promise<object>} createServices Returns the device services.
+ * @param {typeof createRuntime} [buildRuntime] Builds the runtime from those services.
  */
-export function registerApp(createServices) {
+export function registerApp(createServices, buildRuntime = createRuntime) {
   let runtimePromise;
 
   /** Creates the runtime once. A call after a failure tries again. */
   function loadRuntime() {
     runtimePromise ??= Promise.resolve()
       .then(createServices)
-      .then(createRuntime)
+      .then(buildRuntime)
       .catch((error) => {
         runtimePromise = undefined;
         throw error;
