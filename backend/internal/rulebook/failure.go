@@ -26,20 +26,20 @@ const (
 
 var errNotFound = apperror.New(apperror.NotFound, "the rulebook does not exist")
 
-var failuresByCause = map[error]Failure{
-	errFileTooLarge:            FailureFileTooLarge,
-	extraction.ErrTooManyPages: FailureTooManyPages,
-	extraction.ErrNoText:       FailureNoText,
-	pdf.ErrNotPDF:              FailureNotPDF,
-	pdf.ErrPasswordProtected:   FailurePasswordProtected,
-	pdf.ErrTruncated:           FailureTruncated,
-	pdf.ErrTimeout:             FailureTimedOut,
-	pdf.ErrUnreadable:          FailureUnreadable,
+var causesByFailure = map[Failure]error{
+	FailureFileTooLarge:      errFileTooLarge,
+	FailureTooManyPages:      extraction.ErrTooManyPages,
+	FailureNoText:            extraction.ErrNoText,
+	FailureNotPDF:            pdf.ErrNotPDF,
+	FailurePasswordProtected: pdf.ErrPasswordProtected,
+	FailureTruncated:         pdf.ErrTruncated,
+	FailureTimedOut:          pdf.ErrTimeout,
+	FailureUnreadable:        pdf.ErrUnreadable,
 }
 
 // classifyFailure returns "" when err is no fault of the file, so that another attempt may succeed.
 func classifyFailure(err error) Failure {
-	for cause, failure := range failuresByCause {
+	for failure, cause := range causesByFailure {
 		if errors.Is(err, cause) {
 			return failure
 		}

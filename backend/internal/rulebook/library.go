@@ -2,6 +2,7 @@ package rulebook
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"io"
 
@@ -10,15 +11,19 @@ import (
 	"quibble/backend/internal/extraction"
 )
 
-// Import adds content to the operator's library and reads it in this process. The result has StatusFailed
-// for a file without usable text, and StatusProcessing when a server is already reading the same file.
+// Import adds content to the operator's library and reads it in this process. It keeps nothing of a
+// file that fails. The result has StatusProcessing when a server is already reading the same file.
 func (s *Service) Import(ctx context.Context, gameID, title string, content io.Reader, onProgress extraction.ProgressFunc) (Rulebook, error) {
 	source, err := writeTempFile(content)
 	if err != nil {
 		return Rulebook{}, err
 	}
 	defer source.Remove()
-	return s.importFile(ctx, rulebookRow{GameID: gameID, Title: title, Origin: OriginLibrary}, source, onProgress)
+	imported, err := s.importFile(ctx, rulebookRow{GameID: gameID, Title: title, Origin: OriginLibrary}, source, onProgress)
+	if err == nil && imported.Status == StatusFailed {
+		return Rulebook{}, errors.Join(causesByFailure[imported.Failure], s.deleteRulebook(ctx, imported))
+	}
+	return imported, err
 }
 
 func (s *Service) importFile(ctx context.Context, row rulebookRow, source *TempFile, onProgress extraction.ProgressFunc) (Rulebook, error) {
