@@ -7,6 +7,9 @@ import (
 	"quibble/backend/internal/download"
 )
 
+// publisherSitePath is where the development server serves the stand-in for a publisher's site.
+const publisherSitePath = "/dev/publisher"
+
 // newDownloadPolicy admits the stand-in sites, which the dev server itself serves on listener, besides public addresses.
 func newDownloadPolicy(listener net.Listener) download.AddressPolicy {
 	ownPort := netip.MustParseAddrPort(listener.Addr().String()).Port()
