@@ -15,6 +15,7 @@ import (
 	redislogging "github.com/redis/go-redis/v9/logging"
 
 	"quibble/backend/dev/bggsite"
+	"quibble/backend/dev/publishersite"
 	"quibble/backend/internal/app"
 	"quibble/backend/internal/config"
 	"quibble/backend/internal/httpapi"
@@ -68,7 +69,12 @@ func runDevServer(ctx context.Context) error {
 	pdfEngine := pdf.NewEngine(pdf.Options{})
 	defer pdfEngine.Close()
 
-	site, err := bggsite.New(bggsite.Options{URL: getLoopbackURL(listener) + bggSitePath})
+	publisherURL := getLoopbackURL(listener) + publisherSitePath
+	site, err := bggsite.New(bggsite.Options{
+		URL:          getLoopbackURL(listener) + bggSitePath,
+		PublisherURL: publisherURL + publishersite.GamePagePath,
+		RulesURL:     publisherURL + publishersite.CatalogPath,
+	})
 	if err != nil {
 		return err
 	}
@@ -97,6 +103,7 @@ func runDevServer(ctx context.Context) error {
 		ExtendRouter: func(router *gin.Engine) {
 			addDevRoutes(router, server)
 			router.Any(bggSitePath+"/*path", gin.WrapH(site))
+			router.GET(publisherSitePath+"/*path", gin.WrapH(http.StripPrefix(publisherSitePath, publishersite.NewHandler())))
 		},
 	})
 }

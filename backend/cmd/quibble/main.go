@@ -32,6 +32,7 @@ func newRootCommand() *cobra.Command {
 		newServeCommand(),
 		newMigrateCommand(),
 		newCatalogCommand(),
+		newRulebookCommand(),
 	)
 	return root
 }

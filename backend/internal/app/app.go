@@ -20,6 +20,7 @@ import (
 	"quibble/backend/internal/question"
 	"quibble/backend/internal/ratelimit"
 	"quibble/backend/internal/rulebook"
+	"quibble/backend/internal/rulebook/finder"
 )
 
 // Dependencies holds everything that differs between production, development and tests.
@@ -60,9 +61,14 @@ func New(deps Dependencies) *App {
 		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Logger: deps.Logger, Now: deps.Now, BGG: deps.BGG,
 		Translator: deps.Translator, CountUsersByGame: a.countUsersByGame,
 	})
+	var rulebookGames rulebook.GameSource
+	if deps.BGG != nil {
+		rulebookGames = finder.CatalogSource{Catalog: a.Catalog, BGG: deps.BGG}
+	}
 	a.Rulebooks = rulebook.NewService(rulebook.Dependencies{
 		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
 		PDFEngine: deps.PDFEngine, Recognizer: ocr.NewTesseract(), Downloader: download.NewClient(deps.DownloadPolicy),
+		Games: rulebookGames,
 	})
 	a.Questions = question.NewService(question.Dependencies{
 		DB: deps.DB, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
