@@ -1,0 +1,34 @@
+/** Widths in em of the numeral font. */
+const DIGIT_WIDTH = 0.66;
+export const OUT_ICON_SIZE = 0.6;
+
+const MAX_NUMERAL_SIZE = 210;
+
+/** Returns the sizes of a panel's content as its player sees it, after rotation. */
+export function computePanelMetrics(frame, isEditable) {
+  const isSideways = frame.rotation % 180 !== 0;
+  const width = isSideways ? frame.height : frame.width;
+  const height = isSideways ? frame.width : frame.height;
+  const isStacked = height > width * 1.2;
+  const isCompact = (isStacked ? height : width) < 280;
+  const stepIconSize = isCompact ? 24 : 34;
+  const stepPadding = isCompact ? 8 : 22;
+  return {
+    width,
+    height,
+    isStacked,
+    isCompact,
+    stepIconSize,
+    // In a tall panel, the icons stay clear of a menu button on its top or bottom edge.
+    stepPadding: isStacked ? height * 0.1 : stepPadding,
+    numeralWidth: width - 2 * (isEditable && !isStacked ? stepPadding + stepIconSize : 12),
+  };
+}
+
+/** Returns the largest font size at which `text`, and the icon of a player who is out, fit. */
+export function computeNumeralSize({ numeralWidth, height, isStacked }, { text, isOut }) {
+  const textWidth = text.length * DIGIT_WIDTH + (isOut ? OUT_ICON_SIZE + 0.1 : 0);
+  const widthLimit = numeralWidth / Math.max(textWidth, 2 * DIGIT_WIDTH);
+  const heightLimit = isStacked ? height * 0.36 : Math.min(height * 0.66, height - 56);
+  return Math.floor(Math.min(widthLimit, heightLimit, MAX_NUMERAL_SIZE));
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { DEFAULT_SETUP } from '../../lib/table/tableSetup.js';
+import { useRuntime } from '../runtime.js';
+import { definePersistentStore, useStoreState } from '../stores.js';
+
+export const getSetupStore = definePersistentStore('tableSetup', DEFAULT_SETUP);
+
+/** Returns `[value, setValue]` for one field of the remembered table. */
+export function useSetupField(name) {
+  const store = getSetupStore(useRuntime());
+  const value = useStoreState(getSetupStore, (setup) => setup[name]);
+  return [value, (nextValue) => store.setState({ [name]: nextValue })];
+}
+
+/** Returns the remembered table, with a default name for each unnamed player. */
+export function useNamedSetup() {
+  const { t } = useTranslation();
+  const setup = useStoreState(getSetupStore, (state) => state);
+  const players = setup.players.map((player, seat) => ({
+    ...player,
+    name: player.name.trim() || t('table.defaultName', { number: seat + 1 }),
+  }));
+  return { ...setup, players };
+}
