@@ -10,6 +10,7 @@ import { datePicker } from './datePicker.jsx';
 import { documentPicker } from './documentPicker.js';
 import { files } from './files.js';
 import { haptics } from './haptics.js';
+import { keepAwake } from './keepAwake.js';
 import { links } from './links.js';
 import { localization } from './localization.js';
 import { network } from './network.js';
@@ -40,6 +41,7 @@ export function createDeviceServices({ apiUrl }) {
     haptics,
     // axios cannot stream a response on the phone, so event streams use expo/fetch.
     http: { axiosAdapter: 'xhr', fetch },
+    keepAwake,
     links,
     localization,
     network,

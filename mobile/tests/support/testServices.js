@@ -47,6 +47,7 @@ export function createTestServices(server) {
     files: createMemoryFiles(server),
     haptics: { playEffect: jest.fn() },
     http: server.http,
+    keepAwake: { WakeLock: () => null },
     links: { openWebPage: jest.fn(), openSystemSettings: jest.fn() },
     localization: { getLanguageTags: () => ['en-GB'] },
     network: createEmitter(),
