@@ -3,6 +3,7 @@ package httpapi_test
 import (
 	"context"
 	"errors"
+	"fmt"
 	"net/http"
 	"slices"
 	"testing"
@@ -23,16 +24,34 @@ const harvestRule = "Each player draws three cards during the harvest."
 
 var harvestQuestion = api.AskRequest{GameID: "harbor", Text: "How many cards does each player draw during the harvest?", Language: "en"}
 
-// newAskingClient returns a user who has added a rulebook that answers harvestQuestion on page 2.
+var harborPages = []string{
+	"Place the board in the middle of the table and give each player a ship.",
+	harvestRule,
+	"Cards may be sold at the market for one coin.",
+	"The game ends when the last lighthouse is built.",
+}
+
+// newAskingClient returns a user who owns a rulebook with harborPages. Its rows are inserted directly,
+// because reading and rendering a PDF would cost each test seconds.
 func newAskingClient(t *testing.T, server *apitest.Server) *apitest.Client {
 	t.Helper()
-	client := server.NewUserClient(t)
-	client.AddRulebook(harvestQuestion.GameID, "Harbor rules", pdftest.BuildPDF(t,
-		"# Setup\nPlace the board in the middle of the table and give each player a ship.",
-		"# Harvest\n"+harvestRule,
-		"# Trading\nCards may be sold at the market for one coin.",
-		"# End of the game\nThe game ends when the last lighthouse is built.",
-	))
+	client, fileID := server.NewUserClient(t), uuid.New()
+	insertRow := func(table string, row map[string]any) { require.NoError(t, server.DB.Table(table).Create(row).Error) }
+	insertRow("rulebook_files", map[string]any{
+		"id": fileID, "sha256": fileID.String(), "status": "ready", "failure": "", "language": "en",
+		"page_count": len(harborPages), "processed_page_count": len(harborPages), "rendered_page_count": len(harborPages),
+		"attempt_count": 1, "lease_expires_at": server.Clock.Now(),
+	})
+	for index, text := range harborPages {
+		insertRow("rulebook_passages", map[string]any{
+			"file_id": fileID, "position": index, "page": index + 1, "section": "", "parent_section": "",
+			"kind": "paragraph", "marker": "", "sentences": fmt.Sprintf(`[{"text": %q}]`, text),
+		})
+	}
+	insertRow("rulebooks", map[string]any{
+		"id": uuid.New(), "game_id": harvestQuestion.GameID, "owner_id": client.User.ID, "file_id": fileID,
+		"title": "Harbor rules", "origin": "player", "source_url": "", "download_failure": "", "created_at": server.Clock.Now(),
+	})
 	return client
 }
 
@@ -70,9 +89,10 @@ func withGenerator(generator oneTokenGenerator) apitest.Option {
 	return func(deps *app.Dependencies) { deps.Generator = generator }
 }
 
-func TestAskStreamsTheRulingAndThenItsSource(t *testing.T) {
+func TestAskStreamsRulingFromUploadedPDFAndThenItsSource(t *testing.T) {
 	t.Parallel()
-	client := newAskingClient(t, apitest.StartServer(t))
+	client := apitest.StartServer(t).NewUserClient(t)
+	client.AddRulebook(harvestQuestion.GameID, "Harbor rules", pdftest.BuildPDF(t, harborPages...))
 
 	events := askQuestion(client, harvestQuestion)
 
