@@ -6,6 +6,7 @@ import (
 	"flag"
 	"fmt"
 	"log/slog"
+	"net/http"
 	"os"
 	"os/signal"
 	"syscall"
@@ -37,7 +38,10 @@ type devSettings struct {
 	RedisURL    string `env:"REDIS_URL" envDefault:"redis://127.0.0.1:6379"`
 }
 
-var usesModel = flag.Bool("model", false, "answer and translate through the stand-in model server")
+var (
+	usesModel   = flag.Bool("model", false, "answer and translate through the stand-in model server")
+	shouldReset = flag.Bool("reset", false, "delete the database and its files before starting")
+)
 
 func main() {
 	flag.Parse()
@@ -61,7 +65,7 @@ func runDevServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	stores, err := prepareStores(ctx, settings)
+	stores, err := prepareStores(ctx, settings, *shouldReset)
 	if err != nil {
 		return err
 	}

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net/url"
+	"os"
 	"path/filepath"
 	"strings"
 
@@ -23,8 +24,8 @@ const (
 )
 
 // prepareStores opens the stores, after creating and migrating the database as needed.
-func prepareStores(ctx context.Context, settings devSettings) (app.Stores, error) {
-	namespace, err := ensureDatabase(ctx, settings.DatabaseURL)
+func prepareStores(ctx context.Context, settings devSettings, shouldReset bool) (app.Stores, error) {
+	namespace, err := ensureDatabase(ctx, settings.DatabaseURL, shouldReset)
 	if err != nil {
 		return app.Stores{}, err
 	}
@@ -49,7 +50,7 @@ func prepareStores(ctx context.Context, settings devSettings) (app.Stores, error
 
 // ensureDatabase creates the database of databaseURL if it is absent. It returns a namespace made of
 // the database's name and OID, so that a recreated database inherits no jobs or files.
-func ensureDatabase(ctx context.Context, databaseURL string) (namespace string, err error) {
+func ensureDatabase(ctx context.Context, databaseURL string, shouldReset bool) (namespace string, err error) {
 	maintenanceURL, err := url.Parse(databaseURL)
 	if err != nil || maintenanceURL.Scheme == "" || len(maintenanceURL.Path) <= 1 {
 		return "", errors.New("DATABASE_URL must have the form postgres://[user[:password]@][host[:port]]/database")
@@ -63,6 +64,12 @@ func ensureDatabase(ctx context.Context, databaseURL string) (namespace string, 
 	defer database.Close(db)
 
 	oid, err := findDatabaseOID(ctx, db, name)
+	if oid != 0 && shouldReset {
+		if err := deleteDatabase(ctx, db, name, oid); err != nil {
+			return "", fmt.Errorf("delete database %s: %w", name, err)
+		}
+		oid = 0
+	}
 	if err == nil && oid == 0 {
 		if err := db.WithContext(ctx).Exec("CREATE DATABASE " + pgx.Identifier{name}.Sanitize()).Error; err != nil {
 			return "", fmt.Errorf("create database %s (DATABASE_URL sets it): %w", name, err)
@@ -72,7 +79,19 @@ func ensureDatabase(ctx context.Context, databaseURL string) (namespace string, 
 	if err != nil {
 		return "", fmt.Errorf("find database %s: %w", name, err)
 	}
-	return fmt.Sprintf("%s-%d", name, oid), nil
+	return buildNamespace(name, oid), nil
+}
+
+func buildNamespace(name string, oid int64) string {
+	return fmt.Sprintf("%s-%d", name, oid)
+}
+
+// deleteDatabase drops the database and removes its blob directory.
+func deleteDatabase(ctx context.Context, db *gorm.DB, name string, oid int64) error {
+	if err := db.WithContext(ctx).Exec("DROP DATABASE " + pgx.Identifier{name}.Sanitize()).Error; err != nil {
+		return err
+	}
+	return os.RemoveAll(filepath.Join(dataDirectory, buildNamespace(name, oid)))
 }
 
 // findDatabaseOID returns 0 when no database has the name.
