@@ -48,7 +48,10 @@ func mergeGame(stored, incoming Game) Game {
 		merged, other = stored, incoming
 	}
 	merged.AlternateNames = mergeAlternateNames(merged, other)
-	merged.Year = cmp.Or(merged.Year, other.Year)
+	// The starter library omits a year on purpose where the origin of a game is uncertain.
+	if merged.Source != SourceStarter {
+		merged.Year = cmp.Or(merged.Year, other.Year)
+	}
 	merged.IsExpansion = merged.IsExpansion || other.IsExpansion
 	merged.MinPlayers = cmp.Or(merged.MinPlayers, other.MinPlayers)
 	merged.MaxPlayers = cmp.Or(merged.MaxPlayers, other.MaxPlayers)

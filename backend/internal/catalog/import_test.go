@@ -16,10 +16,10 @@ import (
 
 const chessID = "171"
 
-// seedChess seeds one starter game, since each cover takes time to resize.
-func (f fixture) seedChess() {
+// seedStarterGame seeds only one game, since each cover takes time to resize.
+func (f fixture) seedStarterGame(name string) {
 	f.tb.Helper()
-	games := slices.DeleteFunc(starter.Games(), func(game starter.Game) bool { return game.Name != "Chess" })
+	games := slices.DeleteFunc(starter.Games(), func(game starter.Game) bool { return game.Name != name })
 	require.NoError(f.tb, f.SeedCatalog(f.tb.Context(), games))
 }
 
@@ -62,7 +62,7 @@ func TestAnOlderImportLeavesFetchedDetailsUnchanged(t *testing.T) {
 func TestAnImportAddsOnlyItsRatingToAStarterGame(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, catalog.Options{})
-	f.seedChess()
+	f.seedStarterGame("Chess")
 	expected := f.getPage(chessID, "")
 	expected.Rating, expected.RatingCount = 7.2, 40000
 
@@ -71,14 +71,26 @@ func TestAnImportAddsOnlyItsRatingToAStarterGame(t *testing.T) {
 	assert.Equal(t, expected, f.getPage(chessID, ""))
 }
 
+func TestAnImportNeitherRenamesNorDatesAStarterGame(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, catalog.Options{})
+	f.seedStarterGame("Dominoes")
+
+	f.importCSV("id,name,yearpublished\n2394,Tile Game,1500")
+
+	game := f.pollSearch("tile game")[0]
+	assert.Equal(t, "Dominoes", game.Name)
+	assert.Zero(t, game.Year)
+}
+
 func TestSeedingAgainChangesNothing(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, catalog.Options{})
-	f.seedChess()
+	f.seedStarterGame("Chess")
 	f.importCSV("id,name,average,usersrated\n171,Western Chess,7.2,40000")
 	expected := f.getPage(chessID, "")
 
-	f.seedChess()
+	f.seedStarterGame("Chess")
 
 	assert.Equal(t, expected, f.getPage(chessID, ""))
 }
@@ -86,10 +98,10 @@ func TestSeedingAgainChangesNothing(t *testing.T) {
 func TestSeedingRestoresArtThatTheBlobStoreLost(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, catalog.Options{})
-	f.seedChess()
+	f.seedStarterGame("Chess")
 	require.NoError(t, blobstore.DeletePrefix(t.Context(), f.options.Bucket, "games/"))
 
-	f.seedChess()
+	f.seedStarterGame("Chess")
 
 	_, _, err := f.ReadArt(t.Context(), chessID, catalog.ArtThumbnail)
 	assert.NoError(t, err)

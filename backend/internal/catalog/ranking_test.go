@@ -32,7 +32,7 @@ func TestANewServerHasARankingWithoutMovement(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, catalog.Options{})
 
-	f.seedChess()
+	f.seedStarterGame("Chess")
 
 	assert.Equal(t, []catalog.RankingEntry{{Rank: 1, Movement: new(0), Game: f.getPage(chessID, "").Game}}, f.getRanking().Entries)
 }
@@ -64,7 +64,7 @@ func TestMovementComparesWithThePreviousSnapshot(t *testing.T) {
 func TestTheHotListReplacesTheFirstRankingAndIsReadOnceADay(t *testing.T) {
 	t.Parallel()
 	f, site := newSiteFixture(t)
-	f.seedChess()
+	f.seedStarterGame("Chess")
 	site.SetHotGames(azulID)
 
 	require.NoError(t, f.UpdateRanking(t.Context()))
