@@ -59,7 +59,7 @@ func New(deps Dependencies) *App {
 	a.Accounts = account.NewService(deps.DB, deps.Limiter, deps.SessionSecret, deps.Now)
 	a.Catalog = catalog.NewService(catalog.Options{
 		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Logger: deps.Logger, Now: deps.Now, BGG: deps.BGG,
-		Translator: deps.Translator, CountUsersByGame: a.countUsersByGame,
+		Translator: deps.Translator, CountUsersByGame: a.countUsersByGame, ListFeaturedGameIDs: a.listFeaturedGameIDs,
 	})
 	var rulebookGames rulebook.GameSource
 	if deps.BGG != nil {
