@@ -276,6 +276,70 @@ paths:
   # Rooms
 
   # Sync
+  /sync:
+    post:
+      operationId: syncRecords
+      tags: [sync]
+      summary: Apply a device's changes and list the records that changed after its cursor
+      description: |
+        Fails with `signInRequired` for an anonymous user, `accountMismatch` when `userId` is not the
+        caller, and `cursorExpired` after a database restore. A failed request applies no change.
+      x-max-body-bytes: 4194304
+      x-timeout-seconds: 60
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SyncRequest' }
+      responses:
+        '200':
+          description: A result for each change, in order, and a page of records
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SyncReply' }
+        default: { $ref: '#/components/responses/Error' }
+  /plays/{playId}/photos/{order}:
+    put:
+      operationId: uploadPlayPhoto
+      tags: [sync]
+      summary: Store a JPEG of at most 4096 pixels a side
+      description: Fails with `photoMismatch` unless the synced play has `photoId` at `order`.
+      x-max-body-bytes: 8388608
+      x-timeout-seconds: 300
+      parameters:
+        - { name: playId, in: path, required: true, schema: { $ref: '#/components/schemas/RecordUuid' } }
+        - { name: order, in: path, required: true, schema: { type: integer, minimum: 0, maximum: 3 } }
+        - { name: photoId, in: query, required: true, schema: { $ref: '#/components/schemas/RecordUuid' } }
+      requestBody:
+        required: true
+        content:
+          image/jpeg:
+            schema: { type: string, format: binary }
+      responses:
+        '204': { description: The photo is stored. Its record follows in the next sync }
+        default: { $ref: '#/components/responses/Error' }
+  /photos/{photoId}:
+    get:
+      operationId: getPlayPhoto
+      tags: [sync]
+      summary: Get one of the caller's photos
+      x-timeout-seconds: 300
+      parameters:
+        - { name: photoId, in: path, required: true, schema: { $ref: '#/components/schemas/RecordUuid' } }
+      responses:
+        '200': { $ref: '#/components/responses/JpegImage' }
+        default: { $ref: '#/components/responses/Error' }
+  /questions/{questionId}:
+    delete:
+      operationId: eraseQuestion
+      tags: [sync]
+      summary: Erase the text, answer and sources of a question
+      description: For anonymous users. A synced deletion has the same effect.
+      parameters:
+        - { name: questionId, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '204': { description: The caller has no text under this id }
+        default: { $ref: '#/components/responses/Error' }
 
   # Community account
 
@@ -632,6 +696,184 @@ components:
     # Rooms
 
     # Sync
+    RecordUuid:
+      type: string
+      pattern: '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$'
+    RecordTime: { type: string, format: date-time, pattern: 'Z$' }
+    RecordType:
+      type: string
+      enum: [game, player, play, photo, collectionItem, wishlistItem, question]
+    RecordData:
+      type: object
+      description: |
+        The schema named after the record's type, such as PlayRecord. It is checked record by record,
+        so that an invalid one blocks no other. Absent for a deleted record.
+      additionalProperties: true
+      x-go-type: json.RawMessage
+      x-go-type-skip-optional-pointer: true
+    SyncChange:
+      type: object
+      required: [changeId, type, id, baseVersion]
+      properties:
+        changeId: { type: string, format: uuid, description: The same in every retry of this change }
+        type: { $ref: '#/components/schemas/RecordType' }
+        id: { type: string, description: The `gameId` for a collection or wishlist item }
+        baseVersion: { type: integer, minimum: 0, description: The last version that the device saw }
+        data: { $ref: '#/components/schemas/RecordData' }
+    SyncRequest:
+      type: object
+      properties:
+        userId: { type: string, format: uuid, description: The owner of the device's records }
+        cursor: { type: string, maxLength: 100 }
+        changes: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/SyncChange' } }
+    SyncResult:
+      type: object
+      description: Has `version` or `error`, whose code is `conflict`, `invalidRecord` or `backupFull`
+      properties:
+        version: { type: integer }
+        error: { $ref: '#/components/schemas/Error' }
+    CommunityConflict:
+      type: object
+      description: BoardGameGeek's version of a record that changed on both sides. The next change settles it
+      properties:
+        data: { $ref: '#/components/schemas/RecordData' }
+    SyncRecord:
+      type: object
+      required: [type, id, version, editVersion]
+      properties:
+        type: { $ref: '#/components/schemas/RecordType' }
+        id: { type: string }
+        version: { type: integer }
+        editVersion:
+          type: integer
+          description: The last version that changed more than `remoteId` or `communityConflict`
+        data: { $ref: '#/components/schemas/RecordData' }
+        communityConflict: { $ref: '#/components/schemas/CommunityConflict' }
+    SyncReply:
+      type: object
+      required: [results, records, cursor, hasMore]
+      properties:
+        results: { type: array, items: { $ref: '#/components/schemas/SyncResult' } }
+        records: { type: array, items: { $ref: '#/components/schemas/SyncRecord' } }
+        cursor: { type: string }
+        hasMore: { type: boolean }
+    GameNames:
+      type: object
+      description: The name of each game that the record refers to, by id, for a device that lacks the game
+      maxProperties: 101
+      additionalProperties: { type: string, minLength: 1, maxLength: 500 }
+    GameRecord:
+      type: object
+      description: A game that a player added by name
+      additionalProperties: false
+      required: [id, name]
+      properties:
+        id: { $ref: '#/components/schemas/GameId' }
+        name: { type: string, minLength: 1, maxLength: 500 }
+    PlayerRecord:
+      type: object
+      additionalProperties: false
+      required: [id, name, color, isMe, updatedAt]
+      properties:
+        id: { $ref: '#/components/schemas/RecordUuid' }
+        name: { type: string, minLength: 1, maxLength: 200 }
+        color: { type: string, maxLength: 200, description: The app replaces one that is not in its palette }
+        isMe: { type: boolean }
+        updatedAt: { $ref: '#/components/schemas/RecordTime' }
+    PlayPlayer:
+      type: object
+      additionalProperties: false
+      required: [playerId, name, score, isWinner, color, team, role, isStartPlayer]
+      properties:
+        playerId: { $ref: '#/components/schemas/RecordUuid' }
+        name: { type: string, minLength: 1, maxLength: 200 }
+        score: { type: string, nullable: true, minLength: 1, maxLength: 200, description: As it was entered }
+        isWinner: { type: boolean }
+        color: { type: string, maxLength: 200 }
+        team: { type: integer, nullable: true, minimum: 1, maximum: 100 }
+        role: { type: string, maxLength: 200 }
+        isStartPlayer: { type: boolean }
+    PlayRecord:
+      type: object
+      additionalProperties: false
+      required:
+        - id
+        - gameId
+        - gameNames
+        - playedAt
+        - durationMin
+        - place
+        - note
+        - mode
+        - isLowestScoreBest
+        - quantity
+        - isIgnoredInStats
+        - remoteId
+        - createdAt
+        - updatedAt
+        - players
+        - expansionIds
+        - photoIds
+      properties:
+        id: { $ref: '#/components/schemas/RecordUuid' }
+        gameId: { $ref: '#/components/schemas/GameId' }
+        gameNames: { $ref: '#/components/schemas/GameNames' }
+        playedAt: { type: string, format: date, nullable: true }
+        durationMin: { type: integer, nullable: true, minimum: 1, maximum: 1000000 }
+        place: { type: string, maxLength: 200 }
+        note: { type: string, maxLength: 20000 }
+        mode: { type: string, enum: [competitive, teams, cooperative] }
+        isLowestScoreBest: { type: boolean }
+        quantity: { type: integer, minimum: 0, maximum: 10000 }
+        isIgnoredInStats: { type: boolean }
+        remoteId: { type: string, nullable: true, pattern: '^[A-Za-z0-9_-]{1,64}$' }
+        createdAt: { $ref: '#/components/schemas/RecordTime' }
+        updatedAt: { $ref: '#/components/schemas/RecordTime' }
+        players: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/PlayPlayer' } }
+        expansionIds: { type: array, maxItems: 100, items: { $ref: '#/components/schemas/GameId' } }
+        photoIds: { type: array, maxItems: 4, items: { $ref: '#/components/schemas/RecordUuid' } }
+    PhotoRecord:
+      type: object
+      description: Written by the server alone, when an upload completes
+      required: [playId, remoteKey]
+      properties:
+        playId: { $ref: '#/components/schemas/RecordUuid' }
+        remoteKey: { type: string }
+    CollectionItemRecord:
+      type: object
+      additionalProperties: false
+      required: [gameId, gameNames, addedAt]
+      properties:
+        gameId: { $ref: '#/components/schemas/GameId' }
+        gameNames: { $ref: '#/components/schemas/GameNames' }
+        addedAt: { $ref: '#/components/schemas/RecordTime' }
+    WishlistItemRecord:
+      type: object
+      additionalProperties: false
+      required: [gameId, gameNames, level, note, updatedAt]
+      properties:
+        gameId: { $ref: '#/components/schemas/GameId' }
+        gameNames: { $ref: '#/components/schemas/GameNames' }
+        level: { type: integer, minimum: 1, maximum: 4 }
+        note: { type: string, maxLength: 500 }
+        updatedAt: { $ref: '#/components/schemas/RecordTime' }
+    QuestionRecord:
+      type: object
+      additionalProperties: false
+      required: [id, gameId, gameNames, text, status, answerSegments, sources, viaVoice, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/RecordUuid' }
+        gameId: { $ref: '#/components/schemas/GameId' }
+        gameNames: { $ref: '#/components/schemas/GameNames' }
+        text: { type: string }
+        previousText: { type: string, nullable: true }
+        status: { $ref: '#/components/schemas/QuestionStatus' }
+        answerSegments: { type: array, items: { $ref: '#/components/schemas/TokenEvent' } }
+        sources: { type: array, items: { $ref: '#/components/schemas/Source' } }
+        uncoveredText: { type: string, nullable: true }
+        searchedPageCount: { type: integer, nullable: true, minimum: 0, maximum: 1000000 }
+        viaVoice: { type: boolean }
+        createdAt: { $ref: '#/components/schemas/RecordTime' }
 
     # Community account
 

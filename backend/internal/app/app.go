@@ -11,6 +11,7 @@ import (
 	"quibble/backend/internal/answer"
 	"quibble/backend/internal/bgg"
 	"quibble/backend/internal/catalog"
+	"quibble/backend/internal/devicesync"
 	"quibble/backend/internal/download"
 	"quibble/backend/internal/httpapi"
 	"quibble/backend/internal/jobs"
@@ -73,6 +74,10 @@ func New(deps Dependencies) *App {
 	a.Questions = question.NewService(question.Dependencies{
 		DB: deps.DB, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
 		Library: a.Rulebooks, Generator: deps.Generator, GetGameName: a.getGameName,
+	})
+	a.Sync = devicesync.NewService(devicesync.Dependencies{
+		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
+		ValidateSchema: httpapi.ValidateSchema, EraseQuestions: question.EraseTexts,
 	})
 	a.Music = music.NewService(music.Options{
 		Settings: deps.Music, DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Limiter: deps.Limiter, Now: deps.Now,

@@ -12,7 +12,6 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
 
-	"quibble/backend/api"
 	"quibble/backend/internal/account"
 )
 
@@ -38,7 +37,7 @@ type operation struct {
 type routeKey struct{ method, path string }
 
 var loadOperations = sync.OnceValues(func() (map[routeKey]operation, error) {
-	spec, err := api.LoadSpec()
+	spec, err := loadSpec()
 	if err != nil {
 		return nil, err
 	}

@@ -5,6 +5,7 @@ import (
 
 	"quibble/backend/internal/account"
 	"quibble/backend/internal/catalog"
+	"quibble/backend/internal/devicesync"
 	"quibble/backend/internal/music"
 	"quibble/backend/internal/question"
 	"quibble/backend/internal/rulebook"
@@ -20,4 +21,5 @@ type Services struct {
 	Questions *question.Service
 	Rulebooks *rulebook.Service
 	Music     *music.Service
+	Sync      *devicesync.Service
 }
