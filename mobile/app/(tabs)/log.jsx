@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { PlayFilterBar } from '../../src/components/plays/PlayFilterBar.jsx';
 import { PlayList } from '../../src/components/plays/PlayList.jsx';
+import { Button } from '../../src/components/ui/Button.jsx';
 import { EmptyState } from '../../src/components/ui/EmptyState.jsx';
 import { FloatingButton } from '../../src/components/ui/FloatingButton.jsx';
 import { IconButton } from '../../src/components/ui/IconButton.jsx';
@@ -31,7 +32,9 @@ export default function LogScreen() {
           title={t('plays.empty.title')}
           message={t('plays.empty.message')}
           action={logPlayAction}
-        />
+        >
+          <Button variant="plain" label={t('plays.empty.import')} onPress={() => router.push('/import-export')} />
+        </EmptyState>
       );
     }
     if (plays.length === 0) {

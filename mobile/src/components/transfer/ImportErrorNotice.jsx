@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { describeError } from '../../i18n/describeError.js';
+import { Notice } from '../ui/Notice.jsx';
+
+export function ImportErrorNotice({ error }) {
+  const { t } = useTranslation();
+  if (!error) return null;
+  return (
+    <View accessible role="alert">
+      <Notice
+        icon="alert-circle-outline"
+        tone="danger"
+        title={t('transfer.import.failed')}
+        message={describeError(t, error)}
+      />
+    </View>
+  );
+}
