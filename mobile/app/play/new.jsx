@@ -8,8 +8,8 @@ import { useNewPlayValues } from '../../src/state/plays/formValues.js';
 
 export default function NewPlayScreen() {
   const { t } = useTranslation();
-  const { gameId, draft, rematchId } = useLocalSearchParams();
-  const query = useNewPlayValues({ gameId, draft, rematchId });
+  const parameters = useLocalSearchParams();
+  const query = useNewPlayValues(parameters);
   return (
     <Screen>
       <ScreenHeader title={t('plays.logPlay')} />
@@ -18,7 +18,7 @@ export default function NewPlayScreen() {
           <PlayForm
             playId={playId}
             initialValues={values}
-            origin={draft ? 'draft' : 'blank'}
+            origin={parameters.draft ? 'draft' : 'blank'}
             onSaved={() => router.replace(`/play/${playId}`)}
           />
         )}

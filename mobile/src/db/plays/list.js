@@ -22,8 +22,17 @@ const SORTS = {
   },
 };
 
-const WORD_CONDITION = `(instr(searchPlayers, ?) OR instr(searchPlace, ?)
-  OR gameId IN (SELECT id FROM games WHERE instr(searchName, ?)))`;
+// Seeks from each distinct place to the next, instead of scanning every play.
+const SEARCH_PLACES = `WITH RECURSIVE places (name) AS (
+  SELECT '' UNION ALL
+  SELECT (SELECT min(searchPlace) FROM plays WHERE searchPlace > name) FROM places
+  WHERE name IS NOT NULL
+) SELECT name FROM places`;
+
+// SQLite evaluates each subquery once, so a column in which the word never occurs costs nothing.
+const WORD_CONDITION = `(gameId IN (SELECT id FROM games WHERE instr(searchName, ?))
+  OR EXISTS (SELECT 1 FROM players WHERE instr(searchName, ?)) AND instr(searchPlayers, ?)
+  OR EXISTS (${SEARCH_PLACES} WHERE instr(name, ?)) AND instr(searchPlace, ?))`;
 
 // The name test reads only the index, and spares most plays the exact lookup.
 const PLAYER_CONDITION = `CASE WHEN instr(searchPlayers, (SELECT searchName FROM players WHERE id = ?))
@@ -33,16 +42,16 @@ const PLAYER_CONDITION = `CASE WHEN instr(searchPlayers, (SELECT searchName FROM
 function buildConditions({ text = '', gameId, playerId, place, minDurationMin, maxDurationMin }) {
   const words = normalizeSearchText(text).split(' ', MAX_SEARCH_WORD_COUNT).filter(Boolean);
   const conditions = [
-    ...words.map((word) => [WORD_CONDITION, word, word, word]),
+    ...words.map((word) => [WORD_CONDITION, word]),
     gameId && ['gameId = ?', gameId],
     place && ['searchPlace = ?', normalizeSearchText(place)],
     minDurationMin && ['durationMin >= ?', minDurationMin],
     maxDurationMin && ['durationMin <= ?', maxDurationMin],
-    playerId && [PLAYER_CONDITION, playerId, playerId],
+    playerId && [PLAYER_CONDITION, playerId],
   ].filter(Boolean);
   return {
     sql: conditions.map(([sql]) => sql).join(' AND ') || 'true',
-    parameters: conditions.flatMap(([, ...parameters]) => parameters),
+    parameters: conditions.flatMap(([sql, value]) => sql.match(/\?/g).fill(value)),
   };
 }
 

@@ -11,7 +11,7 @@ import {
   resolveDraftPlayers,
 } from '../../lib/plays/newPlay.js';
 import { buildFormValues } from '../../lib/plays/playForm.js';
-import { PLAY_DEFAULTS } from '../../lib/plays/playRecord.js';
+import { PLAY_DEFAULTS, playSchema } from '../../lib/plays/playRecord.js';
 import { useLocalQuery } from '../queries.js';
 import { useRuntime, useServices } from '../runtime.js';
 
@@ -56,6 +56,12 @@ export async function readNewPlayValues(connection, parameters, { clock, createU
   return ownPlayer ? { ...values, lineup: addPlayer(values.lineup, ownPlayer) } : values;
 }
 
+/** The life counter names the id, to learn when its game is saved. A link must not replace a play. */
+export async function chooseNewPlayId(connection, requestedId, { createUuid }) {
+  const isValid = playSchema.shape.id.safeParse(requestedId).success;
+  return isValid && !(await findPlay(connection, requestedId)) ? requestedId : createUuid();
+}
+
 /** A form keeps its first values, so they are read once for each mount and never cached. */
 const useSnapshotQuery = (readData) =>
   useLocalQuery(['playFormValues', useId()], readData, { gcTime: 0, staleTime: 'static' });
@@ -64,7 +70,7 @@ const useSnapshotQuery = (readData) =>
 export function useNewPlayValues(parameters) {
   const services = useServices();
   return useSnapshotQuery(async (connection) => ({
-    playId: services.createUuid(),
+    playId: await chooseNewPlayId(connection, parameters.playId, services),
     values: await readNewPlayValues(connection, parameters, services),
   }));
 }

@@ -78,13 +78,13 @@ async function extractPhoto(files, { source, entriesByPath }, photoId) {
   for (const bytes of chunks) await files.appendFile(path, bytes);
 }
 
-async function savePlan(connection, plan, onProgress) {
+async function savePlan(connection, plan, { now, onProgress }) {
   await saveGameSummaries(
     connection,
     plan.games.map((game) => ({ ...buildMinimalGame(game), ...game })),
   );
   await savePlayers(connection, plan.players);
-  if (plan.ownPlayerId) await setOwnPlayer(connection, plan.ownPlayerId, plan.importTime);
+  if (plan.ownPlayerId) await setOwnPlayer(connection, plan.ownPlayerId, now);
   await saveCollectionItems(connection, plan.collection);
   await saveWishlistItems(connection, plan.wishlist);
   await forEachBatch(plan.questions, (questions) => saveQuestions(connection, questions));
@@ -108,8 +108,10 @@ export async function commitImport(runtime, preview, onProgress) {
     await runtime.database.write(async (connection) => {
       // Sync may have stored some of the records since the preview.
       const plan = planImport(preview.dataset, await readStoredKeys(connection));
-      const importTime = clock.now();
-      await savePlan(connection, { ...plan, importTime }, scaleProgress(onProgress, photoShare, 1));
+      await savePlan(connection, plan, {
+        now: clock.now(),
+        onProgress: scaleProgress(onProgress, photoShare, 1),
+      });
     });
   } finally {
     endLease();
