@@ -12,7 +12,10 @@ export const test = deviceTest.extend({
 
   async captureScreen({ page: defaultPage }, provide, testInfo) {
     await provide(async (name, page = defaultPage) => {
-      await page.waitForFunction(() => [...document.images].every((image) => image.complete));
+      // A lazy image outside the viewport would never complete.
+      await page.waitForFunction(() =>
+        [...document.images].every((image) => Object.assign(image, { loading: 'eager' }).complete),
+      );
       await page.screenshot({
         path: `screenshots/${testInfo.project.name}/${name}.png`,
         animations: 'disabled',

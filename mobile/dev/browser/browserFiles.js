@@ -34,6 +34,11 @@ export async function createBrowserFiles() {
     listFiles: async (directory) =>
       [...filesByPath.values()].filter(({ path }) => path.startsWith(`${directory}/`)),
     readBytes: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
+    getSize: async (uri) => (await fetchBlob(uri)).size,
+    readRange: async (uri, offset, length) =>
+      new Uint8Array(await (await fetchBlob(uri)).slice(offset, offset + length).arrayBuffer()),
+    appendFile: async (path, bytes) =>
+      storeFile(path, new Blob([await fetchBlob(filesByPath.get(path).uri), bytes])),
     writeFile: (path, content) => storeFile(path, new Blob([content])),
     copyFile: async (uri, path) => storeFile(path, await fetchBlob(uri)),
     downloadFile: async (url, path, { headers } = {}) =>

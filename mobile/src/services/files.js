@@ -1,4 +1,4 @@
-import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, UploadType } from 'expo-file-system';
 
 const getRootDirectory = (path) => (path.startsWith('cache/') ? Paths.cache : Paths.document);
 
@@ -10,6 +10,15 @@ function prepareDestination(path) {
   return file;
 }
 
+function withHandle(file, mode, task) {
+  const handle = file.open(mode);
+  try {
+    return task(handle);
+  } finally {
+    handle.close();
+  }
+}
+
 /**
  * File storage. A `path` is relative, because iOS moves the app's directories on update: store
  * paths, never URIs. The system may evict paths under `cache/`; all others are permanent.
@@ -17,9 +26,22 @@ function prepareDestination(path) {
 export const files = {
   getUri: (path) => getFile(path).uri,
   hasFile: (path) => getFile(path).exists,
+  getSize: async (uri) => new File(uri).size,
   readBytes: (uri) => new File(uri).bytes(),
   writeFile: async (path, content) => prepareDestination(path).write(content),
   copyFile: async (uri, path) => new File(uri).copy(prepareDestination(path), { overwrite: true }),
+
+  readRange: async (uri, offset, length) =>
+    withHandle(new File(uri), FileMode.ReadOnly, (handle) => {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    }),
+
+  /** Adds `bytes` to the end of an existing file. */
+  async appendFile(path, bytes) {
+    if (bytes.length === 0) return;
+    withHandle(getFile(path), FileMode.Append, (handle) => handle.writeBytes(bytes));
+  },
 
   /** @returns {Promise<{ path: string, size: number }[]>} */
   async listFiles(directoryPath) {

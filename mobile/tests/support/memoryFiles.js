@@ -1,7 +1,7 @@
 const URI_PREFIX = 'file:///app/';
 
-/** Implements the `files` service in memory. Tests put picked files in `contentsByUri`. */
-export function createMemoryFiles(server) {
+/** Implements the local half of the `files` service. Put picked files in `contentsByUri`. */
+export function createMemoryFileStore() {
   const contentsByUri = new Map();
   const getUri = (path) => `${URI_PREFIX}${path}`;
 
@@ -22,11 +22,23 @@ export function createMemoryFiles(server) {
     hasFile: (path) => contentsByUri.has(getUri(path)),
     copyFile: async (uri, path) => writeFile(path, await readBytes(uri)),
     deleteFile: async (path) => contentsByUri.delete(getUri(path)),
-    downloadFile: jest.fn((url, path) => writeFile(path, url)),
-    uploadFile: server.uploadFile,
+    getSize: async (uri) => (await readBytes(uri)).length,
+    readRange: async (uri, offset, length) => (await readBytes(uri)).slice(offset, offset + length),
+    appendFile: async (path, bytes) =>
+      writeFile(path, Buffer.concat([await readBytes(getUri(path)), bytes])),
     listFiles: async (directory) =>
       [...contentsByUri]
         .filter(([uri]) => uri.startsWith(getUri(`${directory}/`)))
         .map(([uri, content]) => ({ path: uri.slice(URI_PREFIX.length), size: content.length })),
+  };
+}
+
+/** Implements the `files` service in memory. */
+export function createMemoryFiles(server) {
+  const store = createMemoryFileStore();
+  return {
+    ...store,
+    downloadFile: jest.fn((url, path) => store.writeFile(path, url)),
+    uploadFile: server.uploadFile,
   };
 }
