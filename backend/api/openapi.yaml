@@ -274,6 +274,135 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # Rooms
+  /rooms:
+    post:
+      operationId: createRoom
+      tags: [room]
+      summary: Open a room
+      description: |
+        Every operation under /rooms replies 403 `signInRequired` to an anonymous user. One that takes
+        a code may reply 404 `roomNotFound`, 404 `roomExpired` or 403 `notRoomMember`, and a change to
+        an ended game gets 409 `roomEnded`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CreateRoomRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/LifeSession' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/join:
+    post:
+      operationId: joinRoom
+      tags: [room]
+      summary: Take a seat, or move to another
+      description: |
+        The reply is 409 `roomFull` or 409 `seatTaken` when the seat is not available.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/JoinRoomRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/LifeSession' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomCode}:
+    get:
+      operationId: getRoom
+      tags: [room]
+      summary: Get a room of which the caller is a member
+      parameters:
+        - $ref: '#/components/parameters/RoomCode'
+      responses:
+        '200': { $ref: '#/components/responses/LifeSession' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomCode}/seats:
+    get:
+      operationId: listRoomSeats
+      tags: [room]
+      summary: List the free seats and the caller's own, before joining
+      parameters:
+        - $ref: '#/components/parameters/RoomCode'
+      responses:
+        '200':
+          description: At least one seat. Without any, the reply is 409 `roomFull`
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RoomSeatList' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomCode}/events:
+    get:
+      operationId: watchRoom
+      tags: [room]
+      summary: Stream the changes of a room
+      x-timeout-seconds: 600
+      description: |
+        Each event is `room` (LifeSession): one at once, one for each change, and one every 15 seconds.
+        The stream ends with the game, with the caller's membership, and whenever the server cannot
+        deliver changes. A client polls the room until it has a stream again.
+      parameters:
+        - $ref: '#/components/parameters/RoomCode'
+      responses:
+        '200': { $ref: '#/components/responses/EventStream' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomCode}/players/{playerId}:
+    patch:
+      operationId: setPlayerLife
+      tags: [room]
+      summary: Set the life of the caller's seat or, as the host, of a free seat
+      parameters:
+        - $ref: '#/components/parameters/RoomCode'
+        - $ref: '#/components/parameters/LifePlayerId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SetLifeRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/LifeSession' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomCode}/players/{playerId}/release:
+    post:
+      operationId: releaseRoomSeat
+      tags: [room]
+      summary: Free the caller's seat or, as the host, any seat
+      parameters:
+        - $ref: '#/components/parameters/RoomCode'
+        - $ref: '#/components/parameters/LifePlayerId'
+      responses:
+        '200': { $ref: '#/components/responses/LifeSession' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomCode}/restart:
+    post:
+      operationId: restartRoom
+      tags: [room]
+      summary: Give every player the starting life, as the host
+      parameters:
+        - $ref: '#/components/parameters/RoomCode'
+      responses:
+        '200': { $ref: '#/components/responses/LifeSession' }
+        default: { $ref: '#/components/responses/Error' }
+  /rooms/{roomCode}/end:
+    post:
+      operationId: endRoom
+      tags: [room]
+      summary: End the game, as the host
+      parameters:
+        - $ref: '#/components/parameters/RoomCode'
+      responses:
+        '200': { $ref: '#/components/responses/LifeSession' }
+        default: { $ref: '#/components/responses/Error' }
+  /join/{roomCode}:
+    get:
+      operationId: openRoomInvitation
+      tags: [room]
+      summary: Open the app's Join room screen from a shared link or a QR code
+      security: []
+      parameters:
+        - $ref: '#/components/parameters/RoomCode'
+      responses:
+        '302': { description: 'A redirect to the app, whether or not the room exists' }
+        default: { $ref: '#/components/responses/Error' }
 
   # Sync
   /sync:
@@ -409,6 +538,10 @@ components:
       { name: gameId, in: path, required: true, schema: { $ref: '#/components/schemas/GameId' } }
     RulebookId:
       { name: rulebookId, in: path, required: true, schema: { type: string, format: uuid } }
+    RoomCode:
+      { name: roomCode, in: path, required: true, schema: { $ref: '#/components/schemas/RoomCode' } }
+    LifePlayerId:
+      { name: playerId, in: path, required: true, schema: { type: string, format: uuid } }
 
   responses:
     Audio:
@@ -431,6 +564,11 @@ components:
       content:
         image/jpeg:
           schema: { type: string, format: binary }
+    LifeSession:
+      description: The room
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/LifeSession' }
     Session:
       description: The session token and its user
       content:
@@ -694,6 +832,94 @@ components:
         user: { $ref: '#/components/schemas/User' }
 
     # Rooms
+    RoomCode: { type: string, description: In any letter case, pattern: '^[A-Za-z0-9]{6}$' }
+    Life: { type: integer, minimum: -999, maximum: 9999 }
+    SeatIndex: { type: integer, minimum: 0, maximum: 7 }
+    SeatColor: { type: string, pattern: '^#[0-9A-Fa-f]{6}$' }
+    SeatPattern:
+      { type: string, enum: [dots, stripes, grid, rings, waves, chevrons, triangles, crosses] }
+    CreateRoomRequest:
+      type: object
+      required: [startingLife, players]
+      properties:
+        startingLife: { type: integer, minimum: 1, maximum: 999 }
+        players:
+          { type: array, minItems: 1, maxItems: 8, items: { $ref: '#/components/schemas/NewLifePlayer' } }
+        hostSeat: { $ref: '#/components/schemas/SeatIndex' }
+        gameId: { $ref: '#/components/schemas/GameId' }
+        gameName: { type: string, maxLength: 500 }
+        elapsedSeconds:
+          { type: integer, minimum: 0, maximum: 604800, description: For a game that is under way }
+    NewLifePlayer:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, maxLength: 40, pattern: '\S' }
+        color: { $ref: '#/components/schemas/SeatColor' }
+        pattern: { $ref: '#/components/schemas/SeatPattern' }
+        life: { $ref: '#/components/schemas/Life' }
+    JoinRoomRequest:
+      type: object
+      description: Without `seat`, a member keeps their seat and a newcomer gets the first free one.
+      required: [roomCode]
+      properties:
+        roomCode: { $ref: '#/components/schemas/RoomCode' }
+        seat: { $ref: '#/components/schemas/SeatIndex' }
+    SetLifeRequest:
+      type: object
+      description: |
+        The last write wins. A write is ignored when the seat's last one had the same `writerId` and
+        at least this `sequence`, or when `restartCount` is not the room's.
+      required: [life]
+      properties:
+        life: { $ref: '#/components/schemas/Life' }
+        writerId: { type: string, format: uuid }
+        sequence: { type: integer, minimum: 1, maximum: 9007199254740991 }
+        restartCount: { type: integer }
+    LifeSession:
+      type: object
+      required:
+        [id, hostUserId, roomCode, startingLife, status, version, restartCount, startedAt, updatedAt, createdAt, players]
+      properties:
+        id: { type: string, format: uuid }
+        hostUserId: { type: string, format: uuid }
+        roomCode: { $ref: '#/components/schemas/RoomCode' }
+        startingLife: { type: integer }
+        gameId: { $ref: '#/components/schemas/GameId' }
+        gameName: { type: string }
+        status: { type: string, enum: [active, ended] }
+        version: { type: integer, description: Grows with each change. Discard a lower one }
+        restartCount: { type: integer }
+        startedAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time }
+        createdAt: { type: string, format: date-time }
+        players: { type: array, description: By seat, items: { $ref: '#/components/schemas/LifePlayer' } }
+    LifePlayer:
+      type: object
+      required: [id, sessionId, name, color, pattern, life, seat]
+      properties:
+        id: { type: string, format: uuid }
+        sessionId: { type: string, format: uuid }
+        deviceUserId: { type: string, format: uuid, description: Absent for a free seat }
+        name: { type: string }
+        color: { $ref: '#/components/schemas/SeatColor' }
+        pattern: { $ref: '#/components/schemas/SeatPattern' }
+        life: { $ref: '#/components/schemas/Life' }
+        seat: { $ref: '#/components/schemas/SeatIndex' }
+    RoomSeat:
+      type: object
+      required: [seat, name, color, pattern, isOwn]
+      properties:
+        seat: { $ref: '#/components/schemas/SeatIndex' }
+        name: { type: string }
+        color: { $ref: '#/components/schemas/SeatColor' }
+        pattern: { $ref: '#/components/schemas/SeatPattern' }
+        isOwn: { type: boolean }
+    RoomSeatList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/RoomSeat' } }
 
     # Sync
     RecordUuid:

@@ -20,6 +20,7 @@ import (
 	"quibble/backend/internal/pdf"
 	"quibble/backend/internal/question"
 	"quibble/backend/internal/ratelimit"
+	"quibble/backend/internal/room"
 	"quibble/backend/internal/rulebook"
 	"quibble/backend/internal/rulebook/finder"
 )
@@ -79,6 +80,10 @@ func New(deps Dependencies) *App {
 		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
 		ValidateSchema: httpapi.ValidateSchema, EraseQuestions: question.EraseTexts,
 	})
+	a.Rooms = room.NewService(room.Dependencies{
+		DB: deps.DB, Redis: deps.Redis, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
+	})
+	a.AddStartupTask(a.Rooms.Events.WaitUntilReady)
 	a.Music = music.NewService(music.Options{
 		Settings: deps.Music, DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Limiter: deps.Limiter, Now: deps.Now,
 		Secret: deps.SessionSecret, GetGame: a.Catalog.GetGame,

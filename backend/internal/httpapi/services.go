@@ -8,6 +8,7 @@ import (
 	"quibble/backend/internal/devicesync"
 	"quibble/backend/internal/music"
 	"quibble/backend/internal/question"
+	"quibble/backend/internal/room"
 	"quibble/backend/internal/rulebook"
 )
 
@@ -19,6 +20,7 @@ type Services struct {
 	Accounts  *account.Service
 	Catalog   *catalog.Service
 	Questions *question.Service
+	Rooms     *room.Service
 	Rulebooks *rulebook.Service
 	Music     *music.Service
 	Sync      *devicesync.Service
