@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import { useBackupSummary } from '../../state/sync/status.js';
+import { RowCard } from '../profile/RowCard.jsx';
+import { Icon } from '../ui/Icon.jsx';
+import { ListRow } from '../ui/ListRow.jsx';
+import { useBackupStatus } from './useBackupStatus.js';
+
+function StatusRow({ summary }) {
+  const { icon, tone, title, details } = useBackupStatus(summary);
+  return (
+    <ListRow
+      leading={<Icon name={icon} size={22} color={tone} />}
+      title={title}
+      subtitle={details}
+      onPress={() => router.navigate('/backup')}
+    />
+  );
+}
+
+/** The backup's state on Profile. It is absent until an account owns this phone's records. */
+export function BackupCard() {
+  const { data: summary } = useBackupSummary();
+  if (!summary?.ownerId) return null;
+  return (
+    <RowCard>
+      <StatusRow summary={summary} />
+    </RowCard>
+  );
+}

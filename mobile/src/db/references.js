@@ -1,0 +1,11 @@
+/**
+ * Lists the columns that refer to `table`. It reads the schema, so a table added later is included.
+ * @returns {Promise<{ tableName: string, columnName: string }[]>}
+ */
+export const listReferences = (connection, table) =>
+  connection.getAllAsync(
+    `SELECT tables.name AS tableName, foreignKeys."from" AS columnName
+     FROM sqlite_schema AS tables JOIN pragma_foreign_key_list(tables.name) AS foreignKeys
+     WHERE tables.type = 'table' AND foreignKeys."table" = ?`,
+    [table],
+  );

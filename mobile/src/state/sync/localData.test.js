@@ -1,0 +1,73 @@
+import { buildUser, buildUuid } from '../../../tests/support/builders.js';
+import {
+  ACCOUNT,
+  buildPlayRecord,
+  createSyncApp,
+  PLAY_ID,
+} from '../../../tests/support/syncBuilders.js';
+import { getPhotoPath } from '../../lib/plays/playRecord.js';
+import { clearSession, saveSession } from '../session.js';
+import { clearLocalData, countUnsentChanges, getLocalDataOwner } from './localData.js';
+
+const signIn = ({ runtime }, user) => saveSession(runtime, { token: 'account-token', user });
+
+test('the first sign-in adopts what was made without an account', async () => {
+  const app = await createSyncApp({ user: buildUser() });
+  await app.logPlay();
+  await app.runSync();
+  expect(await app.readPlayStatus()).toEqual({ syncState: 'local' });
+
+  await signIn(app, ACCOUNT);
+  await app.runSync();
+
+  expect(app.backup.getRecord('play', PLAY_ID).data.id).toBe(PLAY_ID);
+  expect(await getLocalDataOwner(app.runtime)).toEqual({ id: ACCOUNT.id, email: ACCOUNT.email });
+});
+
+test('sends no record of an expired session to another account', async () => {
+  const app = await createSyncApp();
+  await app.runSync();
+  await clearSession(app.runtime);
+  await app.logPlay();
+
+  await signIn(app, { ...ACCOUNT, id: buildUuid(8) });
+
+  await expect(app.runSync()).rejects.toMatchObject({ code: 'accountMismatch' });
+  expect(app.backup.getRecord('play', PLAY_ID)).toBeUndefined();
+});
+
+test('ignores a reply that arrives after signing out', async () => {
+  const app = await createSyncApp();
+  app.backup.putRecord(buildPlayRecord());
+  app.server.routes['POST /sync'] = async (request) => {
+    await clearSession(app.runtime);
+    await clearLocalData(app.runtime);
+    return app.backup.handleRequest(request);
+  };
+
+  await expect(app.runSync()).rejects.toMatchObject({ code: 'accountMismatch' });
+
+  expect(await app.readPlay()).toBeUndefined();
+});
+
+test('counts a play whose photo has not been uploaded as unsent', async () => {
+  const app = await createSyncApp();
+  await app.services.files.writeFile(getPhotoPath(buildUuid(50)), 'jpeg');
+  await app.logPlay({ photoIds: [buildUuid(50)] });
+
+  await app.runSync();
+
+  expect(await countUnsentChanges(app.runtime)).toBe(1);
+});
+
+test('clearing the phone deletes nothing from the backup', async () => {
+  const app = await createSyncApp();
+  await app.logPlay();
+  await app.runSync();
+
+  await clearLocalData(app.runtime);
+  expect(await app.readPlay()).toBeUndefined();
+
+  await app.runSync();
+  expect(await app.readPlay()).toMatchObject({ id: PLAY_ID });
+});
