@@ -37,6 +37,7 @@ module.exports = ({ projectRoot }) => {
       // Soundtracks are FLAC, which Android decodes from API level 27.
       ['expo-build-properties', { android: { minSdkVersion: 27 } }],
       'expo-sqlite',
+      'expo-background-task',
       ['expo-localization', { supportedLocales: ['en', 'de', 'fr', 'es'] }],
       [
         'expo-camera',

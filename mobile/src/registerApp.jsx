@@ -2,12 +2,14 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { RuntimeLoader } from './components/shell/RuntimeLoader.jsx';
+import { defineBackgroundTask } from './services/backgroundTask.js';
 import { createRuntime } from './state/createRuntime.js';
+import { runFullSync } from './state/sync/runs.js';
 
 const routeContext = require.context('../app', true, /\.jsx$/);
 
 /**
- * Registers the root component.
+ * Registers the root component and the background task.
  * @param {() => object | Promise<object>} createServices Returns the device services.
  * @param {typeof createRuntime} [buildRuntime] Builds the runtime from those services.
  */
@@ -26,6 +28,7 @@ export function registerApp(createServices, buildRuntime = createRuntime) {
     return runtimePromise;
   }
 
+  defineBackgroundTask(() => loadRuntime().then(runFullSync));
   SplashScreen.preventAutoHideAsync();
   registerRootComponent(() => (
     <RuntimeLoader loadRuntime={loadRuntime}>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { BackupCard } from '../../src/components/backup/BackupCard.jsx';
 import { CollectionCard } from '../../src/components/profile/CollectionCard.jsx';
 import { RowCard } from '../../src/components/profile/RowCard.jsx';
 import { WishlistCard } from '../../src/components/profile/WishlistCard.jsx';
@@ -21,6 +22,7 @@ export default function ProfileScreen() {
         />
       </ScreenHeader>
       <ScrollBody>
+        <BackupCard />
         <CollectionCard />
         <WishlistCard />
         <RowCard>

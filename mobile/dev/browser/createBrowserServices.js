@@ -16,6 +16,7 @@ export async function createBrowserServices() {
     accessibility: { announceText: () => {}, focusView: () => {} },
     appearance: { setTheme: () => {} },
     backButton: { intercept: interceptEscapeKey },
+    backgroundTask: { setEnabled: async () => {} },
     datePicker: browserDatePicker,
     files: await createBrowserFiles(),
     secureStore: browserSecureStore,

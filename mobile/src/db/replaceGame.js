@@ -1,6 +1,7 @@
 import { mergeWishlistItems } from '../lib/wishlist.js';
 import { deleteCollectionItem, findCollectionItem, saveCollectionItems } from './collection.js';
 import { saveRecentGame } from './games.js';
+import { listReferences } from './references.js';
 import { deleteWishlistItem, findWishlistItem, saveWishlistItems } from './wishlist.js';
 
 /**
@@ -32,14 +33,6 @@ async function moveCollectionItem(connection, sourceId, targetId) {
   await deleteCollectionItem(connection, sourceId);
 }
 
-/** Reads the schema, so that a table added later needs no change here. */
-const listGameReferences = (connection) =>
-  connection.getAllAsync(
-    `SELECT tables.name AS tableName, foreignKeys."from" AS columnName
-     FROM sqlite_schema AS tables JOIN pragma_foreign_key_list(tables.name) AS foreignKeys
-     WHERE tables.type = 'table' AND foreignKeys."table" = 'games'`,
-  );
-
 /**
  * Stores `targetGame`, moves every reference to `sourceId` to it, and deletes the source game.
  * Call it in a transaction.
@@ -50,7 +43,7 @@ export async function replaceGame(connection, { sourceId, targetGame, now }) {
   await moveCollectionItem(connection, sourceId, targetGame.id);
   await moveWishlistItem(connection, sourceId, targetGame.id, now);
 
-  for (const { tableName, columnName } of await listGameReferences(connection)) {
+  for (const { tableName, columnName } of await listReferences(connection, 'games')) {
     await connection.runAsync(
       `UPDATE "${tableName}" SET "${columnName}" = ? WHERE "${columnName}" = ?`,
       [targetGame.id, sourceId],

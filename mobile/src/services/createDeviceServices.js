@@ -5,6 +5,7 @@ import { accessibility } from './accessibility.js';
 import { appearance } from './appearance.js';
 import { appState } from './appState.js';
 import { backButton } from './backButton.js';
+import { backgroundTask } from './backgroundTask.js';
 import { camera } from './camera.js';
 import { datePicker } from './datePicker.jsx';
 import { documentPicker } from './documentPicker.js';
@@ -32,6 +33,7 @@ export function createDeviceServices({ apiUrl }) {
     appearance,
     appState,
     backButton,
+    backgroundTask,
     camera,
     clock: { now: () => new Date() },
     createUuid: randomUUID,

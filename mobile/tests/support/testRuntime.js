@@ -2,6 +2,7 @@ import { createRuntime } from '../../src/state/createRuntime.js';
 import { saveSession } from '../../src/state/session.js';
 import { buildUser } from './builders.js';
 import { createFakeServer } from './fakeServer.js';
+import { createSyncRoute } from './syncRoute.js';
 import { createTestServices } from './testServices.js';
 
 /**
@@ -16,6 +17,7 @@ export async function createTestRuntime({ routes, services: overrides, user = bu
     'POST /auth/device': { token: 'device-token', user: buildUser() },
     'GET /me': user ?? buildUser(),
     'GET /games': { items: [] },
+    'POST /sync': createSyncRoute().handleRequest,
     ...routes,
   });
   const services = { ...createTestServices(server), ...overrides };

@@ -34,6 +34,7 @@ export function createTestServices(server) {
     appearance: { setTheme: jest.fn() },
     appState: createEmitter(),
     backButton: { intercept: backPresses.subscribe, emit: backPresses.emit },
+    backgroundTask: { setEnabled: jest.fn(async () => {}) },
     camera: {
       Preview: () => null,
       isDenied: jest.fn(async () => false),

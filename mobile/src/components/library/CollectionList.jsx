@@ -13,6 +13,7 @@ export function CollectionList({ items, onAdd }) {
     const count = view.playCounts.get(game.id);
     return (
       <LibraryRow
+        recordType="collectionItem"
         game={game}
         status={count ? t('collection.playCount', { count }) : t('collection.unplayed')}
         onRemove={() => removeFromCollection.mutate(game.id)}

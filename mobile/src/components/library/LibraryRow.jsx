@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { getComplexityBand } from '../../lib/gameFilters.js';
 import { joinDetails } from '../../lib/text.js';
 import { spacing } from '../../theme/index.js';
+import { SyncLabel } from '../backup/SyncLabel.jsx';
+import { useRowSyncLabel } from '../backup/useSyncLabel.js';
 import { GameCover } from '../games/GameCover.jsx';
 import { RatingLine } from '../games/RatingLine.jsx';
 import { useGameFacts } from '../games/useGameFacts.js';
@@ -15,12 +17,14 @@ import { Text } from '../ui/Text.jsx';
 /**
  * A game in Collection or Wishlist. It opens the game's page, and a swipe removes it.
  * @param {object} props
+ * @param {'collectionItem' | 'wishlistItem'} props.recordType
  * @param {string} [props.status] Ends the line that has the rating.
  * @param {React.ReactNode} [props.trailing] A control beside the row's own button.
  */
-export function LibraryRow({ game, status, note, trailing, onRemove }) {
+export function LibraryRow({ recordType, game, status, note, trailing, onRemove }) {
   const { t } = useTranslation();
   const facts = useGameFacts(game);
+  const syncLabel = useRowSyncLabel(recordType, game.id);
   const band = getComplexityBand(game.complexity);
   const details = joinDetails([facts.kind, facts.playerCount, facts.playingTime]);
   return (
@@ -52,6 +56,7 @@ export function LibraryRow({ game, status, note, trailing, onRemove }) {
                     {note}
                   </Text>
                 )}
+                <SyncLabel label={syncLabel} />
               </View>
             </PressableScale>
             {trailing}

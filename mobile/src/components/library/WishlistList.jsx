@@ -31,6 +31,7 @@ export function WishlistList({ items, onAdd }) {
     }
     return (
       <LibraryRow
+        recordType="wishlistItem"
         game={row.game}
         note={row.note}
         onRemove={() => removeFromWishlist.mutate(row.gameId)}

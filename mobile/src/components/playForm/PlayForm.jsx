@@ -37,7 +37,7 @@ export function PlayForm({ playId, initialValues, origin, onSaved }) {
   const today = useToday();
   const playHaptic = usePlayHaptic();
   const readGameDefaults = useReadGameDefaults();
-  const savePlay = useSavePlay();
+  const savePlay = useSavePlay(playId);
   const scrollRef = useRef(null);
   const storedValues = origin === 'stored' ? initialValues : undefined;
   const form = useForm({
@@ -79,8 +79,7 @@ export function PlayForm({ playId, initialValues, origin, onSaved }) {
     else if (errors.duration) form.setFocus('duration');
   }
 
-  const submitForm = () =>
-    handleSubmit((fields) => savePlay.mutate({ ...fields, id: playId }), revealErrors)();
+  const submitForm = () => handleSubmit((fields) => savePlay.mutate(fields), revealErrors)();
 
   return (
     <ScrollBody

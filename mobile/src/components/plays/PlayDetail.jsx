@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { radii, spacing } from '../../theme/index.js';
+import { PlaySyncStatus } from '../backup/PlaySyncStatus.jsx';
 import { GameCover } from '../games/GameCover.jsx';
 import { Button } from '../ui/Button.jsx';
 import { Card } from '../ui/Card.jsx';
@@ -87,6 +88,7 @@ export function PlayDetail({ play }) {
       {play.players.length > 0 && <Scoreboard play={play} />}
       {play.photoIds.length > 0 && <PlayPhotoGrid photoIds={play.photoIds} />}
       <PlayFacts play={play} />
+      <PlaySyncStatus playId={play.id} />
     </ScrollBody>
   );
 }

@@ -1,22 +1,17 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
-import { getPhotoPath } from '../../lib/plays/playRecord.js';
-import { useServices } from '../../state/runtime.js';
+import { usePhotoUri } from '../../state/sync/status.js';
 import { createThemedStyles } from '../../theme/index.js';
 import { Icon } from '../ui/Icon.jsx';
 
 /** Fills its parent with a play's photo. An icon shows while the file is loading or absent. */
 export function PlayPhoto({ photoId }) {
   const styles = useStyles();
-  const { files } = useServices();
+  const uri = usePhotoUri(photoId);
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.frame]}>
       <Icon name="image-outline" size={24} color="textSecondary" />
-      <Image
-        source={files.getUri(getPhotoPath(photoId))}
-        cachePolicy="memory"
-        style={StyleSheet.absoluteFill}
-      />
+      <Image source={uri} cachePolicy="memory" style={StyleSheet.absoluteFill} />
     </View>
   );
 }

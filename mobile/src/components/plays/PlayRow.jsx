@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { joinDetails } from '../../lib/text.js';
 import { spacing } from '../../theme/index.js';
+import { SyncLabel } from '../backup/SyncLabel.jsx';
+import { useRowSyncLabel } from '../backup/useSyncLabel.js';
 import { GameCover } from '../games/GameCover.jsx';
 import { Card } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
@@ -34,6 +36,7 @@ export function PlayRow({ play, context, style }) {
   const { t } = useTranslation();
   const { formatDate, formatDuration } = useFormatters();
   const { describeDay, describeOutcome } = usePlayText();
+  const syncLabel = useRowSyncLabel('play', play.id);
   const { game, playedAt, players, durationMin, quantity, photoIds } = play;
   const title = context === 'game' ? describeDay(playedAt) : game.name;
   const playerCount = players.length > 0 && t('common.playerCount', { count: players.length });
@@ -47,7 +50,7 @@ export function PlayRow({ play, context, style }) {
 
   return (
     <Card
-      aria-label={joinDetails([title, describeOutcome(play), details, photoCount])}
+      aria-label={joinDetails([title, describeOutcome(play), details, photoCount, syncLabel?.text])}
       onPress={() => router.push(`/play/${play.id}`)}
       style={[styles.row, context === 'game' && styles.rowWithoutCover, style]}
     >
@@ -62,6 +65,7 @@ export function PlayRow({ play, context, style }) {
             {details}
           </Text>
         )}
+        <SyncLabel label={syncLabel} />
       </View>
       <PlayIndicators play={play} />
     </Card>

@@ -135,8 +135,15 @@ export function deletePlays(connection, playIds) {
   ]);
 }
 
-/** Lists the ids of the photos whose files must be kept. */
+/**
+ * Lists the ids of the photos whose files must be kept. A photo removed from a synced play is among
+ * them until the server has acknowledged that, since a conflict can bring it back.
+ */
 export async function listReferencedPhotoIds(connection) {
-  const rows = await connection.getAllAsync('SELECT id FROM playPhotos');
+  const rows = await connection.getAllAsync(
+    `SELECT id FROM playPhotos UNION SELECT id FROM syncPhotos WHERE playId IN (
+       SELECT id FROM syncRecords WHERE isUnsynced = 1 AND type = 'play' AND isOnServer
+     )`,
+  );
   return rows.map((row) => row.id);
 }

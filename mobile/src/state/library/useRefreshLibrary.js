@@ -2,9 +2,11 @@ import { createOfflineError } from '../../api/ApiError.js';
 import { completeStoredGames } from '../offlineGames.js';
 import { isDeviceOnline } from '../queries.js';
 import { useRuntime } from '../runtime.js';
+import { refreshRecords } from '../sync/scheduler.js';
 
 async function refreshLibrary(runtime) {
   if (!isDeviceOnline()) throw createOfflineError();
+  await refreshRecords(runtime);
   await completeStoredGames(runtime);
 }
 

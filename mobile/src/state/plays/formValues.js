@@ -63,7 +63,7 @@ export async function chooseNewPlayId(connection, requestedId, { createUuid }) {
 }
 
 /** A form keeps its first values, so they are read once for each mount and never cached. */
-const useSnapshotQuery = (readData) =>
+export const useSnapshotQuery = (readData) =>
   useLocalQuery(['playFormValues', useId()], readData, { gcTime: 0, staleTime: 'static' });
 
 /** Queries `{ playId, values }` for a new play. */

@@ -10,9 +10,12 @@ import {
 import { deletePlays, readPlays, savePlays } from '../../db/plays/records.js';
 import { EMPTY_FILTERS } from '../../lib/plays/playList.js';
 import { PLAY_DEFAULTS, playSchema } from '../../lib/plays/playRecord.js';
+import { preserveConcurrentEdit } from '../../sync/conflicts.js';
 import { useLocalMutation, useLocalPagedQuery, useLocalQuery } from '../queries.js';
 import { useRuntime, useServices } from '../runtime.js';
 import { defineStore, useStoreState } from '../stores.js';
+import { refreshRecords } from '../sync/scheduler.js';
+import { useSnapshotQuery } from './formValues.js';
 import { sweepOrphanedPhotos } from './photoFiles.js';
 
 export const getPlayFilterStore = defineStore({ ...EMPTY_FILTERS, sort: 'newest' });
@@ -30,14 +33,10 @@ export const usePlayList = (filters) =>
     { placeholderData: keepPreviousData },
   );
 
-/** Returns the function that pull to refresh calls. */
+/** Returns the pull-to-refresh action of the Log. A failure shows a toast. */
 export function useRefreshPlays() {
-  const { queryClient } = useRuntime();
-  return () =>
-    queryClient.refetchQueries({
-      type: 'active',
-      predicate: ({ queryKey }) => queryKey.includes('playList'),
-    });
+  const runtime = useRuntime();
+  return () => refreshRecords(runtime).catch(runtime.showError);
 }
 
 export const usePlay = (playId, options) =>
@@ -53,14 +52,23 @@ export const usePlaces = (options) => useLocalQuery(['places'], listPlaces, opti
 
 export const usePlayedGames = (options) => useLocalQuery(['playedGames'], listPlayedGames, options);
 
-/** Returns a mutation that applies `fields` to the stored play of their `id`, or creates it. */
-export function useSavePlay() {
+/** Returns a mutation that applies a form's `fields` to the play `id`, or creates it. */
+export function useSavePlay(id) {
   const { clock } = useServices();
+  const openedPlay = useSnapshotQuery((connection) => readPlays(connection, [id])).data?.[0];
   return useLocalMutation(async (connection, fields) => {
     const now = clock.now();
     const updatedAt = now.toISOString();
-    const [storedPlay] = await readPlays(connection, [fields.id]);
-    const play = { ...PLAY_DEFAULTS, createdAt: updatedAt, ...storedPlay, ...fields, updatedAt };
+    const [storedPlay] = await readPlays(connection, [id]);
+    const play = {
+      ...PLAY_DEFAULTS,
+      id,
+      createdAt: updatedAt,
+      ...storedPlay,
+      ...fields,
+      updatedAt,
+    };
+    if (openedPlay) await preserveConcurrentEdit(connection, { type: 'play', id }, openedPlay);
     await savePlays(connection, [playSchema.parse(play)]);
     await saveRecentGame(connection, await findGame(connection, play.gameId), now);
   });
