@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AboutCard } from '../src/components/profile/AboutCard.jsx';
 import { PreferencesCard } from '../src/components/profile/PreferencesCard.jsx';
+import { RowCard } from '../src/components/profile/RowCard.jsx';
+import { ListRow } from '../src/components/ui/ListRow.jsx';
 import { Screen } from '../src/components/ui/Screen.jsx';
 import { ScreenHeader } from '../src/components/ui/ScreenHeader.jsx';
 import { ScrollBody } from '../src/components/ui/ScrollBody.jsx';
@@ -12,6 +15,13 @@ export default function SettingsScreen() {
       <ScreenHeader title={t('profile.settings.title')} />
       <ScrollBody>
         <PreferencesCard />
+        <RowCard title={t('profile.settings.data')}>
+          <ListRow
+            icon="people-outline"
+            title={t('plays.players.title')}
+            onPress={() => router.navigate('/players')}
+          />
+        </RowCard>
         <AboutCard />
       </ScrollBody>
     </Screen>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { BackupCard } from '../../src/components/backup/BackupCard.jsx';
+import { PlayTotalsCard } from '../../src/components/plays/PlayTotalsCard.jsx';
 import { CollectionCard } from '../../src/components/profile/CollectionCard.jsx';
 import { RowCard } from '../../src/components/profile/RowCard.jsx';
 import { WishlistCard } from '../../src/components/profile/WishlistCard.jsx';
@@ -22,9 +23,10 @@ export default function ProfileScreen() {
         />
       </ScreenHeader>
       <ScrollBody>
-        <BackupCard />
+        <PlayTotalsCard />
         <CollectionCard />
         <WishlistCard />
+        <BackupCard />
         <RowCard>
           <ListRow
             icon="time-outline"

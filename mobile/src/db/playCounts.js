@@ -1,10 +1,13 @@
-/** Maps each played game's id to its play count, which includes plays with it as an expansion. */
+/**
+ * Maps each played game's id to its play count, which includes plays with it as an expansion.
+ * A game whose plays are all ignored in the stats maps to 0.
+ */
 export async function readPlayCounts(connection) {
   const rows = await connection.getAllAsync(
-    `SELECT gameId, sum(quantity) AS playCount FROM (
-       SELECT gameId, quantity FROM plays
+    `SELECT gameId, sum(statsWeight) AS playCount FROM (
+       SELECT gameId, statsWeight FROM plays
        UNION ALL
-       SELECT playExpansions.gameId, quantity FROM playExpansions JOIN plays ON plays.id = playId
+       SELECT playExpansions.gameId, statsWeight FROM playExpansions JOIN plays ON plays.id = playId
      ) GROUP BY gameId`,
   );
   return new Map(rows.map(({ gameId, playCount }) => [gameId, playCount]));

@@ -32,7 +32,7 @@ const fitsDuration = ({ playingTimeMin }, maxDurationMin) =>
 /**
  * Keeps the items whose stored `game` passes every filter. An unknown value fails its filter.
  * @param {typeof EMPTY_GAME_FILTERS} filters The words of `text` may be in any order.
- * @param {Map<string, number>} playCounts By game id.
+ * @param {Map<string, number>} playCounts Has the id of each played game.
  */
 export function filterGameItems(items, filters, playCounts) {
   const { text, playerCount, maxDurationMin, complexityBand, isUnplayed } = filters;
@@ -42,7 +42,7 @@ export function filterGameItems(items, filters, playCounts) {
       (!playerCount || supportsPlayerCount(game, playerCount)) &&
       (!maxDurationMin || fitsDuration(game, maxDurationMin)) &&
       (!complexityBand || getComplexityBand(game.complexity) === complexityBand) &&
-      (!isUnplayed || !playCounts.get(game.id)) &&
+      (!isUnplayed || !playCounts.has(game.id)) &&
       words.every((word) => game.searchName.includes(word)),
   );
 }

@@ -80,6 +80,6 @@ export function useSaveRecentGame() {
   return useLocalMutation((connection, game) => saveRecentGame(connection, game, clock.now()));
 }
 
-/** Returns a mutation that stores a game from a list. */
+/** Returns a mutation that stores a game, apart from its description. */
 export const useSaveGameSummary = () =>
   useLocalMutation((connection, game) => saveGameSummaries(connection, [game]));

@@ -7,6 +7,7 @@ import { buildGame } from '../support/builders.js';
 import { dropConnection } from '../support/fakeServer.js';
 import { CUSTOM_GAME, storeOwnedGames } from '../support/libraryBuilders.js';
 import { CHESS } from '../support/playBuilders.js';
+import { pullToRefresh } from '../support/pullToRefresh.js';
 import { enterText, pressButton, pressControl, renderApp } from '../support/renderApp.jsx';
 
 const SUMMARY = buildGame({ rating: 6.6, complexity: 2, themeColor: '#72281E' });
@@ -39,6 +40,12 @@ const ROUTES = {
 const renderAt = (url, { routes, prepare } = {}) =>
   renderApp({ url, prepare, routes: { ...ROUTES, ...routes } });
 
+const renderCustomGame = () =>
+  renderAt(`/game/${CUSTOM_GAME.id}`, {
+    prepare: ({ database }) =>
+      database.write((connection) => storeOwnedGames(connection, [CUSTOM_GAME])),
+  });
+
 describe('Discover', () => {
   test("shows each ranked game's movement", async () => {
     await renderAt('/discover');
@@ -67,6 +74,16 @@ describe('Discover', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText('Popular today')).toBeOnTheScreen();
+  });
+
+  test('loads a newer ranking on pull to refresh', async () => {
+    const { server } = await renderAt('/discover');
+    await screen.findByText('9 January');
+    server.routes['GET /ranking'] = { ...RANKING, date: '2027-01-10' };
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('10 January')).toBeOnTheScreen();
   });
 
   test("opens a search result's page", async () => {
@@ -154,11 +171,18 @@ describe('Game Page', () => {
     expect(screen.queryByText('Opening move')).not.toBeOnTheScreen();
   });
 
+  test('renames a game that was added by name', async () => {
+    await renderCustomGame();
+
+    await pressButton('Rename');
+    await enterText('Name of the game', 'Tavli');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Tavli' })).toBeOnTheScreen();
+  });
+
   test('matches a game that was added by name to a catalogue game', async () => {
-    const { database } = await renderAt(`/game/${CUSTOM_GAME.id}`, {
-      prepare: (app) =>
-        app.database.write((connection) => storeOwnedGames(connection, [CUSTOM_GAME])),
-    });
+    const { database } = await renderCustomGame();
 
     await pressButton('Find in the catalogue');
     await pressButton(/Backgammon/);

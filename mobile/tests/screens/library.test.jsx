@@ -4,6 +4,7 @@ import { buildMinimalGame } from '../../src/lib/games.js';
 import { buildGame } from '../support/builders.js';
 import { storeOwnedGames, storeWishedGame } from '../support/libraryBuilders.js';
 import { BACKGAMMON, storePlays } from '../support/playBuilders.js';
+import { pullToRefresh } from '../support/pullToRefresh.js';
 import { enterText, pressButton, pressControl, renderApp } from '../support/renderApp.jsx';
 
 const HEARTS = buildGame({ id: '6887', name: 'Hearts', minPlayers: 3, maxPlayers: 6, rating: 6 });
@@ -19,7 +20,7 @@ const listTexts = (pattern) => screen.queryAllByText(pattern).map((text) => text
 const listGameNames = () => listTexts(/^(Backgammon|Hearts|Diplomacy)$/);
 
 async function renderCollection() {
-  await renderApp({
+  const app = await renderApp({
     url: '/collection',
     prepare: ({ database }) =>
       database.write(async (connection) => {
@@ -28,6 +29,7 @@ async function renderCollection() {
       }),
   });
   await screen.findByText('1 play');
+  return app;
 }
 
 const renderWishlist = (url = '/wishlist') =>
@@ -81,6 +83,15 @@ describe('Collection', () => {
     await pressButton('Clear filters');
 
     expect(await screen.findByText('3 games')).toBeOnTheScreen();
+  });
+
+  test('says on pull to refresh that the device is offline', async () => {
+    const { services } = await renderCollection();
+    await act(async () => services.network.emit(false));
+
+    await pullToRefresh();
+
+    expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
   });
 
   test('restores a removed game on Undo', async () => {

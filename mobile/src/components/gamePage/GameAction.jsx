@@ -30,7 +30,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
-    backgroundColor: tinycolor(colors.textPrimary).setAlpha(0.1).toRgbString(),
+    backgroundColor: tinycolor(colors.primary).setAlpha(0.15).toRgbString(),
   },
   activeDisc: { backgroundColor: colors.primary },
 }));

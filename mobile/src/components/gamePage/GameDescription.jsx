@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getBaseLanguage } from '../../lib/language.js';
 import { spacing } from '../../theme/index.js';
 import { Button } from '../ui/Button.jsx';
+import { Notice } from '../ui/Notice.jsx';
 import { QueryNotice } from '../ui/QueryNotice.jsx';
 import { SectionHeader } from '../ui/SectionHeader.jsx';
 import { Skeleton } from '../ui/Skeleton.jsx';
@@ -17,7 +18,8 @@ export function GameDescription({ game: { description, descriptionLang }, catalo
   const { t, i18n } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
 
-  if (description === '' && catalogQuery.isLoading) {
+  // A fetched description reaches the stored game a moment after the reply.
+  if (description === '' && (catalogQuery.isLoading || catalogQuery.data?.description)) {
     return (
       <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
         <Skeleton width="30%" height={20} />
@@ -25,6 +27,9 @@ export function GameDescription({ game: { description, descriptionLang }, catalo
         <Skeleton width="72%" />
       </View>
     );
+  }
+  if (description === '' && catalogQuery.isSuccess && catalogQuery.data.isRefreshing) {
+    return <Notice icon="hourglass-outline" title={t('games.page.refreshing')} />;
   }
   if (description === '') {
     return <QueryNotice query={catalogQuery} offlineMessage={t('games.page.offline')} />;

@@ -10,6 +10,8 @@ import { GameActions } from './GameActions.jsx';
 
 export const HERO_COVER_SIZE = 176;
 
+const MAX_LARGE_NAME_LENGTH = 36;
+
 /** The box art, name and actions, on the game's tint. */
 export function GameHero({ game }) {
   const { colors } = useTheme();
@@ -23,7 +25,12 @@ export function GameHero({ game }) {
     >
       <GameCover game={game} size={HERO_COVER_SIZE} radius={radii.card} style={styles.cover} />
       <View>
-        <Text role="heading" variant="screenTitle" align="center" maxFontSizeMultiplier={1.5}>
+        <Text
+          role="heading"
+          variant={game.name.length > MAX_LARGE_NAME_LENGTH ? 'sectionTitle' : 'screenTitle'}
+          align="center"
+          maxFontSizeMultiplier={1.5}
+        >
           {game.name}
         </Text>
         {details !== '' && (

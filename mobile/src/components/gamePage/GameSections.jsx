@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { getGameWebUrl, isCustomGameId } from '../../lib/games.js';
 import { spacing } from '../../theme/index.js';
 import { BoardGameGeekCredit } from '../games/BoardGameGeekCredit.jsx';
+import { GamePlaysSection } from '../plays/GamePlaysSection.jsx';
 import { GameRulebooks } from '../rulebooks/GameRulebooks.jsx';
 import { SectionHeader } from '../ui/SectionHeader.jsx';
 import { CustomGameNotice } from './CustomGameNotice.jsx';
@@ -29,6 +30,7 @@ export function GameSections({ game, catalogQuery }) {
         <SectionHeader title={t('rulebooks.title')} />
         <GameRulebooks gameId={game.id} />
       </View>
+      <GamePlaysSection gameId={game.id} />
       {!isCustom && <BoardGameGeekCredit url={getGameWebUrl(game.id)} />}
     </>
   );

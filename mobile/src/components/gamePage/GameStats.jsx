@@ -10,13 +10,14 @@ export function GameStats({ game }) {
   const { t } = useTranslation();
   const { rating, complexity } = useGameFacts(game);
   const { formatNumber } = useFormatters();
-  const playCount = usePlayCounts().get(game.id) ?? 0;
+  const { data: playCounts } = usePlayCounts();
+  const playCount = playCounts && formatNumber(playCounts.get(game.id) ?? 0);
   return (
     <StatCard
       stats={[
         { value: rating ?? UNKNOWN_VALUE, label: t('games.page.rating') },
         { value: complexity ?? UNKNOWN_VALUE, label: t('games.page.complexity') },
-        { value: formatNumber(playCount), label: t('games.page.playCount') },
+        { value: playCount ?? UNKNOWN_VALUE, label: t('games.page.playCount') },
       ]}
     />
   );

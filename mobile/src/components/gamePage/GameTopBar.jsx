@@ -9,6 +9,7 @@ import { IconButton } from '../ui/IconButton.jsx';
 import { navigateBack } from '../ui/navigateBack.js';
 import { Text } from '../ui/Text.jsx';
 import { HERO_COVER_SIZE } from './GameHero.jsx';
+import { RenameGameButton } from './RenameGameButton.jsx';
 
 const FADE_DISTANCE = 32;
 
@@ -18,7 +19,7 @@ function useFadeInStyle(scrollOffset, startOffset) {
   }));
 }
 
-/** Back and Share. Its background and the game's name fade in as the hero scrolls beneath it. */
+/** Back, and Share or Rename. Its background and the game's name fade in as the page scrolls. */
 export function GameTopBar({ game, scrollOffset }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -44,7 +45,9 @@ export function GameTopBar({ game, scrollOffset }) {
           {game.name}
         </Text>
       </Animated.View>
-      {!isCustomGameId(game.id) && (
+      {isCustomGameId(game.id) ? (
+        <RenameGameButton game={game} />
+      ) : (
         <IconButton icon="share-outline" label={t('common.share')} onPress={shareGame} />
       )}
     </View>

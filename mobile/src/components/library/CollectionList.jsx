@@ -4,18 +4,18 @@ import { useLibraryView } from '../../state/library/useLibraryView.js';
 import { LibraryList } from './LibraryList.jsx';
 import { LibraryRow } from './LibraryRow.jsx';
 
-export function CollectionList({ items, onAdd }) {
+export function CollectionList({ items, playCounts, onAdd }) {
   const { t } = useTranslation();
-  const view = useLibraryView('collection', items);
+  const view = useLibraryView('collection', items, playCounts);
   const removeFromCollection = useRemoveFromCollection();
 
   function renderItem({ item: { game } }) {
-    const count = view.playCounts.get(game.id);
+    const count = playCounts.get(game.id);
     return (
       <LibraryRow
         recordType="collectionItem"
         game={game}
-        status={count ? t('collection.playCount', { count }) : t('collection.unplayed')}
+        status={count === undefined ? t('collection.unplayed') : t('plays.playCount', { count })}
         onRemove={() => removeFromCollection.mutate(game.id)}
       />
     );

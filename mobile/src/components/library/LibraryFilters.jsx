@@ -61,16 +61,16 @@ export function LibraryFilters({ filters, onChange }) {
           onChange={(maxDurationMin) => changeFilters({ maxDurationMin })}
         />
         <Chip
-          label={complexityOption?.label ?? t('collection.filters.complexity')}
-          trailingIcon="chevron-down"
-          isSelected={Boolean(complexityOption)}
-          onPress={complexitySheet.open}
-        />
-        <Chip
           role="checkbox"
           label={t('collection.unplayed')}
           isSelected={filters.isUnplayed}
           onPress={() => changeFilters({ isUnplayed: !filters.isUnplayed })}
+        />
+        <Chip
+          label={complexityOption?.label ?? t('collection.filters.complexity')}
+          trailingIcon="chevron-down"
+          isSelected={Boolean(complexityOption)}
+          onPress={complexitySheet.open}
         />
       </ChipRow>
       <OptionSheet

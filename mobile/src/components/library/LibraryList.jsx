@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRefreshLibrary } from '../../state/library/useRefreshLibrary.js';
 import { spacing } from '../../theme/index.js';
+import { BoardGameGeekCredit } from '../games/BoardGameGeekCredit.jsx';
 import { EmptyState } from '../ui/EmptyState.jsx';
 import { FloatingButton } from '../ui/FloatingButton.jsx';
 import { List } from '../ui/List.jsx';
@@ -50,6 +51,7 @@ export function LibraryList({ view, searchLabel, emptyState, onAdd, ...listProps
             }}
           />
         }
+        ListFooterComponent={view.items.length > 0 ? <BoardGameGeekCredit /> : null}
         {...listProps}
       />
       <FloatingButton {...addAction} />

@@ -12,9 +12,9 @@ import { LibraryRow } from './LibraryRow.jsx';
 import { WishlistSheet } from './WishlistSheet.jsx';
 
 /** The wishlist's `items` under the heading of each level. */
-export function WishlistList({ items, onAdd }) {
+export function WishlistList({ items, playCounts, onAdd }) {
   const { t } = useTranslation();
-  const view = useLibraryView('wishlist', items);
+  const view = useLibraryView('wishlist', items, playCounts);
   const removeFromWishlist = useRemoveFromWishlist();
   const [editedGame, setEditedGame] = useState(null);
   const rows = groupWishlistItems(view.items).flatMap((group) => [group, ...group.items]);

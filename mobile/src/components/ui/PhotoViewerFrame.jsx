@@ -6,6 +6,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery } from 'react-native-zoom-toolkit';
+import tinycolor from 'tinycolor2';
 import { darkColors, darkTheme, spacing, ThemeContext } from '../../theme/index.js';
 import { IconButton } from './IconButton.jsx';
 import { PhotoViewerPage } from './PhotoViewerPage.jsx';
@@ -108,6 +109,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.md,
-    backgroundColor: darkColors.scrim,
+    backgroundColor: tinycolor(darkColors.surfaceInset).setAlpha(0.7).toRgbString(),
   },
 });

@@ -2,7 +2,6 @@ import { useMemo, useState } from 'react';
 import { EMPTY_GAME_FILTERS, filterGameItems, sortGameItems } from '../../lib/gameFilters.js';
 import { useRuntime } from '../runtime.js';
 import { definePersistentStore, useStoreState } from '../stores.js';
-import { usePlayCounts } from './usePlayCounts.js';
 
 const getSortStore = definePersistentStore('librarySorts', {
   collection: 'name',
@@ -13,11 +12,10 @@ const getSortStore = definePersistentStore('librarySorts', {
  * Holds the filters and the sort of one list, and applies them to `items`. The sort is persistent.
  * @param {'collection' | 'wishlist'} listName
  */
-export function useLibraryView(listName, items) {
+export function useLibraryView(listName, items, playCounts) {
   const sortStore = getSortStore(useRuntime());
   const sortName = useStoreState(getSortStore, (sortNames) => sortNames[listName]);
   const [filters, setFilters] = useState(EMPTY_GAME_FILTERS);
-  const playCounts = usePlayCounts();
 
   const sortedItems = useMemo(
     () => sortGameItems(items, sortName, playCounts),
@@ -31,7 +29,6 @@ export function useLibraryView(listName, items) {
   return {
     items: matchingItems,
     totalCount: items.length,
-    playCounts,
     filters,
     updateFilters: (changes) => setFilters((current) => ({ ...current, ...changes })),
     clearFilters: () => setFilters(EMPTY_GAME_FILTERS),
