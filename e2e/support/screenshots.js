@@ -2,6 +2,12 @@ import { test as deviceTest } from './fixtures.js';
 
 const PHONE_INSETS = { top: 47, bottom: 22 };
 
+/** Returns true once every image has loaded. A lazy image on a hidden screen never would. */
+function loadAllImages() {
+  for (const image of document.images) image.loading = 'eager';
+  return [...document.images].every((image) => image.complete);
+}
+
 /** Adds `captureScreen(name, page?)`, which saves screenshots/THEME/NAME.png. */
 export const test = deviceTest.extend({
   async page({ page }, provide) {
@@ -12,10 +18,7 @@ export const test = deviceTest.extend({
 
   async captureScreen({ page: defaultPage }, provide, testInfo) {
     await provide(async (name, page = defaultPage) => {
-      // A lazy image outside the viewport would never complete.
-      await page.waitForFunction(() =>
-        [...document.images].every((image) => Object.assign(image, { loading: 'eager' }).complete),
-      );
+      await page.waitForFunction(loadAllImages);
       await page.screenshot({
         path: `screenshots/${testInfo.project.name}/${name}.png`,
         animations: 'disabled',

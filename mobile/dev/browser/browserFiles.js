@@ -41,8 +41,9 @@ export async function createBrowserFiles() {
       storeFile(path, new Blob([await fetchBlob(filesByPath.get(path).uri), bytes])),
     writeFile: (path, content) => storeFile(path, new Blob([content])),
     copyFile: async (uri, path) => storeFile(path, await fetchBlob(uri)),
+    // A reply that was cached for an <img> has no CORS header, so a download bypasses the cache.
     downloadFile: async (url, path, { headers } = {}) =>
-      storeFile(path, await fetchBlob(url, headers)),
+      storeFile(path, await fetchBlob(url, { ...headers, 'Cache-Control': 'no-cache' })),
 
     async deleteFile(path) {
       await cache.delete(`/${path}`);
