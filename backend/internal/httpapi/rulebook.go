@@ -31,10 +31,15 @@ func (h *handlers) writeRulebookList(c *gin.Context, status int, gameID api.Game
 		AbortWithError(c, err)
 		return
 	}
+	topics, err := h.listSuggestedQuestions(c, gameID)
+	if err != nil {
+		AbortWithError(c, err)
+		return
+	}
 	c.JSON(status, api.RulebookList{
 		Items:              mapSlice(overview.Rulebooks, toAPIRulebook),
 		SearchStatus:       api.RulebookListSearchStatus(overview.SearchStatus),
-		SuggestedQuestions: []api.QuestionTopic{},
+		SuggestedQuestions: topics,
 	})
 }
 
