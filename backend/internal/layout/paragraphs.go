@@ -97,7 +97,8 @@ func isDirectlyBelow(upper, lower *paragraph) bool {
 }
 
 func classifyText(candidate *paragraph, bodyFont Font) passage.Kind {
-	isSentence := endsSentence(candidate.text)
+	// The first line of a paragraph can be alone at the foot of a column.
+	isSentence := endsSentence(candidate.text) || candidate.font == bodyFont && len(candidate.lines[0].words) > minColumnWordCount
 	switch {
 	case isNonRuleText(candidate.text),
 		candidate.font.Size < 0.6*bodyFont.Size,

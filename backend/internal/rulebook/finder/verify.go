@@ -6,6 +6,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode"
 
 	"quibble/backend/internal/passage"
 )
@@ -77,14 +78,15 @@ func statesRules(words []string) bool {
 // isAboutGame accepts a name in the link as well as in the text, because a title is often a picture.
 // One late mention in the text is not enough: rulebooks advertise their publisher's other games.
 func isAboutGame(game Game, link Link, text string) bool {
-	words := splitWords(text)
+	words, casedWords := splitWords(text), splitCasedWords(text)
 	var mentionEnds []int
 	for _, name := range game.Names {
 		mentionEnds = append(mentionEnds, findMentionEnds(words, name)...)
 	}
 	slices.Sort(mentionEnds)
-	mentionEnds = slices.Compact(mentionEnds)
-	if continuesName(splitCasedWords(text), mentionEnds) {
+	// In lower case, a name such as Risk is an ordinary word.
+	mentionEnds = slices.DeleteFunc(slices.Compact(mentionEnds), func(end int) bool { return unicode.IsLower([]rune(casedWords[end-1])[0]) })
+	if continuesName(casedWords, mentionEnds) {
 		return false
 	}
 	return len(mentionEnds) >= minMentionCount || len(mentionEnds) > 0 && mentionEnds[0] <= min(openingWordCount, len(words)/2) ||
