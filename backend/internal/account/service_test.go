@@ -25,7 +25,9 @@ func newFixture(t *testing.T) fixture {
 	t.Helper()
 	clock := testsupport.NewClock()
 	limiter := ratelimit.NewLimiter(testsupport.NewRedis(t), 1)
-	service := account.NewService(testsupport.NewDatabase(t), limiter, "test secret", clock.Now)
+	service := account.NewService(account.Dependencies{
+		DB: testsupport.NewDatabase(t), Limiter: limiter, Now: clock.Now, SessionSecret: "test secret",
+	})
 	user, token, err := service.CreateAnonymousUser(t.Context(), "203.0.113.1")
 	require.NoError(t, err)
 	return fixture{service: service, clock: clock, user: user, token: token}

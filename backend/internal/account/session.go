@@ -31,14 +31,14 @@ func (s *Service) Authenticate(ctx context.Context, token string) (User, error) 
 		return User{}, ErrInvalidToken
 	}
 	var user User
-	err = s.db.WithContext(ctx).Take(&user, "id = (SELECT user_id FROM sessions WHERE id = ?)", sessionID).Error
+	err = s.deps.DB.WithContext(ctx).Take(&user, "id = (SELECT user_id FROM sessions WHERE id = ?)", sessionID).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return User{}, ErrInvalidToken
 	}
 	if err != nil {
 		return User{}, fmt.Errorf("get user of session: %w", err)
 	}
-	return user.ApplyExpiry(s.now()), nil
+	return user.ApplyExpiry(s.deps.Now()), nil
 }
 
 // RevokeSession makes token invalid on every server. It returns ErrInvalidToken for a malformed token.
@@ -47,7 +47,7 @@ func (s *Service) RevokeSession(ctx context.Context, token string) error {
 	if err != nil {
 		return ErrInvalidToken
 	}
-	if err := s.db.WithContext(ctx).Delete(&session{}, "id = ?", sessionID).Error; err != nil {
+	if err := s.deps.DB.WithContext(ctx).Delete(&session{}, "id = ?", sessionID).Error; err != nil {
 		return fmt.Errorf("delete session: %w", err)
 	}
 	return nil
@@ -55,17 +55,17 @@ func (s *Service) RevokeSession(ctx context.Context, token string) error {
 
 // createSession stores a session of userID in tx and returns its token.
 func (s *Service) createSession(tx *gorm.DB, userID uuid.UUID) (string, error) {
-	row := session{ID: uuid.New(), UserID: userID, CreatedAt: s.now()}
+	row := session{ID: uuid.New(), UserID: userID, CreatedAt: s.deps.Now()}
 	if err := tx.Create(&row).Error; err != nil {
 		return "", fmt.Errorf("create session of user %s: %w", userID, err)
 	}
 	claims := jwt.RegisteredClaims{ID: row.ID.String(), Subject: userID.String(), IssuedAt: jwt.NewNumericDate(row.CreatedAt)}
-	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.sessionSecret)
+	return jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString([]byte(s.deps.SessionSecret))
 }
 
 func (s *Service) parseSessionID(token string) (uuid.UUID, error) {
 	var claims jwt.RegisteredClaims
-	getKey := func(*jwt.Token) (any, error) { return s.sessionSecret, nil }
+	getKey := func(*jwt.Token) (any, error) { return []byte(s.deps.SessionSecret), nil }
 	_, err := jwt.ParseWithClaims(token, &claims, getKey, jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}))
 	if err != nil {
 		return uuid.Nil, err

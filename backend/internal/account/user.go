@@ -9,12 +9,19 @@ import (
 // DefaultWeeklyQuota is the number of questions that a free user may ask in a week.
 const DefaultWeeklyQuota = 10
 
+const (
+	defaultLanguage   = "en"
+	defaultIconChoice = "default"
+)
+
 // User is a row of the users table.
 type User struct {
 	ID          uuid.UUID
 	IsAnonymous bool
 	Email       *string
-	IsPro       bool
+	// AppleSubject is the `sub` claim of the user's Apple identity tokens.
+	AppleSubject *string
+	IsPro        bool
 	// ProExpiresAt is nil for an entitlement without an end.
 	ProExpiresAt          *time.Time
 	WeeklyQuota           int
@@ -33,8 +40,8 @@ func NewAnonymousUser(now time.Time) User {
 		IsAnonymous: true,
 		WeeklyQuota: DefaultWeeklyQuota,
 		WeekStart:   ComputeWeekStart(now),
-		Language:    "en",
-		IconChoice:  "default",
+		Language:    defaultLanguage,
+		IconChoice:  defaultIconChoice,
 		CreatedAt:   now,
 	}
 }

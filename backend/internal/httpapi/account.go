@@ -10,17 +10,30 @@ import (
 	"quibble/backend/internal/account"
 )
 
-func (h *handlers) CreateDeviceSession(c *gin.Context) {
-	user, token, err := h.Accounts.CreateAnonymousUser(c.Request.Context(), getClientNetwork(c))
+func (h *handlers) GetCurrentUser(c *gin.Context) {
+	c.JSON(http.StatusOK, toAPIUser(GetCaller(c)))
+}
+
+func (h *handlers) UpdateCurrentUser(c *gin.Context) {
+	body, ok := bindJSON[api.UserChanges](c)
+	if !ok {
+		return
+	}
+	preferences := account.Preferences{Language: fromOptional(body.Language), IconChoice: string(fromOptional(body.IconChoice))}
+	user, err := h.Accounts.UpdatePreferences(c.Request.Context(), GetCaller(c), preferences)
 	if err != nil {
 		AbortWithError(c, err)
 		return
 	}
-	c.JSON(http.StatusOK, api.Session{Token: token, User: toAPIUser(user)})
+	c.JSON(http.StatusOK, toAPIUser(user))
 }
 
-func (h *handlers) GetCurrentUser(c *gin.Context) {
-	c.JSON(http.StatusOK, toAPIUser(GetCaller(c)))
+func (h *handlers) DeleteCurrentUser(c *gin.Context) {
+	if err := h.Accounts.DeleteUser(c.Request.Context(), GetCaller(c)); err != nil {
+		AbortWithError(c, err)
+		return
+	}
+	c.Status(http.StatusNoContent)
 }
 
 func toAPIUser(user account.User) api.User {
