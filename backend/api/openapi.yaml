@@ -32,6 +32,76 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/Session' }
         default: { $ref: '#/components/responses/Error' }
+  /auth/methods:
+    get:
+      operationId: getSignInMethods
+      tags: [account]
+      summary: Report which ways of signing in this server offers
+      security: []
+      responses:
+        '200':
+          description: The methods
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SignInMethods' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/code:
+    post:
+      operationId: sendSignInCode
+      tags: [account]
+      summary: Mail a six-digit sign-in code
+      description: Fails with `invalidEmail`, `mailFailed` or `emailSignInUnavailable`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignInCodeRequest' }
+      responses:
+        '204': { description: The mail is sent }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/verify:
+    post:
+      operationId: signInWithCode
+      tags: [account]
+      summary: Sign in with a mailed code
+      description: |
+        Creates the account if necessary. When the request carries the bearer token of an anonymous
+        user, that user is merged into the account. Fails with `wrongSignInCode` or `signInCodeExpired`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignInCodeVerification' }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/apple:
+    post:
+      operationId: signInWithApple
+      tags: [account]
+      summary: Sign in with an Apple identity token
+      description: |
+        Creates and merges users as `POST /auth/verify` does.
+        Fails with `invalidAppleToken` or `appleSignInUnavailable`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AppleCredential' }
+      responses:
+        '200': { $ref: '#/components/responses/Session' }
+        default: { $ref: '#/components/responses/Error' }
+  /auth/session:
+    delete:
+      operationId: revokeSession
+      tags: [account]
+      summary: Revoke the request's bearer token
+      responses:
+        '204': { description: The token is revoked }
+        default: { $ref: '#/components/responses/Error' }
   /me:
     get:
       operationId: getCurrentUser
@@ -44,6 +114,95 @@ paths:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
         default: { $ref: '#/components/responses/Error' }
+    patch:
+      operationId: updateCurrentUser
+      tags: [account]
+      summary: Change the caller's language or app icon
+      description: Fails with `proRequired` when a free user chooses an alternate icon.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UserChanges' }
+      responses:
+        '200':
+          description: The caller
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: deleteCurrentUser
+      tags: [account]
+      summary: Delete the caller with every record and file
+      responses:
+        '204': { description: The user is deleted }
+        default: { $ref: '#/components/responses/Error' }
+
+  # Subscription
+  /pro/offer:
+    get:
+      operationId: getProOffer
+      tags: [billing]
+      summary: Get the prices of Pro and the features in early access
+      security: []
+      responses:
+        '200':
+          description: The offer
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ProOffer' }
+        default: { $ref: '#/components/responses/Error' }
+  /pro/checkout:
+    post:
+      operationId: createCheckout
+      tags: [billing]
+      summary: Get the address at which the caller can pay for a plan
+      description: Changes no entitlement. Fails with `signInRequired` or `notOnSale`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CheckoutRequest' }
+      responses:
+        '200':
+          description: The operator's checkout page
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Checkout' }
+        default: { $ref: '#/components/responses/Error' }
+  /shop/entitlements:
+    post:
+      operationId: applyEntitlementEvent
+      tags: [billing]
+      summary: Set a user's entitlement, from the operator's shop
+      description: |
+        A repeated `eventId` changes nothing, nor does an event older than the user's latest one.
+        Fails with `conflict` when `eventId` was used with other content.
+      security:
+        - shopSecret: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/EntitlementEvent' }
+      responses:
+        '204': { description: The event is recorded }
+        default: { $ref: '#/components/responses/Error' }
+  /ads:
+    get:
+      operationId: listAds
+      tags: [billing]
+      summary: List the operator's current ads
+      parameters:
+        - { name: language, in: query, schema: { $ref: '#/components/schemas/Language' } }
+      responses:
+        '200':
+          description: The ads for `language`, or none for a Pro user
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AdList' }
+        default: { $ref: '#/components/responses/Error' }
 
   # Catalogue
   /games:
@@ -55,7 +214,11 @@ paths:
       security: []
       parameters:
         - { name: q, in: query, schema: { type: string, maxLength: 200 } }
-        - { name: limit, in: query, schema: { type: integer, minimum: 1, maximum: 50, default: 25 } }
+        - {
+            name: limit,
+            in: query,
+            schema: { type: integer, minimum: 1, maximum: 50, default: 25 },
+          }
       responses:
         '200':
           description: Matching games, best first
@@ -87,7 +250,12 @@ paths:
       security: []
       parameters:
         - $ref: '#/components/parameters/GameId'
-        - { name: size, in: query, required: true, schema: { type: string, enum: [thumbnail, header] } }
+        - {
+            name: size,
+            in: query,
+            required: true,
+            schema: { type: string, enum: [thumbnail, header] },
+          }
       responses:
         '200': { $ref: '#/components/responses/JpegImage' }
         default: { $ref: '#/components/responses/Error' }
@@ -218,7 +386,12 @@ paths:
       summary: Get the image of a page
       parameters:
         - $ref: '#/components/parameters/RulebookId'
-        - { name: page, in: path, required: true, schema: { type: integer, minimum: 1, maximum: 1000 } }
+        - {
+            name: page,
+            in: path,
+            required: true,
+            schema: { type: integer, minimum: 1, maximum: 1000 },
+          }
       responses:
         '200': { $ref: '#/components/responses/JpegImage' }
         default: { $ref: '#/components/responses/Error' }
@@ -436,9 +609,24 @@ paths:
       x-max-body-bytes: 8388608
       x-timeout-seconds: 300
       parameters:
-        - { name: playId, in: path, required: true, schema: { $ref: '#/components/schemas/RecordUuid' } }
-        - { name: order, in: path, required: true, schema: { type: integer, minimum: 0, maximum: 3 } }
-        - { name: photoId, in: query, required: true, schema: { $ref: '#/components/schemas/RecordUuid' } }
+        - {
+            name: playId,
+            in: path,
+            required: true,
+            schema: { $ref: '#/components/schemas/RecordUuid' },
+          }
+        - {
+            name: order,
+            in: path,
+            required: true,
+            schema: { type: integer, minimum: 0, maximum: 3 },
+          }
+        - {
+            name: photoId,
+            in: query,
+            required: true,
+            schema: { $ref: '#/components/schemas/RecordUuid' },
+          }
       requestBody:
         required: true
         content:
@@ -454,7 +642,12 @@ paths:
       summary: Get one of the caller's photos
       x-timeout-seconds: 300
       parameters:
-        - { name: photoId, in: path, required: true, schema: { $ref: '#/components/schemas/RecordUuid' } }
+        - {
+            name: photoId,
+            in: path,
+            required: true,
+            schema: { $ref: '#/components/schemas/RecordUuid' },
+          }
       responses:
         '200': { $ref: '#/components/responses/JpegImage' }
         default: { $ref: '#/components/responses/Error' }
@@ -505,7 +698,12 @@ paths:
       security: []
       x-timeout-seconds: 600
       parameters:
-        - { name: trackId, in: path, required: true, schema: { type: string, pattern: '^[0-9a-f]{32}$' } }
+        - {
+            name: trackId,
+            in: path,
+            required: true,
+            schema: { type: string, pattern: '^[0-9a-f]{32}$' },
+          }
         - { name: expires, in: query, required: true, schema: { type: integer, format: int64 } }
         - { name: signature, in: query, required: true, schema: { type: string, maxLength: 64 } }
       responses:
@@ -520,8 +718,18 @@ paths:
       security: []
       x-timeout-seconds: 120
       parameters:
-        - { name: name, in: path, required: true, schema: { $ref: '#/components/schemas/AmbienceName' } }
-        - { name: version, in: query, description: Distinguishes cached copies, schema: { type: integer } }
+        - {
+            name: name,
+            in: path,
+            required: true,
+            schema: { $ref: '#/components/schemas/AmbienceName' },
+          }
+        - {
+            name: version,
+            in: query,
+            description: Distinguishes cached copies,
+            schema: { type: integer },
+          }
       responses:
         '200': { $ref: '#/components/responses/Audio' }
         '206': { $ref: '#/components/responses/Audio' }
@@ -532,6 +740,7 @@ paths:
 components:
   securitySchemes:
     bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT }
+    shopSecret: { type: http, scheme: bearer, description: The server's SHOP_SECRET }
 
   parameters:
     GameId:
@@ -601,7 +810,16 @@ components:
     User:
       type: object
       required:
-        [id, isAnonymous, isPro, weeklyQuota, questionsUsedThisWeek, weekStart, language, iconChoice]
+        [
+          id,
+          isAnonymous,
+          isPro,
+          weeklyQuota,
+          questionsUsedThisWeek,
+          weekStart,
+          language,
+          iconChoice,
+        ]
       properties:
         id: { type: string, format: uuid }
         isAnonymous: { type: boolean }
@@ -619,6 +837,97 @@ components:
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
+    UserChanges:
+      type: object
+      additionalProperties: false
+      properties:
+        language: { $ref: '#/components/schemas/Language' }
+        iconChoice: { $ref: '#/components/schemas/IconChoice' }
+    IconChoice: { type: string, enum: [default, ember, meadow, parchment, gold] }
+    SignInMethods:
+      type: object
+      required: [email, apple]
+      properties:
+        email: { type: boolean }
+        apple: { type: boolean }
+    SignInCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { type: string, maxLength: 320 }
+        language: { $ref: '#/components/schemas/Language' }
+    SignInCodeVerification:
+      type: object
+      required: [email, code]
+      properties:
+        email: { type: string, maxLength: 320 }
+        code: { type: string, pattern: '^[0-9]{6}$' }
+    AppleCredential:
+      type: object
+      required: [identityToken, nonce]
+      properties:
+        identityToken: { type: string, maxLength: 8192 }
+        nonce:
+          type: string
+          description: The random value whose hexadecimal SHA-256 is the token's `nonce` claim
+          minLength: 16
+          maxLength: 128
+
+    # Subscription
+    PlanId: { type: string, enum: [monthly, yearly] }
+    Plan:
+      type: object
+      required: [id, price, currency]
+      properties:
+        id: { $ref: '#/components/schemas/PlanId' }
+        price: { type: number, format: double, description: For display only }
+        currency: { type: string, pattern: '^[A-Z]{3}$' }
+    ProOffer:
+      type: object
+      required: [plans, earlyAccessFeatures]
+      properties:
+        plans:
+          type: array
+          description: Empty when Pro is not on sale
+          items: { $ref: '#/components/schemas/Plan' }
+        earlyAccessFeatures:
+          type: array
+          description: The features that only Pro users have so far, such as `teamSplit`
+          items: { type: string }
+    CheckoutRequest:
+      type: object
+      required: [plan]
+      properties:
+        plan: { $ref: '#/components/schemas/PlanId' }
+    Checkout:
+      type: object
+      required: [url]
+      properties:
+        url: { type: string }
+    EntitlementEvent:
+      type: object
+      additionalProperties: false
+      required: [eventId, occurredAt, userId, isPro]
+      properties:
+        eventId: { type: string, minLength: 1, maxLength: 200 }
+        occurredAt: { type: string, format: date-time }
+        userId:
+          { type: string, format: uuid, description: The `sub` claim of the checkout reference }
+        isPro: { type: boolean }
+        expiresAt: { type: string, format: date-time, description: Omitted for Pro without an end }
+    Ad:
+      type: object
+      required: [id, title, text, url]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        text: { type: string }
+        url: { type: string }
+    AdList:
+      type: object
+      required: [items]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Ad' } }
 
     # Catalogue
     GameId:
@@ -627,7 +936,8 @@ components:
       pattern: '^[A-Za-z0-9-]{1,64}$'
     Game:
       type: object
-      required: [id, name, imageUrl, thumbnailUrl, themeColor, description, descriptionLang, isExpansion]
+      required:
+        [id, name, imageUrl, thumbnailUrl, themeColor, description, descriptionLang, isExpansion]
       properties:
         id: { $ref: '#/components/schemas/GameId' }
         name: { type: string }
@@ -774,8 +1084,7 @@ components:
           maxLength: 500
           description: The previous question, used when `text` is a follow-up
         viaVoice: { type: boolean }
-        excludedRulebookIds:
-          { type: array, maxItems: 100, items: { type: string, format: uuid } }
+        excludedRulebookIds: { type: array, maxItems: 100, items: { type: string, format: uuid } }
     PageRect:
       type: object
       description: Fractions of the page image, from its top left corner
@@ -808,7 +1117,8 @@ components:
       required: [text]
       properties:
         text: { type: string }
-        isRuling: { type: boolean, description: The text is part of a sentence that decides the question }
+        isRuling:
+          { type: boolean, description: The text is part of a sentence that decides the question }
         sourceIndex:
           type: integer
           description: The index in the `sources` event of the source that the text comes from
@@ -941,10 +1251,12 @@ components:
       type: object
       required: [changeId, type, id, baseVersion]
       properties:
-        changeId: { type: string, format: uuid, description: The same in every retry of this change }
+        changeId:
+          { type: string, format: uuid, description: The same in every retry of this change }
         type: { $ref: '#/components/schemas/RecordType' }
         id: { type: string, description: The `gameId` for a collection or wishlist item }
-        baseVersion: { type: integer, minimum: 0, description: The last version that the device saw }
+        baseVersion:
+          { type: integer, minimum: 0, description: The last version that the device saw }
         data: { $ref: '#/components/schemas/RecordData' }
     SyncRequest:
       type: object
@@ -1003,7 +1315,12 @@ components:
       properties:
         id: { $ref: '#/components/schemas/RecordUuid' }
         name: { type: string, minLength: 1, maxLength: 200 }
-        color: { type: string, maxLength: 200, description: The app replaces one that is not in its palette }
+        color:
+          {
+            type: string,
+            maxLength: 200,
+            description: The app replaces one that is not in its palette,
+          }
         isMe: { type: boolean }
         updatedAt: { $ref: '#/components/schemas/RecordTime' }
     PlayPlayer:
@@ -1013,7 +1330,14 @@ components:
       properties:
         playerId: { $ref: '#/components/schemas/RecordUuid' }
         name: { type: string, minLength: 1, maxLength: 200 }
-        score: { type: string, nullable: true, minLength: 1, maxLength: 200, description: As it was entered }
+        score:
+          {
+            type: string,
+            nullable: true,
+            minLength: 1,
+            maxLength: 200,
+            description: As it was entered,
+          }
         isWinner: { type: boolean }
         color: { type: string, maxLength: 200 }
         team: { type: integer, nullable: true, minimum: 1, maximum: 100 }
@@ -1124,7 +1448,11 @@ components:
         title: { type: string }
         durationSeconds: { type: number, format: double }
         status: { type: string, enum: [rendering, ready] }
-        trackUrl: { type: string, description: A signed path on this server that expires. Present when ready }
+        trackUrl:
+          {
+            type: string,
+            description: A signed path on this server that expires. Present when ready,
+          }
         byteCount: { type: integer, format: int64, description: Present when ready }
         ambience: { $ref: '#/components/schemas/Ambience' }
     AmbienceName:

@@ -82,6 +82,10 @@ func runDevServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	inbox, mailer, err := startMailbox(ctx)
+	if err != nil {
+		return err
+	}
 	var model config.Model
 	if *usesModel {
 		model = startModelServer(ctx)
@@ -98,6 +102,7 @@ func runDevServer(ctx context.Context) error {
 		Music:          music.NewSettings(musicStorageMB),
 		BGG:            site.NewClient(),
 		PDFEngine:      pdfEngine,
+		Mailer:         mailer,
 		DownloadPolicy: newDownloadPolicy(listener),
 	})
 	server.AddStartupTask(func(ctx context.Context) error { return seedCatalog(ctx, stores.DB, server.Catalog, site) })
@@ -106,6 +111,7 @@ func runDevServer(ctx context.Context) error {
 	return server.Serve(ctx, listener, httpapi.Options{
 		ExtendRouter: func(router *gin.Engine) {
 			addDevRoutes(router, server)
+			router.GET("/dev/mail", newMailHandler(inbox))
 			router.Any(bggSitePath+"/*path", gin.WrapH(site))
 			router.GET(publisherSitePath+"/*path", gin.WrapH(http.StripPrefix(publisherSitePath, publishersite.NewHandler())))
 		},

@@ -8,7 +8,9 @@ import (
 
 	"github.com/spf13/cobra"
 
+	"quibble/backend/internal/account"
 	"quibble/backend/internal/app"
+	"quibble/backend/internal/apple"
 	"quibble/backend/internal/config"
 	"quibble/backend/internal/database"
 	"quibble/backend/internal/download"
@@ -51,6 +53,17 @@ func runServer(ctx context.Context) error {
 	defer pdfEngine.Close()
 
 	logger := logging.NewLogger(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
+	mailer, err := app.NewMailer(settings.SMTP)
+	if err != nil {
+		return err
+	}
+	if mailer == nil {
+		logger.WarnContext(ctx, account.ErrEmailUnavailable.Message)
+	}
+	appleVerifier, err := app.NewAppleVerifier(ctx, apple.KeySetURL, settings.AppleBundleID, time.Now)
+	if err != nil {
+		return err
+	}
 	limiter := ratelimit.NewLimiter(stores.Redis, 1)
 	server := app.New(app.Dependencies{
 		Stores:         stores,
@@ -63,6 +76,8 @@ func runServer(ctx context.Context) error {
 		Music:          music.NewSettings(settings.MusicStorageMB),
 		BGG:            newBGGClient(settings.BGGToken, limiter),
 		PDFEngine:      pdfEngine,
+		Mailer:         mailer,
+		Apple:          appleVerifier,
 		DownloadPolicy: download.IsPublicAddress,
 	})
 	server.AddStartupTask(func(ctx context.Context) error { return server.Catalog.SeedCatalog(ctx, starter.Games()) })

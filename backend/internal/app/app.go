@@ -9,6 +9,7 @@ import (
 
 	"quibble/backend/internal/account"
 	"quibble/backend/internal/answer"
+	"quibble/backend/internal/apple"
 	"quibble/backend/internal/bgg"
 	"quibble/backend/internal/catalog"
 	"quibble/backend/internal/devicesync"
@@ -41,6 +42,10 @@ type Dependencies struct {
 	PDFEngine *pdf.Engine
 	// DownloadPolicy selects the addresses from which rulebooks may be downloaded.
 	DownloadPolicy download.AddressPolicy
+	// Mailer is nil on a server without email sign-in.
+	Mailer account.Mailer
+	// Apple is nil on a server without Apple sign-in.
+	Apple *apple.Verifier
 }
 
 // App is the assembled server.
@@ -58,7 +63,7 @@ func New(deps Dependencies) *App {
 	a := &App{deps: deps, Queue: jobs.NewQueue(deps.Redis, deps.Logger)}
 	a.CheckHealth = a.checkHealth
 
-	a.Accounts = account.NewService(deps.DB, deps.Limiter, deps.SessionSecret, deps.Now)
+	a.Accounts = a.newAccountService()
 	a.Catalog = catalog.NewService(catalog.Options{
 		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Logger: deps.Logger, Now: deps.Now, BGG: deps.BGG,
 		Translator: deps.Translator, CountUsersByGame: a.countUsersByGame, ListFeaturedGameIDs: a.listFeaturedGameIDs,

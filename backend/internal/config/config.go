@@ -31,6 +31,8 @@ type Stores struct {
 type Server struct {
 	Stores         Stores
 	Model          Model
+	SMTP           SMTP
+	AppleBundleID  string     `env:"APPLE_BUNDLE_ID"`
 	Port           uint16     `env:"PORT" envDefault:"8080"`
 	SessionSecret  string     `env:"SESSION_SECRET,notEmpty"`
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`

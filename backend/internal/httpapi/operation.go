@@ -5,10 +5,12 @@ import (
 	"errors"
 	"fmt"
 	"net/http"
+	"slices"
 	"strings"
 	"sync"
 	"time"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
 
@@ -60,7 +62,7 @@ func newOperation(route *routers.Route) operation {
 	}
 	result := operation{
 		route:        route,
-		requiresUser: len(security) > 0,
+		requiresUser: slices.ContainsFunc(security, isUserRequirement),
 		hasJSONBody:  definition.RequestBody != nil && definition.RequestBody.Value.Content[gin.MIMEJSON] != nil,
 		maxBodyBytes: defaultMaxBodyBytes,
 		timeout:      defaultTimeout,
@@ -72,6 +74,12 @@ func newOperation(route *routers.Route) operation {
 		result.timeout = time.Duration(seconds) * time.Second
 	}
 	return result
+}
+
+// isUserRequirement reports whether requirement is a session token. The handler checks any other scheme.
+func isUserRequirement(requirement openapi3.SecurityRequirement) bool {
+	_, ok := requirement["bearerAuth"]
+	return ok
 }
 
 // enforceOperations applies the timeout, security, body limit and schemas of each request's operation.
