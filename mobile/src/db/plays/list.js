@@ -1,10 +1,9 @@
-import { normalizeSearchText } from '../../lib/text.js';
 import { GAME_SUMMARY_SELECTION, parseGameRow } from '../games.js';
+import { buildFilterCondition } from './filterCondition.js';
 import { readPlays } from './records.js';
 import { IN_JSON_ARRAY } from './sql.js';
 
 const PAGE_SIZE = 30;
-const MAX_SEARCH_WORD_COUNT = 8;
 
 // Each sort scans an index that also holds every filtered column, and stops at the page's end.
 const SORTS = {
@@ -21,39 +20,6 @@ const SORTS = {
     order: 'games.searchName, games.id, games.rowid, playedAt DESC, createdAt DESC',
   },
 };
-
-// Seeks from each distinct place to the next, instead of scanning every play.
-const SEARCH_PLACES = `WITH RECURSIVE places (name) AS (
-  SELECT '' UNION ALL
-  SELECT (SELECT min(searchPlace) FROM plays WHERE searchPlace > name) FROM places
-  WHERE name IS NOT NULL
-) SELECT name FROM places`;
-
-// SQLite evaluates each subquery once, so a column in which the word never occurs costs nothing.
-const WORD_CONDITION = `(gameId IN (SELECT id FROM games WHERE instr(searchName, ?))
-  OR EXISTS (SELECT 1 FROM players WHERE instr(searchName, ?)) AND instr(searchPlayers, ?)
-  OR EXISTS (${SEARCH_PLACES} WHERE instr(name, ?)) AND instr(searchPlace, ?))`;
-
-// The name test reads only the index, and spares most plays the exact lookup.
-const PLAYER_CONDITION = `CASE WHEN instr(searchPlayers, (SELECT searchName FROM players WHERE id = ?))
-  THEN EXISTS (SELECT 1 FROM playPlayers WHERE playId = plays.id AND +playerId = ?) END`;
-
-/** Each word of `text` must occur in the game's name, a player's name or the place. */
-function buildConditions({ text = '', gameId, playerId, place, minDurationMin, maxDurationMin }) {
-  const words = normalizeSearchText(text).split(' ', MAX_SEARCH_WORD_COUNT).filter(Boolean);
-  const conditions = [
-    ...words.map((word) => [WORD_CONDITION, word]),
-    gameId && ['gameId = ?', gameId],
-    place && ['searchPlace = ?', normalizeSearchText(place)],
-    minDurationMin && ['durationMin >= ?', minDurationMin],
-    maxDurationMin && ['durationMin <= ?', maxDurationMin],
-    playerId && [PLAYER_CONDITION, playerId],
-  ].filter(Boolean);
-  return {
-    sql: conditions.map(([sql]) => sql).join(' AND ') || 'true',
-    parameters: conditions.flatMap(([sql, value]) => sql.match(/\?/g).fill(value)),
-  };
-}
 
 /** Returns the stored games among `gameIds`, by id. */
 export async function readGamesById(connection, gameIds) {
@@ -85,7 +51,7 @@ export async function findPlay(connection, playId) {
 /** Lists the ids of the plays that match `filters`. A negative `limit` lists all. */
 export async function listPlayIds(connection, filters, { offset = 0, limit = -1 } = {}) {
   const { source, order } = SORTS[filters.sort ?? 'newest'];
-  const { sql, parameters } = buildConditions(filters);
+  const { sql, parameters } = await buildFilterCondition(connection, filters);
   const rows = await connection.getAllAsync(
     `SELECT plays.id FROM ${source} WHERE ${sql} ORDER BY ${order} LIMIT ? OFFSET ?`,
     [...parameters, limit, offset],
@@ -99,7 +65,7 @@ export async function listLatestPlays(connection, filters, limit) {
 }
 
 async function readTotalsByDay(connection, filters, dates) {
-  const { sql, parameters } = buildConditions(filters);
+  const { sql, parameters } = await buildFilterCondition(connection, filters);
   const rows = await connection.getAllAsync(
     `SELECT playedAt, sum(quantity) AS playCount,
        total(durationMin) FILTER (WHERE quantity > 0) AS durationMin

@@ -51,11 +51,10 @@ export function listGameStats(connection, scope) {
 export function listPlayerStats(connection, scope) {
   const { sql, parameters } = buildScopeCondition(scope);
   return connection.getAllAsync(
-    `SELECT id, name, color, playCount, winCount
-     FROM (
-       SELECT playerId, sum(statsWeight) AS playCount, sum(statsWeight * isWinner) AS winCount
-       FROM playPlayers INDEXED BY playPlayersByPlayer WHERE ${sql} GROUP BY playerId
-     ) JOIN players ON id = playerId ORDER BY playCount DESC, searchName`,
+    `SELECT id, name, players.color,
+       sum(statsWeight) AS playCount, total(statsWeight) FILTER (WHERE isWinner) AS winCount
+     FROM players CROSS JOIN playPlayers ON playerId = id WHERE ${sql}
+     GROUP BY players.rowid ORDER BY playCount DESC, searchName`,
     parameters,
   );
 }
