@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -16,6 +17,7 @@ const DELETE_DISTANCE = 110;
 export function SwipeToDelete({ onDelete, children }) {
   const { t } = useTranslation();
   const playHaptic = usePlayHaptic();
+  const [isSwiping, setIsSwiping] = useState(false);
 
   function deleteRow() {
     playHaptic('impact');
@@ -35,17 +37,23 @@ export function SwipeToDelete({ onDelete, children }) {
     <Swipeable
       rightThreshold={DELETE_DISTANCE}
       renderRightActions={renderAction}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={deleteRow}
     >
-      {children({
-        accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
-        onAccessibilityAction: deleteRow,
-      })}
+      <View style={isSwiping && styles.swipingRow}>
+        {children({
+          accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
+          onAccessibilityAction: deleteRow,
+        })}
+      </View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  // Releasing a swipe must not also press the row.
+  swipingRow: { pointerEvents: 'none' },
   action: {
     flex: 1,
     flexDirection: 'row',
