@@ -21,6 +21,11 @@ export default function SettingsScreen() {
             title={t('plays.players.title')}
             onPress={() => router.navigate('/players')}
           />
+          <ListRow
+            icon="swap-vertical-outline"
+            title={t('transfer.title')}
+            onPress={() => router.navigate('/import-export')}
+          />
         </RowCard>
         <AboutCard />
       </ScrollBody>
