@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { formatLifeDelta, getElapsedMin } from '../../lib/table/lifeSession.js';
 import { joinDetails } from '../../lib/text.js';
@@ -16,6 +17,14 @@ import { Sheet } from '../ui/Sheet.jsx';
 import { useSheet } from '../ui/useSheet.js';
 import { LifeHistory } from './LifeHistory.jsx';
 import { returnToTable } from './ReturnToTable.jsx';
+
+/** Leaves out the totals, so that a tap on a panel does not render the closed menu. */
+const selectSummary = ({ gameId, startedAt, startingLife, players }) => ({
+  gameId,
+  startedAt,
+  startingLife,
+  playerCount: players.length,
+});
 
 function UndoRow({ counter, editableSeats }) {
   const { t } = useTranslation();
@@ -51,8 +60,8 @@ export function CounterMenu({
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const { clock } = useServices();
-  const session = useLifeSession(counter);
-  const { data: game } = useStoredGame(session.gameId);
+  const summary = useLifeSession(counter, useShallow(selectSummary));
+  const { data: game } = useStoredGame(summary.gameId);
   const openAsk = useOpenAsk();
   const openFirstPlayer = useOpenFirstPlayer();
   const historySheet = useSheet();
@@ -63,7 +72,7 @@ export function CounterMenu({
     {
       icon: 'finger-print',
       label: t('table.firstPlayer.title'),
-      onPress: () => openFirstPlayer(session.players),
+      onPress: () => openFirstPlayer(counter.store.getState().session.players),
     },
     {
       icon: 'chatbubble-ellipses-outline',
@@ -90,8 +99,8 @@ export function CounterMenu({
       <Sheet
         title={game?.name ?? t('table.menu.title')}
         subtitle={joinDetails([
-          t('common.playerCount', { count: session.players.length }),
-          formatDuration(getElapsedMin(session, clock.now().getTime())),
+          t('common.playerCount', { count: summary.playerCount }),
+          formatDuration(getElapsedMin(summary, clock.now().getTime())),
         ])}
         {...sheetProps}
       >
@@ -102,7 +111,7 @@ export function CounterMenu({
         </ActionTiles>
         <View>
           <UndoRow counter={counter} editableSeats={editableSeats} />
-          {(editableSeats ?? session.players).length > 1 && <UprightSwitch />}
+          {(editableSeats?.length ?? summary.playerCount) > 1 && <UprightSwitch />}
         </View>
       </Sheet>
       <Sheet title={t('table.history.title')} isFullHeight {...historySheet.props}>
@@ -110,7 +119,7 @@ export function CounterMenu({
       </Sheet>
       <ConfirmSheet
         title={t('table.restart.title')}
-        message={t('table.restart.message', { life: session.startingLife })}
+        message={t('table.restart.message', { life: summary.startingLife })}
         confirmLabel={t('table.restart.confirm')}
         isDestructive
         onConfirm={restartGame}

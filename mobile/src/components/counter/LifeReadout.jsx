@@ -26,6 +26,11 @@ function useBounceStyle(runningChange) {
   return useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 }
 
+function getNameVariant({ isCompact, isLarge }) {
+  if (isLarge) return 'sectionTitle';
+  return isCompact ? 'label' : 'button';
+}
+
 /** A player's name, life and running change. `nameIcon` precedes the name. */
 export function LifeReadout({ player, metrics, nameIcon }) {
   const { t } = useTranslation();
@@ -44,7 +49,7 @@ export function LifeReadout({ player, metrics, nameIcon }) {
         <View style={styles.side} />
         {nameIcon && <Icon name={nameIcon} size={14} color="textOnPlayer" />}
         <Text
-          variant={metrics.isCompact ? 'label' : 'button'}
+          variant={getNameVariant(metrics)}
           color="textOnPlayer"
           numberOfLines={1}
           maxFontSizeMultiplier={1.3}

@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { getMinimumEntrantCount } from '../../lib/table/draw.js';
 import { addTouches, cancelTouches, liftTouches, moveTouches } from '../../lib/table/touchRound.js';
 import { useTouchRound } from '../../state/table/useTouchRound.js';
-import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { createThemedStyles, radii, spacing, useTheme } from '../../theme/index.js';
 import { Notice } from '../ui/Notice.jsx';
+import { PatternFill } from '../ui/PatternFill.jsx';
 import { Text } from '../ui/Text.jsx';
 import { ColorReveal } from './ColorReveal.jsx';
 import { getTeamStyle } from './teamStyle.js';
@@ -22,11 +23,13 @@ function describeRound(t, { touches, outcome, remainingSeconds }, teamCount) {
 
 function TouchMarkers({ round, isCountingDown, area }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const chosenTouch = round.touches[round.outcome?.chosenIndex];
   if (chosenTouch) {
     return (
       <>
         <ColorReveal {...chosenTouch} radius={Math.hypot(area.width, area.height)} />
+        <PatternFill pattern={chosenTouch.pattern} color={colors.textOnPlayer} />
         <TouchMarker touch={chosenTouch} countdownKey={null} isChosen />
       </>
     );

@@ -73,8 +73,6 @@ export function revertChange(session, change) {
   };
 }
 
-export const getHighestLife = (players) => Math.max(...players.map((player) => player.life));
-
 /** Returns the minutes from the start of `session` to `time`, and at least 1. */
 export const getElapsedMin = (session, time) =>
   Math.max(1, Math.round((time - session.startedAt) / 60_000));
@@ -82,7 +80,7 @@ export const getElapsedMin = (session, time) =>
 /** Builds Log Play's prefilled values. The first of the leaders is the default winner. */
 export function buildPlayDraft(session, endedAt) {
   const { players } = session;
-  const highestLife = getHighestLife(players);
+  const highestLife = Math.max(...players.map((player) => player.life));
   const winnerSeat = players.findIndex((player) => player.life === highestLife);
   const elapsedMin = getElapsedMin(session, endedAt);
   return {
