@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOpenFirstPlayer } from '../../src/components/firstPlayer/useOpenFirstPlayer.js';
+import { RoomCard } from '../../src/components/rooms/RoomCard.jsx';
 import { ActionTile, ActionTiles } from '../../src/components/table/ActionTiles.jsx';
 import { LocalGameCard } from '../../src/components/table/LocalGameCard.jsx';
 import { PlayersSection } from '../../src/components/table/PlayersSection.jsx';
@@ -21,12 +23,23 @@ export default function TableTab() {
     <Screen isTab>
       <ScreenHeader isTab title={t('common.tabs.table')} />
       <ScrollBody footer={<StartGameButton />} contentStyle={styles.content}>
+        <RoomCard />
         <LocalGameCard />
         <ActionTiles>
           <ActionTile
             icon="finger-print"
             label={t('table.firstPlayer.title')}
             onPress={() => openFirstPlayer(players)}
+          />
+          <ActionTile
+            icon="people-outline"
+            label={t('rooms.open.title')}
+            onPress={() => router.navigate('/room/new')}
+          />
+          <ActionTile
+            icon="enter-outline"
+            label={t('rooms.join.title')}
+            onPress={() => router.navigate('/room/join')}
           />
         </ActionTiles>
         <PlayersSection />

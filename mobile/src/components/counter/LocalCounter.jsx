@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../state/runtime.js';
 import { useIsGameLogged } from '../../state/table/counter.js';
@@ -44,6 +45,13 @@ export function LocalCounter({ counter }) {
       <CounterBoard counter={counter} onOpenMenu={menu.open} />
       <CounterMenu
         counter={counter}
+        extraActions={[
+          {
+            icon: 'people-outline',
+            label: t('rooms.open.title'),
+            onPress: () => router.navigate('/room/new?from=counter'),
+          },
+        ]}
         onRestart={counter.restartGame}
         footer={<Button label={t('table.menu.endGame')} icon="flag" onPress={endGame} />}
         {...menu.props}

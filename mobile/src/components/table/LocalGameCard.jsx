@@ -14,6 +14,7 @@ export function LocalGameCard() {
     <ResumeCard
       counter={counter}
       title={t('table.inProgress')}
+      actionLabel={t('table.resume')}
       onPress={() => router.navigate('/counter')}
     />
   );

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatLife } from '../../lib/table/lifeSession.js';
 import { useLifeSession } from '../../state/table/counter.js';
@@ -23,8 +22,7 @@ function SeatTotal({ counter, seat }) {
 }
 
 /** Shows the totals of a game in progress, and returns to it. */
-export function ResumeCard({ counter, title, onPress }) {
-  const { t } = useTranslation();
+export function ResumeCard({ counter, title, actionLabel, onPress }) {
   const playerCount = useLifeSession(counter, (session) => session.players.length);
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -33,7 +31,7 @@ export function ResumeCard({ counter, title, onPress }) {
           {title}
         </Text>
         <Text variant="label" color="primary">
-          {t('table.resume')}
+          {actionLabel}
         </Text>
         <Icon name="chevron-forward" size={16} color="primary" />
       </View>
