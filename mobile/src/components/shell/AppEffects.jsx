@@ -1,5 +1,6 @@
 import { useStoredGameCompletion } from '../../state/offlineGames.js';
 import { useLaunchPhotoSweep } from '../../state/plays/photoFiles.js';
+import { useRoomConnection } from '../../state/rooms/roomConnection.js';
 import { useUserRefresh } from '../../state/session.js';
 import { useSyncScheduler } from '../../state/sync/scheduler.js';
 
@@ -9,5 +10,6 @@ export function AppEffects() {
   useStoredGameCompletion();
   useLaunchPhotoSweep();
   useSyncScheduler();
+  useRoomConnection();
   return null;
 }
