@@ -17,6 +17,9 @@ var starterQuestionPaths = []string{
 	"internal/training/testdata/direct-questions.jsonl",
 }
 
+// starterWeight is below 1 because the starter rulebooks are shorter and tidier than a publisher's.
+const starterWeight = 0.5
+
 // exampleSource is the corpus that a command's flags name.
 type exampleSource struct {
 	corpusDirectory string
@@ -49,5 +52,5 @@ func (s *exampleSource) loadExamples(ctx context.Context) (corpusExamples, start
 	if err != nil {
 		return nil, nil, err
 	}
-	return training.BuildExamples(corpusGames), training.BuildExamples(starterGames), nil
+	return training.BuildExamples(corpusGames, 1), training.BuildExamples(starterGames, starterWeight), nil
 }

@@ -34,7 +34,7 @@ func (m Model) AssessSearch(search Search) Evidence {
 	}
 	for index := range evidence.Findings {
 		if finding := &evidence.Findings[index]; finding.isCovered() {
-			finding.applyBudget(answerBudget.divide(coveredCount))
+			finding.completeFinding(answerBudget.divideAmong(coveredCount))
 		}
 	}
 	return evidence
@@ -49,7 +49,7 @@ func (e Evidence) decideOutcome() Result {
 	var uncoveredTexts []string
 	for _, finding := range e.Findings {
 		switch {
-		case finding.isConflicting:
+		case finding.isConflicting():
 			return Result{Status: StatusConflicting}
 		case !finding.isCovered():
 			result.Status = StatusPartial

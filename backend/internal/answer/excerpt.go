@@ -40,10 +40,6 @@ func groupExcerpts(sentences []*retrieval.Sentence) []excerpt {
 	return excerpts
 }
 
-func sortByPosition(sentences []*retrieval.Sentence) []*retrieval.Sentence {
-	return slices.SortedFunc(slices.Values(sentences), func(left, right *retrieval.Sentence) int { return left.ID - right.ID })
-}
-
 func isSamePlace(earlier, later *retrieval.Sentence) bool {
 	return earlier.Passage == later.Passage || (later.ID == earlier.ID+1 && earlier.Passage.Section == later.Passage.Section)
 }

@@ -1,69 +1,72 @@
 package answer
 
-import (
-	"quibble/backend/internal/retrieval"
-)
+import "quibble/backend/internal/retrieval"
 
 const (
-	// minCoverageProbability is the not-found threshold.
+	// minCoverageProbability is the not-found threshold. It is above 0.5 because a wrong answer costs more than none.
 	minCoverageProbability = 0.7
 	// minConfidence is the threshold below which a match is flagged as partial.
 	minConfidence = 0.6
 	// minConflictConfidence keeps two weak matches from being shown as rulings that disagree.
-	minConflictConfidence = 0.25
+	minConflictConfidence = 0.3
 )
-
-var answerBudget = budget{wordCount: maxAnswerWordCount, excerptCount: maxExcerptCount}
 
 // Finding is the ranked and assessed result for one clause.
 type Finding struct {
 	// Clause has its hits in descending order of probability.
 	Clause
-	// Sentences are those that the extractive answer quotes, the most important first.
+	// Sentences are those that the extractive answer quotes, in the order of their excerpts.
 	Sentences []*retrieval.Sentence
-	// Features has the value of each feature of ListFindingFeatureNames. It is nil if no model was consulted.
-	Features            []float64
+	// Features has the value of each feature of ListFindingFeatureNames. It is nil for an overview, and without hits.
+	Features []float64
+	// CoverageProbability is the chance that the rulebooks cover the clause.
 	CoverageProbability float64
-	Confidence          float64
+	// Confidence is the chance that Sentences contain the ruling.
+	Confidence float64
 
-	collection    *retrieval.Collection
-	rulings       []*retrieval.Sentence
-	isConflicting bool
+	collection *retrieval.Collection
+	// rulings has no sentence for an overview, and two if rulebooks disagree.
+	rulings []*retrieval.Sentence
 }
 
 func (m Model) assessClause(collection *retrieval.Collection, clause Clause) Finding {
 	clause.Hits = retrieval.RankHits(clause.Hits, m.Ranking)
 	finding := Finding{Clause: clause, collection: collection}
-	if steps := findOverview(collection, clause.Query); len(steps) > 0 {
+	if steps := finding.findOverview(); len(steps) > 0 {
 		finding.Sentences, finding.CoverageProbability, finding.Confidence = steps, 1, 1
 		return finding
 	}
 	if len(clause.Hits) == 0 {
 		return finding
 	}
-	finding.Sentences = selectSentences(collection, clause.Hits, answerBudget)
-	finding.rulings = []*retrieval.Sentence{clause.Hits[0].Sentence}
+	finding.quoteRulings([][]retrieval.Hit{clause.Hits}, answerBudget)
 	finding.Features = findingFeatures.MeasureAll(&finding)
 	finding.CoverageProbability = m.Coverage.ComputeProbability(finding.Features)
 	finding.Confidence = m.Confidence.ComputeProbability(finding.Features)
 	return finding
 }
 
-// applyBudget selects the sentences of a covered finding anew, with a ruling of each rulebook if two disagree.
-func (f *Finding) applyBudget(share budget) {
-	if f.rulings == nil {
+// completeFinding fits a covered finding into its share of the answer, and adds the ruling of a rulebook that disagrees.
+func (f *Finding) completeFinding(share budget) {
+	if len(f.rulings) == 0 {
 		return
 	}
-	hitsByRulebook := findConflict(f.collection, f.Clause)
-	if hitsByRulebook == nil || f.Confidence < minConflictConfidence {
-		f.Sentences = selectSentences(f.collection, f.Hits, share)
-		return
+	if hitLists := f.findConflict(); hitLists != nil && f.Confidence >= minConflictConfidence {
+		f.quoteRulings(hitLists, budget{wordCount: share.wordCount / len(hitLists), excerptCount: 1})
+	} else if share != answerBudget {
+		f.quoteRulings([][]retrieval.Hit{f.Hits}, share)
 	}
-	f.isConflicting, f.Sentences, f.rulings = true, nil, nil
-	for _, hits := range hitsByRulebook {
+}
+
+// quoteRulings selects sentences within share from each of hitLists, whose first hits are the rulings.
+func (f *Finding) quoteRulings(hitLists [][]retrieval.Hit, share budget) {
+	f.Sentences, f.rulings = nil, nil
+	for _, hits := range hitLists {
 		f.rulings = append(f.rulings, hits[0].Sentence)
-		f.Sentences = append(f.Sentences, selectSentences(f.collection, hits, budget{wordCount: share.wordCount / 2, excerptCount: 1})...)
+		f.Sentences = append(f.Sentences, f.selectSentences(hits, share)...)
 	}
 }
 
 func (f Finding) isCovered() bool { return f.CoverageProbability >= minCoverageProbability }
+
+func (f Finding) isConflicting() bool { return len(f.rulings) > 1 }

@@ -7,75 +7,63 @@ import (
 )
 
 const (
-	// maxAnswerWordCount is about what fits on a phone's screen. The ruling itself is never cut.
-	maxAnswerWordCount = 110
-	maxExcerptCount    = 3
 	// minProbabilityPerWord is what further text must add to the chance of showing the ruling, for each of its words.
-	minProbabilityPerWord = 0.0012
+	minProbabilityPerWord = 0.0013
 	// excerptWordCost is the effort of reading text from another place, in words.
 	excerptWordCost = 12
-	// The word overlap from which a sentence repeats another. Another edition usually rewords the same rule.
-	minRepetitionSimilarity = 0.7
-	minRewordingSimilarity  = 0.5
+	// minRelativeCoverage is the share of the ruling's coverage of the question that another passage needs.
+	minRelativeCoverage = 0.45
 	// maxSelectableHitCount bounds the work of selection. Later hits are too improbable to be worth their length.
 	maxSelectableHitCount = 20
+
+	// The word overlap from which a sentence repeats another. Another edition usually rewords the same rule.
+	minRepetitionSimilarity = 0.7
+	minRewordingSimilarity  = 0.6
 )
 
-// budget limits the size of a selection.
+// budget limits the size of a selection. The ruling itself is never cut.
 type budget struct{ wordCount, excerptCount int }
 
-// divide returns the budget of each of partCount parts of an answer.
-func (b budget) divide(partCount int) budget {
+// answerBudget is about what fits on a phone's screen.
+var answerBudget = budget{wordCount: 110, excerptCount: 3}
+
+// divideAmong returns the budget of each of partCount parts of an answer.
+func (b budget) divideAmong(partCount int) budget {
 	return budget{wordCount: b.wordCount / partCount, excerptCount: (b.excerptCount + partCount - 1) / partCount}
 }
 
-// selection is the set of sentences that an answer quotes.
-type selection struct {
-	collection *retrieval.Collection
-	hits       []retrieval.Hit
-	budget     budget
-	// sentences are in the order in which they were selected.
-	sentences []*retrieval.Sentence
+// selectSentences returns the statement of the first of hits, then the further statements that are worth their length.
+func (f Finding) selectSentences(hits []retrieval.Hit, share budget) []*retrieval.Sentence {
+	ruling := hits[0].Sentence
+	minCoverage := minRelativeCoverage * f.Query.ComputeCoverage(ruling)
+	hits = slices.DeleteFunc(slices.Clone(limitHits(hits, maxSelectableHitCount)), func(hit retrieval.Hit) bool {
+		return hit.Passage != ruling.Passage && f.Query.ComputeCoverage(hit.Sentence) < minCoverage
+	})
+	var selected []*retrieval.Sentence
+	for addition := completeStatement(f.collection, ruling); addition != nil; addition = f.findBestAddition(hits, selected, share) {
+		selected = append(selected, addition...)
+	}
+	return selected
 }
 
-// selectSentences returns the best of the ranked hits, then the further sentences that are worth their length.
-func selectSentences(collection *retrieval.Collection, hits []retrieval.Hit, budget budget) []*retrieval.Sentence {
-	s := selection{
-		collection: collection,
-		hits:       limitHits(hits, maxSelectableHitCount),
-		budget:     budget,
-		sentences:  completeStatement(collection, hits[0].Sentence),
-	}
-	for addition := s.findBestAddition(); addition != nil; addition = s.findBestAddition() {
-		s.sentences = append(s.sentences, addition...)
-	}
-	return s.sentences
-}
-
-func (s *selection) findBestAddition() []*retrieval.Sentence {
+// findBestAddition returns the sentences that add the most probability for each word, or nil if none add enough.
+func (f Finding) findBestAddition(hits []retrieval.Hit, selected []*retrieval.Sentence, share budget) []*retrieval.Sentence {
 	var best []*retrieval.Sentence
 	bestValue := minProbabilityPerWord
-	excerptCount := len(groupExcerpts(s.sentences))
-	for _, hit := range s.hits {
-		if isRepeated(hit.Sentence, s.sentences) {
+	excerptCount := len(groupExcerpts(selected))
+	for _, hit := range hits {
+		addition := excludeSentences(completeStatement(f.collection, hit.Sentence), selected)
+		probability, wordCount := sumProbabilities(hits, addition), countWords(addition)
+		if probability <= bestValue*float64(wordCount) || isRepeated(hit.Sentence, selected) {
 			continue
 		}
-		addition := slices.DeleteFunc(completeStatement(s.collection, hit.Sentence), s.containsSentence)
-		extended := slices.Concat(s.sentences, addition)
-		extendedExcerptCount := len(groupExcerpts(extended))
-		if countWords(extended) > s.budget.wordCount || extendedExcerptCount > s.budget.excerptCount {
-			continue
-		}
-		cost := countWords(addition) + excerptWordCost*max(0, extendedExcerptCount-excerptCount)
-		if value := sumProbabilities(s.hits, addition) / float64(cost); value > bestValue {
+		extendedExcerptCount := len(groupExcerpts(slices.Concat(selected, addition)))
+		value := probability / float64(wordCount+excerptWordCost*max(0, extendedExcerptCount-excerptCount))
+		if value > bestValue && countWords(selected)+wordCount <= share.wordCount && extendedExcerptCount <= share.excerptCount {
 			best, bestValue = addition, value
 		}
 	}
 	return best
-}
-
-func (s *selection) containsSentence(sentence *retrieval.Sentence) bool {
-	return slices.Contains(s.sentences, sentence)
 }
 
 // isRepeated reports whether sentence says nothing beyond one of shown.
@@ -84,24 +72,6 @@ func isRepeated(sentence *retrieval.Sentence, shown []*retrieval.Sentence) bool 
 		if sentence.Rulebook() != other.Rulebook() {
 			return sentence.ComputeSimilarity(other) >= minRewordingSimilarity
 		}
-		return sentence == other || computeOverlap(sentence, other) >= minRepetitionSimilarity
+		return sentence == other || sentence.ComputeOverlap(other) >= minRepetitionSimilarity
 	})
-}
-
-func sumProbabilities(hits []retrieval.Hit, sentences []*retrieval.Sentence) float64 {
-	sum := 0.0
-	for _, hit := range hits {
-		if slices.Contains(sentences, hit.Sentence) {
-			sum += hit.Probability
-		}
-	}
-	return sum
-}
-
-func countWords(sentences []*retrieval.Sentence) int {
-	wordCount := 0
-	for _, sentence := range sentences {
-		wordCount += sentence.WordCount
-	}
-	return wordCount
 }

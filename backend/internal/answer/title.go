@@ -1,6 +1,7 @@
 package answer
 
 import (
+	"regexp"
 	"slices"
 	"strings"
 	"unicode"
@@ -11,11 +12,11 @@ import (
 
 const maxTitleWordCount = 6
 
+var numberPattern = regexp.MustCompile(`\d+`)
+
 // listExcerpts returns the titled paragraphs of the finding, without the sentences that are already quoted.
 func (f Finding) listExcerpts(quoted []*retrieval.Sentence) []excerpt {
-	excerpts := groupExcerpts(slices.DeleteFunc(slices.Clone(f.Sentences), func(sentence *retrieval.Sentence) bool {
-		return slices.Contains(quoted, sentence)
-	}))
+	excerpts := groupExcerpts(excludeSentences(f.Sentences, quoted))
 	var previous *retrieval.Section
 	for index := range excerpts {
 		current := &excerpts[index]
@@ -24,7 +25,7 @@ func (f Finding) listExcerpts(quoted []*retrieval.Sentence) []excerpt {
 		if (previous != nil && previous.Heading != section.Heading) || (previous != section && f.needsHeading(*current)) {
 			current.title = formatHeading(section.Heading, *current)
 		}
-		if f.isConflicting && (previous == nil || previous.Rulebook != section.Rulebook) {
+		if f.isConflicting() && (previous == nil || previous.Rulebook != section.Rulebook) {
 			current.title = strings.TrimSuffix(section.Rulebook.Title+", "+current.title, ", ")
 		}
 		previous = section
@@ -35,10 +36,19 @@ func (f Finding) listExcerpts(quoted []*retrieval.Sentence) []excerpt {
 // needsHeading reports whether only the heading of quoted names something that the question asks about.
 func (f Finding) needsHeading(quoted excerpt) bool {
 	heading := quoted.sentences[0].Passage.Section.Heading
-	return slices.ContainsFunc(f.Query.Terms, func(term *retrieval.QueryTerm) bool {
+	return listHeadingValues(f.Query, heading) != nil || slices.ContainsFunc(f.Query.Terms, func(term *retrieval.QueryTerm) bool {
 		hasTerm := func(sentence *retrieval.Sentence) bool { return term.GetSentenceMatch(sentence) == 1 }
-		return term.Class == analysis.ClassContent && term.GetHeadingMatch(heading) == 1 && !slices.ContainsFunc(quoted.sentences, hasTerm)
+		return isContent(term) && term.GetHeadingMatch(heading) == 1 && !slices.ContainsFunc(quoted.sentences, hasTerm)
 	})
+}
+
+// listHeadingValues returns the numbers in a heading such as "5: Captain" if query asks what that thing is worth.
+func listHeadingValues(query *retrieval.Query, heading *retrieval.Heading) []string {
+	namesHeading := func(term *retrieval.QueryTerm) bool { return isContent(term) && term.GetHeadingMatch(heading) == 1 }
+	if !query.Cues.Has(analysis.AsksCount) || !query.Cues.Has(analysis.NamesAnswerType) || !slices.ContainsFunc(query.Terms, namesHeading) {
+		return nil
+	}
+	return numberPattern.FindAllString(heading.Text, -1)
 }
 
 // formatHeading returns heading as a title, or an empty string if it is too long or quoted opens with it anyway.

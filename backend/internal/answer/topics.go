@@ -7,6 +7,9 @@ import (
 	"quibble/backend/internal/retrieval/analysis"
 )
 
+// minTopicConfidence is above minConfidence, since a player expects a suggested question to work.
+const minTopicConfidence = 0.78
+
 // Topic is a question that the app suggests. Its values are those of the API's QuestionTopic.
 type Topic string
 
@@ -46,8 +49,8 @@ func ListTopics(index *retrieval.Index, language string) []Topic {
 	topics := []Topic{}
 	for _, question := range topicQuestions {
 		text := cmp.Or(question.textByLanguage[retrieval.GetBaseLanguage(language)], question.textByLanguage[analysis.English])
-		evidence := FindEvidence(index, Question{Text: text, Language: language})
-		if evidence.IsFound() && evidence.decideOutcome().Status != StatusPartial {
+		finding := FindEvidence(index, Question{Text: text, Language: language}).Findings[0]
+		if finding.isCovered() && finding.Confidence >= minTopicConfidence {
 			topics = append(topics, question.topic)
 		}
 	}

@@ -58,10 +58,20 @@ type ManifestEntry struct {
 type Game struct {
 	Slug      string
 	Name      string
+	Rulebooks []retrieval.Rulebook
 	Index     *retrieval.Index
 	Questions []Question
 
 	fileByRulebookID map[uuid.UUID]string
+}
+
+// NewGame indexes rulebooks. files has the name by which labels refer to each of them.
+func NewGame(slug, name string, files []string, rulebooks []retrieval.Rulebook) *Game {
+	game := &Game{Slug: slug, Name: name, Rulebooks: rulebooks, Index: retrieval.NewIndex(rulebooks), fileByRulebookID: map[uuid.UUID]string{}}
+	for index, rulebook := range rulebooks {
+		game.fileByRulebookID[rulebook.ID] = files[index]
+	}
+	return game
 }
 
 // ExtractFunc returns the text of the PDF at path.
@@ -94,7 +104,8 @@ func LoadCorpus(ctx context.Context, directory string, extract ExtractFunc) ([]*
 }
 
 func loadGame(ctx context.Context, directory string, manifest []ManifestEntry, slug string, extract ExtractFunc) (*Game, error) {
-	game := &Game{Slug: slug, fileByRulebookID: map[uuid.UUID]string{}}
+	var name string
+	var files []string
 	var rulebooks []retrieval.Rulebook
 	for _, entry := range manifest {
 		if entry.GameSlug != slug {
@@ -105,14 +116,13 @@ func loadGame(ctx context.Context, directory string, manifest []ManifestEntry, s
 			return nil, fmt.Errorf("extract %s: %w", entry.File, err)
 		}
 		id := uuid.NewSHA1(uuid.NameSpaceURL, []byte(entry.File))
-		game.Name, game.fileByRulebookID[id] = entry.GameName, entry.File
+		name, files = entry.GameName, append(files, entry.File)
 		rulebooks = append(rulebooks, retrieval.Rulebook{ID: id, Title: entry.Title, Document: document})
 	}
 	if len(rulebooks) == 0 {
 		return nil, fmt.Errorf("manifest.json has no rulebook with gameSlug %q", slug)
 	}
-	game.Index = retrieval.NewIndex(rulebooks)
-	return game, nil
+	return NewGame(slug, name, files, rulebooks), nil
 }
 
 func readQuestions(path string) ([]Question, error) {

@@ -89,13 +89,13 @@ func (b *collectionBuilder) addPassage(section *Section, block passage.Passage) 
 
 func (b *collectionBuilder) addSentence(parent *Passage, source *passage.Sentence, label *Heading) {
 	analyzed := b.analyzer.AnalyzeText(source.Text)
-	parent.cues |= analyzed.Cues
+	continuesExample := len(parent.Sentences) > 0 && parent.Sentences[0].IsExample
 	sentence := &Sentence{
 		Sentence:   source,
 		ID:         len(b.Sentences),
 		Passage:    parent,
 		Cues:       analyzed.Cues,
-		IsExample:  (parent.cues | parent.Section.Heading.Cues).Has(analysis.MarksExample),
+		IsExample:  (analyzed.Cues | label.Cues | parent.Section.Heading.Cues).Has(analysis.MarksExample) || continuesExample,
 		WordCount:  strings.Count(source.Text, " ") + 1,
 		terms:      b.addTerms(analyzed, source.Text),
 		tokenCount: len(analyzed.Tokens),

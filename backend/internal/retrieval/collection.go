@@ -7,11 +7,11 @@ import (
 	"quibble/backend/internal/retrieval/analysis"
 )
 
-// The memory of a collection for each of its parts, as BenchmarkNewIndex measures it.
+// The memory of a collection for each of its parts, fitted to the heap size of real rulebooks.
 const (
 	bytesPerSentence = 280
 	bytesPerTextByte = 4
-	bytesPerTerm     = 260
+	bytesPerTerm     = 380
 )
 
 // Collection is the index of a game's rulebooks in one language. Callers must not modify it.
@@ -57,8 +57,7 @@ type Passage struct {
 	Marker    string
 	Sentences []*Sentence
 
-	id   int
-	cues analysis.Cues
+	id int
 	// introduction is the sentence that leads into the list of which the passage is an item, or nil.
 	introduction *Sentence
 }

@@ -7,6 +7,12 @@ import (
 	"quibble/backend/internal/retrieval/wordvector"
 )
 
+// The bounds of the search for a sentence's copy.
+const (
+	copyTermCount         = 3
+	maxCopyCandidateCount = 1000
+)
+
 // ComputeSimilarity returns the share of the sentence's words, function words aside, that other has too.
 func (s *Sentence) ComputeSimilarity(other *Sentence) float64 {
 	sharedCount, wordCount := 0.0, 0.0
@@ -20,6 +26,25 @@ func (s *Sentence) ComputeSimilarity(other *Sentence) float64 {
 		}
 	}
 	return divideOrZero(sharedCount, wordCount)
+}
+
+// ComputeOverlap returns the share of words that two sentences have in common, measured on the longer.
+func (s *Sentence) ComputeOverlap(other *Sentence) float64 {
+	return min(s.ComputeSimilarity(other), other.ComputeSimilarity(s))
+}
+
+// HasCopy reports whether a sentence of rulebook has at least minOverlap with sentence.
+// It looks among the sentences that share one of the rarest terms.
+func (c *Collection) HasCopy(sentence *Sentence, rulebook *Rulebook, minOverlap float64) bool {
+	var postingLists [][]int32
+	for _, token := range sentence.listTokens() {
+		postingLists = append(postingLists, c.vocabulary.terms[token.termID].sentenceIDs)
+	}
+	slices.SortStableFunc(postingLists, func(left, right []int32) int { return len(left) - len(right) })
+	ids := slices.Concat(postingLists[:min(len(postingLists), copyTermCount)]...)
+	return slices.ContainsFunc(ids[:min(len(ids), maxCopyCandidateCount)], func(id int32) bool {
+		return c.Sentences[id].Rulebook() == rulebook && sentence.ComputeOverlap(c.Sentences[id]) >= minOverlap
+	})
 }
 
 func (s *Sentence) hasTerm(termID int32) bool {
@@ -48,7 +73,8 @@ func (c *Collection) findParaphraseStrength(termID int32, sentence *Sentence) fl
 	terms, strength := c.vocabulary.terms, 0.0
 	for _, relation := range c.Lexicon.ListRelations(terms[termID].text) {
 		if id, isUsed := c.vocabulary.idByText[relation.Term]; isUsed && sentence.hasTerm(id) {
-			strength = max(strength, getRelationStrength(relation))
+			_, relationStrength := classifyRelation(relation)
+			strength = max(strength, relationStrength)
 		}
 	}
 	for _, token := range sentence.listTokens() {
@@ -61,7 +87,7 @@ func (c *Collection) findParaphraseStrength(termID int32, sentence *Sentence) fl
 // NegatesQuestion reports whether sentence has a negation shortly before a term of the question.
 func (q *Query) NegatesQuestion(sentence *Sentence) bool {
 	return slices.ContainsFunc(sentence.terms, func(term occurrence) bool {
-		return term.roles.Has(analysis.RoleNegated) && !term.roles.Has(analysis.RoleCondition) && q.getBestStrength(term.termID) >= reverseStrength
+		return term.roles.Has(analysis.RoleNegated) && !term.roles.Has(analysis.RoleCondition) && q.getBestStrength(term.termID) >= backwardStrength
 	})
 }
 

@@ -22,6 +22,7 @@ var answerTypeFeatures = features{
 	{Name: "costGetsCost", Measure: measureCuePair(analysis.AsksCost, analysis.StatesCost)},
 	{Name: "timeGetsTime", Measure: measureCuePair(analysis.AsksTime, analysis.StatesTime)},
 	{Name: "personGetsPerson", Measure: measureCuePair(analysis.AsksPerson, analysis.StatesPerson)},
+	{Name: "personGetsCriterion", Measure: measureCuePair(analysis.AsksPerson, analysis.StatesCriterion)},
 	{Name: "locationGetsLocation", Measure: measureCuePair(analysis.AsksLocation, analysis.StatesLocation)},
 	{Name: "directionGetsDirection", Measure: measureCuePair(analysis.AsksDirection, analysis.StatesDirection)},
 	{Name: "permissionGetsPermission", Measure: measureCuePair(analysis.AsksPermission, analysis.StatesPermission)},
@@ -30,17 +31,10 @@ var answerTypeFeatures = features{
 	{Name: "obligationGetsModal", Measure: measureCuePair(analysis.AsksObligation, analysis.StatesObligation|analysis.StatesPermission)},
 	{Name: "consequenceGetsCondition", Measure: measureCuePair(analysis.AsksConsequence, analysis.StatesCondition)},
 	{Name: "negationGetsNegation", Measure: measureCuePair(analysis.StatesNegation, analysis.StatesNegation)},
-	{Name: "definitionGetsTitledText", Measure: func(c *candidate) float64 {
-		if !c.query.Cues.Has(analysis.AsksDefinition) {
-			return 0
-		}
-		return max(c.query.computePrecision(c.section.Heading.terms), c.query.computePrecision(c.label.terms))
-	}},
 	{Name: "explanationGetsSectionStart", Measure: func(c *candidate) float64 {
 		return scoring.Indicate(c.query.Cues.Has(analysis.AsksDefinition|analysis.AsksMethod)) * measureMatchingSectionStart(c)
 	}},
 	{Name: "setupGetsSetupSection", Measure: measureSectionTopic(analysis.AsksSetup, analysis.TitlesSetup)},
-	{Name: "turnGetsTurnSection", Measure: measureSectionTopic(analysis.AsksTurn, analysis.TitlesTurn)},
 	{Name: "pointsGetScoringSection", Measure: measureSectionTopic(analysis.AsksPoints, analysis.TitlesScoring|analysis.TitlesEnd)},
 	{Name: "endGetsEndSection", Measure: measureSectionTopic(analysis.AsksEnd, analysis.TitlesEnd)},
 }
@@ -64,7 +58,9 @@ func (s *Section) HasCues(cues analysis.Cues) bool {
 
 // hasNewNumber reports whether the sentence has a number that the question lacks. A lone "one" is usually a pronoun.
 func (c *candidate) hasNewNumber() bool {
-	return slices.ContainsFunc(c.quantities, func(quantity Quantity) bool { return quantity.Number != "1" || quantity.SubjectMatch > 0 })
+	return slices.ContainsFunc(c.quantities, func(quantity Quantity) bool {
+		return quantity.Number != "1" || (quantity.SubjectMatch > 0 && c.query.Cues.Has(analysis.AsksPoints))
+	})
 }
 
 // measureCountedSubject is high when "how many cards" meets "7 cards" or "7 action cards".

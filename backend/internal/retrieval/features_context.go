@@ -1,20 +1,12 @@
 package retrieval
 
-import (
-	"math"
-
-	"quibble/backend/internal/retrieval/analysis"
-	"quibble/backend/internal/retrieval/scoring"
-)
+import "math"
 
 // contextMatchFeatures measure how the text around the sentence matches the question.
 // A feature whose name ends in "Gain" counts only what the sentence itself lacks.
 var contextMatchFeatures = features{
 	{Name: "previousSentenceGain", Measure: func(c *candidate) float64 { return c.computeNeighborGain(c.previous) }},
 	{Name: "nextSentenceGain", Measure: func(c *candidate) float64 { return c.computeNeighborGain(c.next) }},
-	{Name: "antecedentGain", Measure: func(c *candidate) float64 {
-		return c.computeNeighborGain(c.previous) * scoring.Indicate(c.Cues.Has(analysis.ContinuesPrevious))
-	}},
 	{Name: "introductionCoverage", Measure: func(c *candidate) float64 {
 		if c.previous == nil || !c.previous.IntroducesNext() {
 			return 0
@@ -26,11 +18,7 @@ var contextMatchFeatures = features{
 	{Name: "passageGain", Measure: func(c *candidate) float64 {
 		return c.computeCoverage(func(a alignment) float64 { return float64(a.term.inPassage[c.Passage.id]) - a.strength })
 	}},
-	{Name: "sectionCoverage", Measure: func(c *candidate) float64 {
-		return c.computeCoverage(func(a alignment) float64 {
-			return max(a.term.GetContextMatch(c.Sentence), float64(a.term.inSection[c.section.id]))
-		})
-	}},
+	{Name: "sectionCoverage", Measure: func(c *candidate) float64 { return c.query.computeSectionCoverage(c.section) }},
 	{Name: "headingGain", Measure: func(c *candidate) float64 { return c.computeHeadingGain(c.section.Heading) }},
 	{Name: "parentHeadingGain", Measure: func(c *candidate) float64 { return c.computeHeadingGain(c.section.ParentHeading) }},
 	{Name: "labelGain", Measure: func(c *candidate) float64 { return c.computeHeadingGain(c.label) }},
@@ -38,21 +26,9 @@ var contextMatchFeatures = features{
 		return c.computeCoverage(func(a alignment) float64 { return float64(a.term.inHeading[c.section.Heading.id]) })
 	}},
 	{Name: "headingPrecision", Measure: func(c *candidate) float64 { return c.query.computePrecision(c.section.Heading.terms) }},
-	{Name: "labelPrecision", Measure: func(c *candidate) float64 { return c.query.computePrecision(c.label.terms) }},
 	{Name: "opensMatchingSection", Measure: measureMatchingSectionStart},
 	{Name: "gameTermContextCoverage", Measure: func(c *candidate) float64 {
 		return c.computeMean(getGameTermWeight, func(a alignment) float64 { return a.term.GetContextMatch(c.Sentence) })
-	}},
-	{Name: "squaredContextCoverage", Measure: func(c *candidate) float64 {
-		coverage := c.computeCoverage(func(a alignment) float64 { return (a.strength + a.term.GetContextMatch(c.Sentence)) / 2 })
-		return coverage * coverage
-	}},
-	{Name: "heaviestMissingTerm", Measure: func(c *candidate) float64 {
-		heaviest := 0.0
-		for _, term := range c.query.Terms {
-			heaviest = max(heaviest, term.factor*term.rarity*(term.BestStrength-term.GetContextMatch(c.Sentence)))
-		}
-		return heaviest
 	}},
 	{Name: "nearbyDensity", Measure: func(c *candidate) float64 {
 		return c.computeCoverage(func(a alignment) float64 {

@@ -28,27 +28,23 @@ var priorFeatures = features{
 		return divideOrZero(float64(c.Passage.Page), float64(c.Rulebook().Document.PageCount))
 	}},
 	{Name: "isExample", Measure: func(c *candidate) float64 { return scoring.Indicate(c.IsExample) }},
-	{Name: "isCredits", Measure: func(c *candidate) float64 {
-		return scoring.Indicate(c.Passage.cues.Has(analysis.MarksCredits) || c.section.HasCues(analysis.MarksCredits))
-	}},
+	{Name: "isAside", Measure: func(c *candidate) float64 { return scoring.Indicate(c.IsAside) }},
+	{Name: "isCredits", Measure: measureCue(analysis.MarksCredits)},
 	{Name: "isAdvice", Measure: func(c *candidate) float64 {
 		return scoring.Indicate(c.Cues.Has(analysis.MarksAdvice) || c.section.HasCues(analysis.MarksAdvice))
 	}},
 	{Name: "isCrossReference", Measure: measureCue(analysis.MarksReference)},
 	{Name: "inComponentList", Measure: func(c *candidate) float64 { return scoring.Indicate(c.section.HasCues(analysis.TitlesComponents)) }},
-	{Name: "inUnaskedVariantSection", Measure: measureUnaskedSection(analysis.MarksVariant, analysis.MarksVariant)},
-	{Name: "inUnaskedSetupSection", Measure: measureUnaskedSection(analysis.AsksSetup|analysis.MarksVariant, analysis.TitlesSetup)},
+	{Name: "inUnaskedVariantSection", Measure: func(c *candidate) float64 {
+		return scoring.Indicate(c.section.HasCues(analysis.MarksVariant) && !c.query.Cues.Has(analysis.MarksVariant))
+	}},
 	{Name: "namesUnaskedVariant", Measure: func(c *candidate) float64 {
 		return scoring.Indicate(c.Cues.Has(analysis.MarksVariant) && !c.query.Cues.Has(analysis.MarksVariant))
 	}},
 	{Name: "statesPermission", Measure: measureCue(analysis.StatesPermission)},
 	{Name: "statesObligation", Measure: measureCue(analysis.StatesObligation)},
-	{Name: "statesNegation", Measure: measureCue(analysis.StatesNegation)},
-	{Name: "statesRestriction", Measure: measureCue(analysis.StatesRestriction)},
 	{Name: "statesCondition", Measure: measureCue(analysis.StatesCondition)},
 	{Name: "statesEmphasis", Measure: measureCue(analysis.StatesEmphasis)},
-	{Name: "continuesPrevious", Measure: measureCue(analysis.ContinuesPrevious)},
-	{Name: "hasNumber", Measure: func(c *candidate) float64 { return scoring.Indicate(c.hasNewNumber()) }},
 	{Name: "tableTalkShare", Measure: measureTableTalkShare},
 }
 
@@ -58,12 +54,6 @@ func measureKind(kind passage.Kind) func(*candidate) float64 {
 
 func measureCue(cues analysis.Cues) func(*candidate) float64 {
 	return func(c *candidate) float64 { return scoring.Indicate(c.Cues.Has(cues)) }
-}
-
-func measureUnaskedSection(questionCues, headingCues analysis.Cues) func(*candidate) float64 {
-	return func(c *candidate) float64 {
-		return scoring.Indicate(!c.query.Cues.Has(questionCues) && c.section.HasCues(headingCues))
-	}
 }
 
 // measureTableTalkShare is the share of the sentence's words that the lexicon has. It is low for story text.

@@ -21,20 +21,14 @@ var sentenceMatchFeatures = features{
 		return c.computeMean(func(term *QueryTerm) float64 { return term.factor }, getStrength)
 	}},
 	{Name: "gameTermCoverage", Measure: func(c *candidate) float64 { return c.computeMean(getGameTermWeight, getStrength) }},
-	{Name: "focusClauseCoverage", Measure: func(c *candidate) float64 {
-		return c.computeMean(func(term *QueryTerm) float64 { return term.Weight * scoring.Indicate(term.isFocus) }, getStrength)
-	}},
 	{Name: "phraseCoverage", Measure: func(c *candidate) float64 {
-		return c.computeCoverage(func(a alignment) float64 { return a.strength * scoring.Indicate(a.term.word == "") })
+		return c.computeCoverage(func(a alignment) float64 { return a.strength * scoring.Indicate(a.term.isPhrase()) })
 	}},
 	{Name: "numberCoverage", Measure: func(c *candidate) float64 {
-		return c.computeCoverage(func(a alignment) float64 { return a.strength * scoring.Indicate(a.term.hasNumber()) })
+		return c.computeCoverage(func(a alignment) float64 { return a.strength * scoring.Indicate(a.term.HasNumber()) })
 	}},
 	{Name: "lightWordCoverage", Measure: func(c *candidate) float64 {
 		return c.computeCoverage(func(a alignment) float64 { return a.strength * scoring.Indicate(a.term.Class == analysis.ClassLight) })
-	}},
-	{Name: "nounCoverage", Measure: func(c *candidate) float64 {
-		return c.computeCoverage(func(a alignment) float64 { return a.strength * scoring.Indicate(a.term.IsNoun) })
 	}},
 	{Name: "matchedRarity", Measure: func(c *candidate) float64 {
 		sum := 0.0

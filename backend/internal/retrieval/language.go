@@ -17,10 +17,14 @@ const (
 // Where the words of text leave that open, it prefers deviceLanguage, which is a BCP 47 tag, and then English.
 func (i *Index) SelectCollection(text, deviceLanguage string) *Collection {
 	best, bestScore := i.collections[0], 0.0
+	if len(i.collections) == 1 {
+		return best
+	}
 	for _, collection := range i.collections {
 		score := collection.computeKnownShare(text) +
 			deviceLanguageBonus*scoring.Indicate(collection.Language == GetBaseLanguage(deviceLanguage)) +
 			englishBonus*scoring.Indicate(collection.Language == analysis.English)
+		// A question in the device's language reaches an English rulebook through translation.
 		if collection.Language == analysis.English {
 			score = max(score, computeKnownShare(text, analysis.GetLexicon(GetBaseLanguage(deviceLanguage)), nil))
 		}
@@ -35,7 +39,7 @@ func (i *Index) SelectCollection(text, deviceLanguage string) *Collection {
 // unless the collection is English and text is in deviceLanguage, and so needs Lexicon.TranslateToEnglish.
 func (c *Collection) SelectLexicon(text, deviceLanguage string) *analysis.Lexicon {
 	deviceLexicon := analysis.GetLexicon(GetBaseLanguage(deviceLanguage))
-	if c.Language == analysis.English && computeKnownShare(text, deviceLexicon, nil) > computeKnownShare(text, c.Lexicon, nil) {
+	if c.Language == analysis.English && deviceLexicon != c.Lexicon && computeKnownShare(text, deviceLexicon, nil) > computeKnownShare(text, c.Lexicon, nil) {
 		return deviceLexicon
 	}
 	return c.Lexicon

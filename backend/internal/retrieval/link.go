@@ -12,23 +12,20 @@ const (
 	synonymStrength    = 0.9
 	derivationStrength = 0.7
 	relatedStrength    = 0.6
-	reverseStrength    = 0.35
+	backwardStrength   = 0.35
 	// substituteFactor weakens substitutes for a word that the rulebook has, since it then means something of its own.
-	substituteFactor    = 0.85
+	substituteFactor = 0.85
+
+	// From minVectorSimilarity, a word vector links with vectorScale * (similarity - vectorOffset).
 	minVectorSimilarity = 0.4
 	vectorScale         = 0.8
 	vectorOffset        = 0.2
 )
 
 const (
-	// minBaseLength is the length in bytes from which a stem matches the longer stems that start or end with it.
-	minBaseLength = 4
-	// minSharedPrefixLength is the length from which a common start relates two stems, as in "science" and "scientific".
-	minSharedPrefixLength = 5
-	// minAbbreviationLength is the length from which an unknown word may abbreviate one of the game's terms.
 	minAbbreviationLength = 3
-	// minMisspellingLength is the length from which a real word may be a typo of a rulebook's word.
-	minMisspellingLength = 5
+	// minAbbreviatedKeyness restricts abbreviations to the game's own terms.
+	minAbbreviatedKeyness = 0.3
 )
 
 type linkKind uint8
@@ -62,26 +59,22 @@ func (c *Collection) linkTerm(term *QueryTerm) {
 	vocabulary := c.vocabulary
 	term.links = make([]link, len(vocabulary.terms))
 	term.IsTableTalk = term.IsTableTalk || c.Lexicon.HasStem(term.Text)
-	term.Rank = vocabulary.vectors[term.Text].Rank
 
 	factor := 1.0
 	id, isInRulebook := vocabulary.idByText[term.Text]
 	if isInRulebook {
 		term.addLink(id, linkExact, 1)
 	}
-	if isInRulebook && term.word != "" {
+	if isInRulebook && !term.isPhrase() {
 		factor = substituteFactor
 	}
 	for _, relation := range c.Lexicon.ListRelations(term.Text) {
 		if id, isUsed := vocabulary.idByText[relation.Term]; isUsed {
-			kind := linkRelated
-			if relation.Kind == analysis.RelationSynonym {
-				kind = linkSynonym
-			}
-			term.addLink(id, kind, factor*getRelationStrength(relation))
+			kind, strength := classifyRelation(relation)
+			term.addLink(id, kind, factor*strength)
 		}
 	}
-	if term.word != "" && term.Class != analysis.ClassNumber {
+	if !term.isPhrase() && term.Class == analysis.ClassContent {
 		term.linkSimilarWords(vocabulary, factor)
 	}
 	if !isInRulebook && !term.IsTableTalk && term.Class == analysis.ClassContent {
@@ -97,39 +90,28 @@ func (t *QueryTerm) linkSimilarWords(vocabulary *vocabulary, factor float64) {
 		if !other.isWord {
 			continue
 		}
-		if isDerivation(t.Text, other.text) || isDerivation(other.text, t.Text) {
-			t.addLink(id, linkDerivation, factor*derivationStrength)
-		}
 		similarity := wordvector.ComputeSimilarity(vector, other.entry.Vector)
 		t.links[id].similarity = float32(similarity)
-		t.Similarity = max(t.Similarity, similarity)
-		if similarity >= minVectorSimilarity {
-			t.addLink(id, linkVector, factor*getVectorStrength(similarity))
-			if len(t.Text) >= minSharedPrefixLength && strings.HasPrefix(other.text, t.Text[:minSharedPrefixLength]) {
-				t.addLink(id, linkDerivation, factor*synonymStrength)
-			}
-		}
+		hasVectors := vector != nil && other.entry.Vector != nil
+		t.addLink(id, linkDerivation, factor*getDerivationStrength(t.Text, other.text, similarity, hasVectors))
+		t.addLink(id, linkVector, factor*getVectorStrength(similarity))
 	}
 }
 
-// linkSimilarSpellings reads a word that neither rulebook nor lexicon has as an abbreviation or a slip ("dessert").
+// linkSimilarSpellings reads a word that neither rulebook nor lexicon has as a slip ("dessert") or an abbreviation ("dev").
 func (t *QueryTerm) linkSimilarSpellings(vocabulary *vocabulary) {
-	if len(t.word) >= minMisspellingLength {
-		if word := findNearestWord(t.word, vocabulary.words); word != "" {
-			t.addLink(vocabulary.idByText[vocabulary.stemByWord[word]], linkDerivation, relatedStrength)
-		}
+	if word := findNearestWord(t.word, vocabulary.words); word != "" && len(t.word) >= minMisspellingLength {
+		t.addLink(vocabulary.idByText[vocabulary.stemByWord[word]], linkDerivation, relatedStrength)
 	}
-	if len(t.Text) < minAbbreviationLength {
-		return
-	}
-	for id, other := range vocabulary.terms {
-		if other.isWord && other.keyness > 0.3 && strings.HasPrefix(other.text, t.Text) {
-			t.addLink(int32(id), linkDerivation, derivationStrength)
+	for id := range int32(len(vocabulary.terms)) {
+		other := &vocabulary.terms[id]
+		if len(t.Text) >= minAbbreviationLength && other.keyness > minAbbreviatedKeyness && strings.HasPrefix(other.text, t.Text) {
+			t.addLink(id, linkDerivation, derivationStrength)
 		}
 	}
 }
 
-// addLink records a link unless a stronger one exists.
+// addLink records a link unless one at least as strong exists.
 func (t *QueryTerm) addLink(id int32, kind linkKind, strength float64) {
 	existing := &t.links[id]
 	if float32(strength) <= existing.strength {
@@ -157,22 +139,14 @@ func (t *QueryTerm) weighLinks(vocabulary *vocabulary) {
 	}
 }
 
-// isDerivation reports whether derived is base with a prefix, a suffix or the other part of a compound.
-// A base of three letters takes only an affix of two, as in "untap".
-func isDerivation(base, derived string) bool {
-	affixLength := len(derived) - len(base)
-	isLongEnough := len(base) >= minBaseLength || (len(base) == minBaseLength-1 && affixLength == 2 && (strings.HasPrefix(derived, "un") || strings.HasPrefix(derived, "re")))
-	return isLongEnough && affixLength > 0 && (strings.HasPrefix(derived, base) || (affixLength > 1 && strings.HasSuffix(derived, base)))
-}
-
-func getRelationStrength(relation analysis.Relation) float64 {
+func classifyRelation(relation analysis.Relation) (kind linkKind, strength float64) {
 	switch relation.Kind {
 	case analysis.RelationSynonym:
-		return synonymStrength
+		return linkSynonym, synonymStrength
 	case analysis.RelationForward:
-		return relatedStrength
+		return linkRelated, relatedStrength
 	default:
-		return reverseStrength
+		return linkRelated, backwardStrength
 	}
 }
 

@@ -2,18 +2,12 @@ package retrieval
 
 import (
 	"slices"
-	"strings"
 
 	"quibble/backend/internal/retrieval/analysis"
 )
 
-// Factors on the weight of a query term.
-const (
-	lightWordFactor  = 0.4
-	numberFactor     = 0.7
-	phraseWordFactor = 0.35
-	weakPhraseFactor = 0.6
-)
+// maxTermCount bounds the work for a very long question. A usual one has fewer than ten terms.
+const maxTermCount = 24
 
 // Query is a question, matched against the vocabulary of a collection.
 type Query struct {
@@ -26,39 +20,6 @@ type Query struct {
 	tokenIDs []int32
 }
 
-// QueryTerm is a word or phrase of a question.
-type QueryTerm struct {
-	// Text is a stem, or the stems of a phrase joined by spaces.
-	Text string
-	// Class is ClassContent for a phrase, and ClassLight for each of a phrase's words.
-	Class analysis.WordClass
-	// Cues are those of the lexicon entries that the term is part of.
-	Cues analysis.Cues
-	// Weight is the term's share of the question. The weights of a query sum to 1.
-	Weight float64
-	// BestStrength is 1 if a rulebook has the term itself, and otherwise the strength of its best substitute.
-	BestStrength float64
-	// IsTableTalk reports whether the lexicon has the term.
-	IsTableTalk bool
-	// IsNoun reports whether the term follows a determiner or "how many".
-	IsNoun     bool
-	IsCounted  bool
-	IsVerbForm bool
-	Similarity float64
-	// Keyness is high for a word that is particular to the game.
-	Keyness float64
-	Rank    int
-
-	word   string
-	roles  analysis.Roles
-	factor float64
-	rarity float64
-	// isFocus is false for the scenario in "I rolled a 7, what do I lose?".
-	isFocus bool
-	termLinks
-	termMatches
-}
-
 // AnalyzeQuestion returns the tokens, phrases and cues of text, with its typos repaired.
 func (c *Collection) AnalyzeQuestion(text string) analysis.Text {
 	analyzer := analysis.NewAnalyzer(c.Lexicon)
@@ -69,7 +30,9 @@ func (c *Collection) AnalyzeQuestion(text string) analysis.Text {
 func (c *Collection) ParseQuery(text, contextText string) *Query {
 	analyzed := c.AnalyzeQuestion(text)
 	query := &Query{Cues: analyzed.Cues, collection: c}
-	for _, term := range c.listQueryTerms(analyzed, text) {
+	terms := c.listQueryTerms(analyzed, text)
+	// A long text tells a story first and asks last.
+	for _, term := range terms[max(0, len(terms)-maxTermCount):] {
 		query.addTerm(term)
 	}
 	if contextText != "" {
@@ -87,11 +50,14 @@ func (c *Collection) ParseQuery(text, contextText string) *Query {
 }
 
 func (q *Query) addTerm(term *QueryTerm) {
-	if slices.ContainsFunc(q.Terms, func(other *QueryTerm) bool { return other.Text == term.Text }) {
+	if len(q.Terms) == maxTermCount || slices.ContainsFunc(q.Terms, func(other *QueryTerm) bool { return other.Text == term.Text }) {
 		return
 	}
 	q.collection.linkTerm(term)
 	q.collection.matchTerm(term)
+	if term.Class == analysis.ClassLight && term.BestStrength < relatedStrength {
+		term.factor *= absentLightWordFactor
+	}
 	q.Terms = append(q.Terms, term)
 }
 
@@ -102,88 +68,6 @@ func (q *Query) assignWeights() {
 	}
 	for _, term := range q.Terms {
 		term.Weight = divideOrZero(term.factor*term.rarity, total)
-	}
-}
-
-func (t *QueryTerm) hasNumber() bool { return strings.ContainsAny(t.Text, "0123456789") }
-
-// listQueryTerms returns the phrases of text, and its words other than function words.
-func (c *Collection) listQueryTerms(text analysis.Text, source string) []*QueryTerm {
-	phrases := c.selectPhrases(text.Matches)
-	focusStart := strings.LastIndexAny(strings.TrimRight(source, " ?!."), ",.;")
-	var terms []*QueryTerm
-	for index, roles := range text.AssignRoles(source) {
-		token := text.Tokens[index]
-		word := &QueryTerm{
-			Text: token.Stem, Class: token.Class, Cues: text.GetTokenCues(index), IsNoun: token.FollowsDeterminer,
-			IsCounted:  index > 0 && text.GetTokenCues(index-1).Has(analysis.AsksCount) && text.Tokens[index-1].Class == analysis.ClassStop,
-			IsVerbForm: c.Lexicon.HasVerbEnding(token.Word),
-			word:       token.Word, roles: roles, isFocus: token.Start > focusStart,
-		}
-		if word.Class == analysis.ClassContent && word.Cues.Has(analysis.NamesAnswerType) {
-			word.Class = analysis.ClassLight
-		}
-		word.factor = getClassFactor(word.Class)
-		for _, phrase := range phrases {
-			if phrase.Start == index {
-				terms = append(terms, &QueryTerm{Text: phrase.Term, Cues: word.Cues, IsTableTalk: true, roles: roles, isFocus: word.isFocus, factor: computePhraseFactor(text, phrase)})
-			}
-			if phrase.Contains(index) {
-				word.Class, word.factor = analysis.ClassLight, word.factor*phraseWordFactor
-			}
-		}
-		if token.Class != analysis.ClassStop {
-			terms = append(terms, word)
-		}
-	}
-	return terms
-}
-
-// computePhraseFactor is below 1 for a phrase such as "count as", which is rare although its words say little.
-func computePhraseFactor(text analysis.Text, phrase analysis.Match) float64 {
-	wordCount := 0
-	for index := phrase.Start; index < phrase.End; index++ {
-		if phrase.Contains(index) && text.Tokens[index].Class != analysis.ClassStop {
-			wordCount++
-		}
-	}
-	if wordCount < 2 {
-		return weakPhraseFactor
-	}
-	return 1
-}
-
-// selectPhrases returns the longest phrases among matches that share no token.
-func (c *Collection) selectPhrases(matches []analysis.Match) []analysis.Match {
-	longestFirst := slices.Clone(matches)
-	slices.SortStableFunc(longestFirst, func(left, right analysis.Match) int { return right.WordCount() - left.WordCount() })
-	var phrases []analysis.Match
-	for _, match := range longestFirst {
-		overlaps := func(phrase analysis.Match) bool { return phrase.Contains(match.Start) || phrase.Contains(match.End-1) }
-		if match.IsPhrase() && c.canMatchPhrase(match) && !slices.ContainsFunc(phrases, overlaps) {
-			phrases = append(phrases, match)
-		}
-	}
-	return phrases
-}
-
-// canMatchPhrase reports whether a rulebook has the phrase or a substitute. If not, its words count one by one,
-// unless it names a subject whose absence is the answer.
-func (c *Collection) canMatchPhrase(phrase analysis.Match) bool {
-	return phrase.Cues.Has(analysis.NamesSituation) || c.vocabulary.hasTerm(phrase.Term) ||
-		slices.ContainsFunc(c.Lexicon.ListRelations(phrase.Term), func(relation analysis.Relation) bool {
-			return c.vocabulary.hasTerm(relation.Term)
-		})
-}
-
-func getClassFactor(class analysis.WordClass) float64 {
-	switch class {
-	case analysis.ClassLight:
-		return lightWordFactor
-	case analysis.ClassNumber:
-		return numberFactor
-	default:
-		return 1
 	}
 }
 

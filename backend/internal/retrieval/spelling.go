@@ -1,6 +1,7 @@
 package retrieval
 
 import (
+	"cmp"
 	"math/bits"
 	"slices"
 
@@ -14,6 +15,8 @@ const (
 	minOneEditLength = 4
 	minTwoEditLength = 8
 	maxWordLength    = 40
+	// minMisspellingLength is the length below which an uncertain repair is not tried, as short words have many neighbors.
+	minMisspellingLength = 5
 	// maxRealWordRank is the frequency rank beyond which a word is more likely a typo than meant.
 	maxRealWordRank = 20000
 )
@@ -27,7 +30,8 @@ func (c *Collection) repairSpelling(analyzer *analysis.Analyzer, tokens []analys
 			repaired = append(repaired, token)
 		}
 		for _, intended := range analyzer.TokenizeText(word) {
-			token.Word, token.Stem, token.Class = intended.Word, intended.Stem, intended.Class
+			// The rulebook's stem comes from the word with its diacritics.
+			token.Word, token.Stem, token.Class = intended.Word, cmp.Or(c.vocabulary.stemByWord[intended.Word], intended.Stem), intended.Class
 			repaired = append(repaired, token)
 		}
 	}
@@ -39,7 +43,12 @@ func (c *Collection) findIntendedWord(token analysis.Token) string {
 	if token.Class != analysis.ClassContent || c.isKnownStem(token.Stem) {
 		return ""
 	}
-	if word := findNearestWord(token.Word, c.vocabulary.words, c.Lexicon.ListWords()); word != "" {
+	word := findNearestWord(token.Word, c.vocabulary.words, c.Lexicon.ListWords())
+	// Without a table of the language's words, a short unknown word is more often real than misspelled.
+	if c.vocabulary.vectors == nil && len(token.Word) <= minMisspellingLength && word != token.Word {
+		return ""
+	}
+	if word != "" {
 		return word
 	}
 	// The lexicon lists one inflection of each word, so "sheilds" is nearer to it without its ending.

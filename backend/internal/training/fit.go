@@ -16,11 +16,12 @@ const gradientTolerance = 0.02
 type choice struct {
 	options   [][]float64
 	isCorrect []bool
+	weight    float64
 }
 
 // newBinaryChoice expresses an example of logistic regression as a choice between features and the zero vector.
-func newBinaryChoice(features []float64, isPositive bool) choice {
-	return choice{options: [][]float64{features, make([]float64, len(features))}, isCorrect: []bool{isPositive, !isPositive}}
+func newBinaryChoice(features []float64, isPositive bool, weight float64) choice {
+	return choice{options: [][]float64{features, make([]float64, len(features))}, isCorrect: []bool{isPositive, !isPositive}, weight: weight}
 }
 
 // fitWeights maximizes the softmax probability of the correct options of choices, with an L2 penalty on the weights.
@@ -62,10 +63,10 @@ func computeLoss(choices []choice, penalty float64, weights scoring.Weights, gra
 		for index, probability := range probabilities {
 			correctProbability += probability * scoring.Indicate(choice.isCorrect[index])
 		}
-		loss -= math.Log(correctProbability)
+		loss -= choice.weight * math.Log(correctProbability)
 		for index, probability := range probabilities {
 			posterior := probability * scoring.Indicate(choice.isCorrect[index]) / correctProbability
-			floats.AddScaled(gradient, probability-posterior, choice.options[index])
+			floats.AddScaled(gradient, choice.weight*(probability-posterior), choice.options[index])
 		}
 	}
 	return loss

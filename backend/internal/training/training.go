@@ -22,34 +22,33 @@ type Example struct {
 	Question evaluation.Question
 	Search   answer.Search
 	IsRuling map[*retrieval.Sentence]bool
+	// Weight scales the example's part of the training loss.
+	Weight float64
 	// labelledClauseIndex is the clause that the labels answer.
 	labelledClauseIndex int
 }
 
-// BuildExamples searches for each question of games.
-func BuildExamples(games []*evaluation.Game) []Example {
+// BuildExamples searches for each question of games, and gives each example the same weight.
+func BuildExamples(games []*evaluation.Game, weight float64) []Example {
 	var examples []Example
 	for _, game := range games {
 		for _, question := range game.Questions {
-			examples = append(examples, buildExample(game, question))
+			search := answer.SearchIndex(game.Index, game.BuildQuestion(question))
+			example := Example{Game: game, Question: question, Search: search, Weight: weight}
+			example.IsRuling = game.FindRulings(search.Collection, question)
+			example.labelledClauseIndex = example.findLabelledClause()
+			examples = append(examples, example)
 		}
 	}
 	return examples
 }
 
-func buildExample(game *evaluation.Game, question evaluation.Question) Example {
-	search := answer.SearchIndex(game.Index, game.BuildQuestion(question))
-	example := Example{Game: game, Question: question, Search: search, IsRuling: game.FindRulings(search.Collection, question)}
-	example.labelledClauseIndex = example.findLabelledClause()
-	return example
-}
-
-// findLabelledClause returns the index of the clause among whose candidates a ruling comes earliest.
+// findLabelledClause returns the index of the clause that covers a ruling best.
 func (e Example) findLabelledClause() int {
-	bestIndex, bestRank := 0, -1
+	bestIndex, bestScore := 0, 0.0
 	for index, clause := range e.Search.Clauses {
-		if rank := slices.IndexFunc(clause.Hits, e.isRulingHit); rank >= 0 && (bestRank < 0 || rank < bestRank) {
-			bestIndex, bestRank = index, rank
+		if rank := slices.IndexFunc(clause.Hits, e.isRulingHit); rank >= 0 && clause.Hits[rank].Score > bestScore {
+			bestIndex, bestScore = index, clause.Hits[rank].Score
 		}
 	}
 	return bestIndex
@@ -78,7 +77,7 @@ func TrainModel(examples []Example) (answer.Model, error) {
 func listRankingChoices(examples []Example) []choice {
 	var choices []choice
 	for _, example := range examples {
-		var current choice
+		current := choice{weight: example.Weight}
 		for _, hit := range example.Search.Clauses[example.labelledClauseIndex].Hits {
 			current.options = append(current.options, hit.Features)
 			current.isCorrect = append(current.isCorrect, example.isRulingHit(hit))
@@ -100,8 +99,8 @@ func listFindingChoices(examples []Example, model answer.Model) (coverageChoices
 				continue
 			}
 			hasRuling := isLabelled && slices.ContainsFunc(finding.Sentences, func(sentence *retrieval.Sentence) bool { return example.IsRuling[sentence] })
-			coverageChoices = append(coverageChoices, newBinaryChoice(finding.Features, isLabelled))
-			confidenceChoices = append(confidenceChoices, newBinaryChoice(finding.Features, hasRuling))
+			coverageChoices = append(coverageChoices, newBinaryChoice(finding.Features, isLabelled, example.Weight))
+			confidenceChoices = append(confidenceChoices, newBinaryChoice(finding.Features, hasRuling, example.Weight))
 		}
 	}
 	return coverageChoices, confidenceChoices

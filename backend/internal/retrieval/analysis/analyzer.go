@@ -123,8 +123,10 @@ func isUnitSign(character rune) bool { return strings.ContainsRune("$€£%", ch
 
 func isApostrophe(character rune) bool { return character == '\'' || character == '’' }
 
+var typographyReplacer = strings.NewReplacer("’", "'", "œ", "oe")
+
 func normalizeWord(word string) string {
-	return strings.ReplaceAll(strings.ToLower(norm.NFKC.String(word)), "’", "'")
+	return typographyReplacer.Replace(strings.ToLower(norm.NFKC.String(word)))
 }
 
 // foldWord removes the diacritics of word unless it is short: only they tell French "dé" from "de".

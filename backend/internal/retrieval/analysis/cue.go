@@ -24,7 +24,6 @@ const (
 	AsksMethod
 	AsksVictory
 	AsksSetup
-	AsksTurn
 	AsksEnd
 
 	// What a sentence states.
@@ -32,6 +31,7 @@ const (
 	StatesCost
 	StatesTime
 	StatesPerson
+	StatesCriterion
 	StatesLocation
 	StatesDirection
 	StatesPermission
@@ -59,6 +59,8 @@ const (
 
 	// NamesSituation marks a subject that rulebooks rarely cover, such as a player who leaves.
 	NamesSituation
+	// NamesSpecialCase marks a case that only a sentence which names it can settle, such as a tie.
+	NamesSpecialCase
 	// NamesNonRule marks a subject that is not a rule, such as strategy or shopping.
 	NamesNonRule
 	// NamesOption marks one of several exclusive alternatives, such as a color or a direction.
@@ -80,31 +82,63 @@ const (
 )
 
 var cuesByName = map[string]Cues{
-	"asksCount": AsksCount, "asksPoints": AsksPoints, "asksCost": AsksCost, "asksTime": AsksTime,
-	"asksPerson": AsksPerson, "asksLocation": AsksLocation, "asksDirection": AsksDirection,
-	"asksOption": AsksOption, "asksYesOrNo": AsksYesOrNo,
-	"asksPermission": AsksPermission, "asksObligation": AsksObligation, "asksConsequence": AsksConsequence,
-	"asksDefinition": AsksDefinition, "asksProcedure": AsksProcedure, "asksMethod": AsksMethod, "asksVictory": AsksVictory,
-	"asksSetup": AsksSetup, "asksTurn": AsksTurn, "asksEnd": AsksEnd,
-
-	"statesPoints": StatesPoints, "statesCost": StatesCost, "statesTime": StatesTime, "statesPerson": StatesPerson,
-	"statesLocation": StatesLocation, "statesDirection": StatesDirection, "statesPermission": StatesPermission,
-	"statesObligation": StatesObligation, "statesNegation": StatesNegation, "statesRestriction": StatesRestriction,
-	"statesCondition": StatesCondition, "statesEmphasis": StatesEmphasis, "statesVictory": StatesVictory,
-	"statesLimit": StatesLimit,
-
-	"marksExample": MarksExample, "marksCredits": MarksCredits, "marksReference": MarksReference,
-	"marksAdvice": MarksAdvice, "marksVariant": MarksVariant,
-
-	"titlesComponents": TitlesComponents, "titlesSetup": TitlesSetup, "titlesTurn": TitlesTurn,
-	"titlesScoring": TitlesScoring, "titlesEnd": TitlesEnd,
-
-	"namesSituation": NamesSituation, "namesNonRule": NamesNonRule, "namesOption": NamesOption,
-	"namesAnswerType": NamesAnswerType,
-
-	"opensFollowUp": OpensFollowUp, "opensQuestion": OpensQuestion, "joinsClauses": JoinsClauses,
-	"opensCondition": OpensCondition, "definesNext": DefinesNext, "definesPrevious": DefinesPrevious,
-	"refersBack": RefersBack, "refersToNothing": RefersToNothing, "precedesGameName": PrecedesGameName,
+	"asksCount":         AsksCount,
+	"asksPoints":        AsksPoints,
+	"asksCost":          AsksCost,
+	"asksTime":          AsksTime,
+	"asksPerson":        AsksPerson,
+	"asksLocation":      AsksLocation,
+	"asksDirection":     AsksDirection,
+	"asksOption":        AsksOption,
+	"asksYesOrNo":       AsksYesOrNo,
+	"asksPermission":    AsksPermission,
+	"asksObligation":    AsksObligation,
+	"asksConsequence":   AsksConsequence,
+	"asksDefinition":    AsksDefinition,
+	"asksProcedure":     AsksProcedure,
+	"asksMethod":        AsksMethod,
+	"asksVictory":       AsksVictory,
+	"asksSetup":         AsksSetup,
+	"asksEnd":           AsksEnd,
+	"statesPoints":      StatesPoints,
+	"statesCost":        StatesCost,
+	"statesTime":        StatesTime,
+	"statesPerson":      StatesPerson,
+	"statesCriterion":   StatesCriterion,
+	"statesLocation":    StatesLocation,
+	"statesDirection":   StatesDirection,
+	"statesPermission":  StatesPermission,
+	"statesObligation":  StatesObligation,
+	"statesNegation":    StatesNegation,
+	"statesRestriction": StatesRestriction,
+	"statesCondition":   StatesCondition,
+	"statesEmphasis":    StatesEmphasis,
+	"statesVictory":     StatesVictory,
+	"statesLimit":       StatesLimit,
+	"marksExample":      MarksExample,
+	"marksCredits":      MarksCredits,
+	"marksReference":    MarksReference,
+	"marksAdvice":       MarksAdvice,
+	"marksVariant":      MarksVariant,
+	"titlesComponents":  TitlesComponents,
+	"titlesSetup":       TitlesSetup,
+	"titlesTurn":        TitlesTurn,
+	"titlesScoring":     TitlesScoring,
+	"titlesEnd":         TitlesEnd,
+	"namesSituation":    NamesSituation,
+	"namesSpecialCase":  NamesSpecialCase,
+	"namesNonRule":      NamesNonRule,
+	"namesOption":       NamesOption,
+	"namesAnswerType":   NamesAnswerType,
+	"opensFollowUp":     OpensFollowUp,
+	"opensQuestion":     OpensQuestion,
+	"opensCondition":    OpensCondition,
+	"definesNext":       DefinesNext,
+	"definesPrevious":   DefinesPrevious,
+	"joinsClauses":      JoinsClauses,
+	"refersBack":        RefersBack,
+	"refersToNothing":   RefersToNothing,
+	"precedesGameName":  PrecedesGameName,
 	"continuesPrevious": ContinuesPrevious,
 }
 

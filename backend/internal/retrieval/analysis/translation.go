@@ -12,13 +12,13 @@ func (l *Lexicon) TranslateToEnglish(text string) string {
 	var words []string
 	for index := 0; index < len(analyzed.Tokens); {
 		token := analyzed.Tokens[index]
-		translation, end := "", index+1
+		translation, end, isTranslated := "", index+1, false
 		if token.Class == ClassContent || token.Class == ClassNumber {
 			translation = token.Word
 		}
 		for _, match := range analyzed.Matches {
-			if english := l.findEnglish(match); match.Start == index && match.End >= end && english != "" {
-				translation, end = english, match.End
+			if english := l.findEnglish(match); match.Start == index && english != "" && (match.End > end || !isTranslated) {
+				translation, end, isTranslated = english, match.End, true
 			}
 		}
 		if token.FollowsDeterminer {
