@@ -120,3 +120,10 @@ func TestSearchIsExhaustedWithoutCommunitySite(t *testing.T) {
 
 	assert.EqualValues(t, "exhausted", apitest.DecodeJSON[api.RulebookList](response, http.StatusAccepted).SearchStatus)
 }
+
+func TestRulebookListSuggestsTopicsThatItsRulebooksAnswer(t *testing.T) {
+	t.Parallel()
+	client := newAskingClient(t, apitest.StartServer(t))
+
+	assert.Contains(t, client.ListRulebooks(harvestQuestion.GameID).SuggestedQuestions, api.QuestionTopicGameEnd)
+}

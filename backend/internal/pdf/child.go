@@ -27,7 +27,9 @@ const (
 	// memoryLimitPages is 1 GiB in WebAssembly pages of 64 KiB.
 	memoryLimitPages = 16384
 	// documentIdleTimeout is how long a child keeps an unused document in memory.
-	documentIdleTimeout = 5 * time.Second
+	documentIdleTimeout = 2 * time.Second
+	// gcPercent is low because PDFium's memory is one block on the Go heap, which the default would let garbage double.
+	gcPercent = 25
 )
 
 // init turns the process into a child when startWorker started it. Dispatching here instead of in
@@ -38,9 +40,8 @@ func init() {
 	}
 	// The child ends when its input closes, so that a graceful shutdown can finish the current page.
 	signal.Ignore(os.Interrupt, syscall.SIGTERM)
-	if err := serveRequests(os.Args[1]); err != nil {
-		fmt.Fprintf(os.Stderr, "%s: %v\n", childProcessName, err)
-	}
+	err := serveRequests(os.Args[1])
+	fmt.Fprintf(os.Stderr, "%s: %v\n", childProcessName, err)
 	os.Exit(1)
 }
 
@@ -91,6 +92,7 @@ func receiveRequests(messages chan<- request) {
 	}
 }
 
+// serveRequests returns only when it fails.
 func serveRequests(cacheDirectory string) error {
 	messages := make(chan request, 1)
 	go receiveRequests(messages)
@@ -99,6 +101,7 @@ func serveRequests(cacheDirectory string) error {
 	if err != nil {
 		return err
 	}
+	debug.SetGCPercent(gcPercent)
 	current := &sandbox{pool: pool}
 	encoder := gob.NewEncoder(os.Stdout)
 	idleTimer := time.NewTimer(documentIdleTimeout)
