@@ -36,7 +36,10 @@ var harborPages = []string{
 func newAskingClient(t *testing.T, server *apitest.Server) *apitest.Client {
 	t.Helper()
 	client, fileID := server.NewUserClient(t), uuid.New()
-	insertRow := func(table string, row map[string]any) { require.NoError(t, server.DB.Table(table).Create(row).Error) }
+	// Outside a transaction, the garbage collection job could delete the file before its rulebook exists.
+	tx := server.DB.Begin()
+	defer tx.Rollback()
+	insertRow := func(table string, row map[string]any) { require.NoError(t, tx.Table(table).Create(row).Error) }
 	insertRow("rulebook_files", map[string]any{
 		"id": fileID, "sha256": fileID.String(), "status": "ready", "failure": "", "language": "en",
 		"page_count": len(harborPages), "processed_page_count": len(harborPages), "rendered_page_count": len(harborPages),
@@ -52,6 +55,7 @@ func newAskingClient(t *testing.T, server *apitest.Server) *apitest.Client {
 		"id": uuid.New(), "game_id": harvestQuestion.GameID, "owner_id": client.User.ID, "file_id": fileID,
 		"title": "Harbor rules", "origin": "player", "source_url": "", "download_failure": "", "created_at": server.Clock.Now(),
 	})
+	require.NoError(t, tx.Commit().Error)
 	return client
 }
 
