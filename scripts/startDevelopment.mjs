@@ -4,6 +4,7 @@ import concurrently from 'concurrently';
 const apiPort = process.env.PORT ?? '8080';
 
 console.log('Compiling the server. The first build takes a few minutes.');
+console.log('Browser preview: http://localhost:8081 (add ?demo for sample plays)');
 const { result } = concurrently(
   [
     { name: 'server', command: 'go -C backend run ./dev', env: { PORT: apiPort } },
