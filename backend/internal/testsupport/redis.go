@@ -37,10 +37,12 @@ func deleteKeys(tb testing.TB, client *redisdb.Client, pattern string) {
 		queueNamesKey = "asynq:queues"
 	)
 	ctx := context.WithoutCancel(tb.Context())
-	for key := range client.Scan(ctx, 0, pattern, scanBatchSize).Iterator().Vals(ctx) {
-		require.NoError(tb, client.Del(ctx, key).Err())
+	keys := client.Scan(ctx, 0, pattern, scanBatchSize).Iterator()
+	for keys.Next(ctx) {
+		require.NoError(tb, client.Del(ctx, keys.Val()).Err())
 	}
-	for queueName := range client.SScan(ctx, queueNamesKey, 0, pattern, scanBatchSize).Iterator().Vals(ctx) {
-		require.NoError(tb, client.SRem(ctx, queueNamesKey, queueName).Err())
+	queueNames := client.SScan(ctx, queueNamesKey, 0, pattern, scanBatchSize).Iterator()
+	for queueNames.Next(ctx) {
+		require.NoError(tb, client.SRem(ctx, queueNamesKey, queueNames.Val()).Err())
 	}
 }
