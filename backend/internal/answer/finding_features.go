@@ -118,7 +118,7 @@ func measureQuestionCue(cues analysis.Cues) func(*Finding) float64 {
 func measureForeignCue(cues analysis.Cues) func(*Finding) float64 {
 	return func(f *Finding) float64 {
 		keyness := f.findMaxTerm(func(term queryTerm) float64 {
-			return scoring.Indicate(isContent(term) && term.Cues.Has(cues)) * term.Keyness
+			return scoring.Indicate(f.collection.Lexicon.GetStemCues(term.Text).Has(cues)) * term.Keyness
 		})
 		return scoring.Indicate(f.Query.Cues.Has(cues)) * max(0, 1-2*keyness)
 	}
