@@ -49,7 +49,6 @@ test('logs a play with a recent player, a new player and a recent place', async 
   await pressButton('Add Ada');
   await pressButton('Add player');
   await enterText('Name', ' Zoë ');
-  await pressButton('Add “Zoë”');
   await pressButton('Done');
   await enterText('Score for Ada', '9');
   await enterText('Score for Zoë', '7+5');

@@ -9,7 +9,6 @@ import { usePlayHaptic } from '../../state/settings.js';
 import { PlayerAvatar } from '../players/PlayerAvatar.jsx';
 import { ChoiceSheet } from '../plays/ChoiceSheet.jsx';
 import { usePlayText } from '../plays/usePlayText.js';
-import { Button } from '../ui/Button.jsx';
 import { Chip } from '../ui/Chip.jsx';
 import { ChipRow } from '../ui/ChipRow.jsx';
 import { useSheet } from '../ui/useSheet.js';
@@ -84,7 +83,6 @@ export function PlayerChips({ lineup, onChange }) {
         renderLeading={(player) => <PlayerAvatar player={player} />}
         onSelect={(player) => seatPlayers([player])}
         onAdd={seatNewPlayer}
-        footer={<Button label={t('common.done')} onPress={sheet.close} />}
       />
     </>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { normalizeSearchText } from '../../lib/text.js';
 import { spacing } from '../../theme/index.js';
+import { Button } from '../ui/Button.jsx';
 import { List } from '../ui/List.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
 import { RadioRow } from '../ui/RadioRow.jsx';
@@ -10,7 +11,9 @@ import { SearchField } from '../ui/SearchField.jsx';
 import { Sheet } from '../ui/Sheet.jsx';
 import { Text } from '../ui/Text.jsx';
 
-function ChoiceList({ items, selectedId, searchProps, emptyText, renderLeading, onSelect, onAdd }) {
+function ChoiceList(props) {
+  const { items, selectedId, searchProps, emptyText, renderLeading } = props;
+  const { onSelect, onAdd, onClose } = props;
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const query = normalizeSearchText(text);
@@ -28,6 +31,11 @@ function ChoiceList({ items, selectedId, searchProps, emptyText, renderLeading, 
     if (!canAdd) return;
     setText('');
     onAdd(text.trim());
+  }
+
+  function submitAndClose() {
+    submitText();
+    onClose();
   }
 
   function renderItem({ item }) {
@@ -70,6 +78,7 @@ function ChoiceList({ items, selectedId, searchProps, emptyText, renderLeading, 
         ListHeaderComponent={canAdd ? addRow : null}
         ListEmptyComponent={canAdd ? null : emptyMessage}
       />
+      {onAdd && <Button label={t('common.done')} onPress={submitAndClose} style={styles.done} />}
     </>
   );
 }
@@ -80,17 +89,18 @@ function ChoiceList({ items, selectedId, searchProps, emptyText, renderLeading, 
  * @param {{ id: string, name: string, playCount: number }[]} props.items
  * @param {string | null} [props.selectedId] When given, the rows are radio buttons.
  * @param {object} props.searchProps The props of the SearchField.
- * @param {(name: string) => void} [props.onAdd] Offers the typed name as a new item.
+ * @param {(name: string) => void} [props.onAdd] Offers the typed name as a new item. "Done" adds it too.
  */
 export function ChoiceSheet({ isOpen, onClose, title, subtitle, footer, ...listProps }) {
   return (
     <Sheet isFullHeight {...{ isOpen, onClose, title, subtitle, footer }}>
-      <ChoiceList {...listProps} />
+      <ChoiceList {...listProps} onClose={onClose} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   search: { marginHorizontal: spacing.screen, marginBottom: spacing.sm },
+  done: { marginHorizontal: spacing.screen, marginBottom: spacing.lg },
   empty: { paddingVertical: spacing.xl },
 });

@@ -8,7 +8,7 @@ import { Card } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
 import { ScrollBody } from '../ui/ScrollBody.jsx';
-import { SectionHeader } from '../ui/SectionHeader.jsx';
+import { Text } from '../ui/Text.jsx';
 import { ImportErrorNotice } from './ImportErrorNotice.jsx';
 import { TransferProgress } from './TransferProgress.jsx';
 
@@ -21,7 +21,9 @@ export function TransferOptions({ importPreview }) {
 
   return (
     <ScrollBody>
-      <SectionHeader title={t('transfer.import.title')} />
+      <Text role="heading" variant="label" color="textSecondary">
+        {t('transfer.import.title')}
+      </Text>
       <ImportErrorNotice error={importPreview.error} />
       <Card style={styles.importCard}>
         <ListRow
@@ -35,18 +37,24 @@ export function TransferOptions({ importPreview }) {
           subtitle={t('transfer.import.backupHint')}
         />
         {importPreview.isPending ? (
-          <TransferProgress label={t('transfer.import.reading')} progress={importPreview.progress} />
+          <TransferProgress
+            label={t('transfer.import.reading')}
+            progress={importPreview.progress}
+          />
         ) : (
           <Button
             icon="folder-open-outline"
             label={t('transfer.import.chooseFile')}
             disabled={isBusy}
             onPress={() => importPreview.mutate()}
+            style={styles.spaced}
           />
         )}
       </Card>
 
-      <SectionHeader title={t('transfer.export.title')} style={styles.spaced} />
+      <Text role="heading" variant="label" color="textSecondary" style={styles.spaced}>
+        {t('transfer.export.title')}
+      </Text>
       <Card style={styles.exportCard}>
         <ListRow
           icon="archive-outline"
@@ -65,7 +73,10 @@ export function TransferOptions({ importPreview }) {
           onPress={() => exportMutation.mutate(exportPlaysCsv)}
         />
         {exportMutation.isPending && (
-          <TransferProgress label={t('transfer.export.writing')} progress={exportMutation.progress} />
+          <TransferProgress
+            label={t('transfer.export.writing')}
+            progress={exportMutation.progress}
+          />
         )}
       </Card>
     </ScrollBody>
@@ -75,5 +86,5 @@ export function TransferOptions({ importPreview }) {
 const styles = StyleSheet.create({
   importCard: { gap: spacing.xs, paddingTop: spacing.sm },
   exportCard: { gap: spacing.xs, paddingVertical: spacing.sm },
-  spaced: { marginTop: spacing.md },
+  spaced: { marginTop: spacing.sm },
 });

@@ -8,7 +8,7 @@ const withDefault = (schema, defaultValue) =>
 const flag = withDefault(z.union([z.boolean(), z.number()]).transform(Boolean), false);
 const optionalNumber = withDefault(z.number(), 0).transform((value) => (value > 0 ? value : null));
 const text = withDefault(z.union([z.string(), z.number()]), '').transform((value) =>
-  String(value).trim(),
+  String(value).replaceAll('\0', '').trim(),
 );
 const uuid = z.guid().toLowerCase();
 const createListSchema = (shape) => withDefault(z.array(z.object(shape)), []);
