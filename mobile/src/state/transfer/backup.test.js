@@ -37,7 +37,7 @@ beforeAll(async () => {
   await source.database.write(async (connection) => {
     sourcePlays = await storePlays(connection, [
       { photoIds: PHOTO_IDS, expansionIds: [ECARTE.id], note: '“Ça va” 🎲\n"}' },
-      ...Array(250).fill({}),
+      ...Array(110).fill({}),
     ]);
     await setOwnPlayer(connection, getPlayerId('Ben'), TEST_TIME);
     await saveCollectionItems(connection, [{ gameId: CHESS.id, addedAt: timestamp }]);

@@ -2,7 +2,7 @@ import { joinDetails } from '../../lib/text.js';
 import { checkLimit } from '../../lib/transfer/limits.js';
 import { getSkipReason } from '../../lib/transfer/records.js';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 const MAX_LABEL_LENGTH = 200;
 
 /** Lets the JavaScript thread handle touches and render. */
