@@ -117,7 +117,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.xs },
   identity: {
     flexGrow: 1,
-    flexBasis: 88,
+    flexBasis: 124,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
