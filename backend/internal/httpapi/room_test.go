@@ -8,12 +8,14 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"quibble/backend/api"
 	"quibble/backend/internal/apitest"
 	"quibble/backend/internal/app"
+	"quibble/backend/internal/ratelimit"
 )
 
 var fourPlayerRoom = api.CreateRoomRequest{
@@ -23,9 +25,7 @@ var fourPlayerRoom = api.CreateRoomRequest{
 
 func newRoomClient(tb testing.TB, server *apitest.Server) *apitest.Client {
 	tb.Helper()
-	client := server.NewUserClient(tb)
-	require.NoError(tb, server.DB.Exec("UPDATE users SET is_anonymous = false WHERE id = ?", client.User.ID).Error)
-	return client
+	return server.NewSignedInClient(tb, uuid.NewString()+"@example.com")
 }
 
 func decodeRoom(response apitest.Response) api.LifeSession {
@@ -41,12 +41,13 @@ func patchLife(client *apitest.Client, room api.LifeSession, seat, life int) api
 	return client.SendJSON(http.MethodPatch, path, map[string]int{"life": life})
 }
 
-// startServerPair returns two servers that share their stores.
-func startServerPair(tb testing.TB, options ...apitest.Option) [2]*apitest.Server {
+// startServerPair returns two servers that share their stores and admit thousands of users from one address.
+func startServerPair(tb testing.TB) [2]*apitest.Server {
 	tb.Helper()
-	first := apitest.StartServer(tb, options...)
+	raiseLimits := func(deps *app.Dependencies) { deps.Limiter = ratelimit.NewLimiter(deps.Redis, 10_000) }
+	first := apitest.StartServer(tb, raiseLimits)
 	shareStores := func(deps *app.Dependencies) { deps.Stores = first.Stores }
-	return [2]*apitest.Server{first, apitest.StartServer(tb, append([]apitest.Option{shareStores}, options...)...)}
+	return [2]*apitest.Server{first, apitest.StartServer(tb, shareStores, raiseLimits)}
 }
 
 func TestRoomOperations(t *testing.T) {

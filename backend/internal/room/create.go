@@ -12,6 +12,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"quibble/backend/internal/account"
 	"quibble/backend/internal/ratelimit"
 )
 
@@ -52,7 +53,7 @@ type PlayerSetup struct {
 // CreateRoom stores a room with an unused code, in which caller is the host and holds setup.HostSeat.
 func (s *Service) CreateRoom(ctx context.Context, caller Caller, setup Setup) (Room, error) {
 	if caller.IsAnonymous {
-		return Room{}, ErrSignInRequired
+		return Room{}, account.ErrSignInRequired
 	}
 	if setup.HostSeat >= len(setup.Players) {
 		return Room{}, ErrInvalidSeat

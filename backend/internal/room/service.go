@@ -24,7 +24,6 @@ const RetentionPeriod = 7 * 24 * time.Hour
 
 // The errors that a client can act on.
 var (
-	ErrSignInRequired = apperror.NewWithCode(apperror.Forbidden, "signInRequired", "rooms require a signed-in user")
 	ErrNotFound       = apperror.NewWithCode(apperror.NotFound, "roomNotFound", "no room has this code")
 	ErrExpired        = apperror.NewWithCode(apperror.NotFound, "roomExpired", "the room has not changed for %s", IdleLifetime)
 	ErrEnded          = apperror.NewWithCode(apperror.Conflict, "roomEnded", "the host has ended the game")

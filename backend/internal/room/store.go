@@ -11,6 +11,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"quibble/backend/internal/account"
 	"quibble/backend/internal/apperror"
 	"quibble/backend/internal/ratelimit"
 )
@@ -39,7 +40,7 @@ func (s *Service) GetRoom(ctx context.Context, caller Caller, code string) (Room
 // loadRoom reads a room through db and checks that caller has the required access.
 func (s *Service) loadRoom(ctx context.Context, db *gorm.DB, caller Caller, code string, required access) (Room, error) {
 	if caller.IsAnonymous {
-		return Room{}, ErrSignInRequired
+		return Room{}, account.ErrSignInRequired
 	}
 	// The players are read after the room, so they are never older than its Version.
 	var room Room

@@ -38,7 +38,7 @@ func (s *Service) WatchRoom(ctx context.Context, caller Caller, code string, hea
 			return nil
 		}
 	}
-	if errors.Is(err, ErrNotMember) {
+	if errors.Is(err, ErrNotMember) || ctx.Err() != nil {
 		return nil
 	}
 	return err
