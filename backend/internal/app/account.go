@@ -40,6 +40,7 @@ func (a *App) newAccountService() *account.Service {
 		TransferRecords: []account.RecordTransfer{question.TransferQuestions, rulebook.TransferRulebooks},
 		DeleteFiles: []account.FileDeletion{
 			func(ctx context.Context, _ uuid.UUID) error { return a.Rulebooks.CollectGarbage(ctx) },
+			func(ctx context.Context, userID uuid.UUID) error { return a.Sync.DeleteUserFiles(ctx, userID) },
 		},
 	})
 	a.Queue.HandlePeriodic("account:deleteExpiredCredentials", time.Hour, service.DeleteExpiredCredentials)
