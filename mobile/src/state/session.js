@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
+import { useTranslation } from 'react-i18next';
 import { hasActivePro } from '../lib/entitlement.js';
 import { useRuntime, useServices } from './runtime.js';
 import { defineStore, useStoreState } from './stores.js';
@@ -9,6 +10,11 @@ const USER_QUERY_KEY = ['currentUser'];
 const EMPTY_SESSION = { token: null, user: null };
 
 export const getSessionStore = defineStore(EMPTY_SESSION);
+
+/** `refusedUser` is the signed-in user whose token the server refused, until Sign In has opened. */
+export const getRefusalStore = defineStore({ refusedUser: null });
+
+export const isSignedIn = (user) => user?.isAnonymous === false;
 
 export async function restoreSession(runtime) {
   const storedSession = await runtime.services.secureStore.getItem(SESSION_KEY);
@@ -26,6 +32,11 @@ export async function clearSession(runtime) {
   await runtime.services.secureStore.deleteItem(SESSION_KEY);
 }
 
+/** Revokes a token that the phone no longer keeps. Offline, the token is only forgotten. */
+export function revokeToken({ api }, token) {
+  api.revokeSession({ auth: token }).catch(() => {});
+}
+
 /** Replaces the cached user, unless the session has changed to another user since the request. */
 export async function updateSessionUser(runtime, user) {
   const { token, user: currentUser } = getSessionStore(runtime).getState();
@@ -36,34 +47,50 @@ export async function updateSessionUser(runtime, user) {
 export function createCredentials(runtime) {
   const store = getSessionStore(runtime);
   const mutex = new Mutex();
+  // A refusal can arrive after the session has changed, so the store cannot say whose token it was.
+  const accountTokens = new Set();
 
-  return {
-    getToken: () =>
-      mutex.runExclusive(async () => {
-        if (!store.getState().token) {
-          await saveSession(runtime, await runtime.api.createDeviceSession());
-        }
-        return store.getState().token;
-      }),
+  async function getToken() {
+    if (!store.getState().token) {
+      const deviceSession = await runtime.api.createDeviceSession();
+      // A sign-in may have completed during the request.
+      if (!store.getState().token) await saveSession(runtime, deviceSession);
+    }
+    const { token, user } = store.getState();
+    if (isSignedIn(user)) accountTokens.add(token);
+    return token;
+  }
 
-    async discardToken(refusedToken) {
-      if (store.getState().token === refusedToken) await clearSession(runtime);
-      return true;
-    },
-  };
+  /** An account's request is never repeated, since it would be sent as another user. */
+  async function discardToken(refusedToken) {
+    const { token, user } = store.getState();
+    if (token === refusedToken) {
+      await clearSession(runtime);
+      if (isSignedIn(user)) getRefusalStore(runtime).setState({ refusedUser: user });
+    }
+    return !accountTokens.has(refusedToken);
+  }
+
+  return { getToken: () => mutex.runExclusive(getToken), discardToken };
 }
 
-/** Refreshes the cached user at launch, on reconnecting and on returning to the foreground. */
+/**
+ * Refreshes the cached user at launch, on reconnecting and on returning to the foreground,
+ * and tells the server when the interface language has changed. Returns true during a refresh.
+ */
 export function useUserRefresh() {
   const runtime = useRuntime();
-  useQuery({
-    queryKey: USER_QUERY_KEY,
+  const language = useTranslation().i18n.resolvedLanguage;
+  const { isFetching } = useQuery({
+    queryKey: [...USER_QUERY_KEY, language],
     async queryFn() {
       const user = await runtime.api.getCurrentUser();
       await updateSessionUser(runtime, user);
+      if (user.language !== language) await runtime.api.updateCurrentUser({ body: { language } });
       return user;
     },
   });
+  return isFetching;
 }
 
 export const refreshUser = ({ queryClient }) =>
@@ -71,6 +98,8 @@ export const refreshUser = ({ queryClient }) =>
 
 /** @returns {import('../api/generated/types.gen.js').User | null} Null before the first request. */
 export const useUser = () => useStoreState(getSessionStore, (session) => session.user);
+
+export const useIsSignedIn = () => isSignedIn(useUser());
 
 export function useIsPro() {
   const { clock } = useServices();

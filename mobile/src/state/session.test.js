@@ -2,7 +2,7 @@ import { buildUser } from '../../tests/support/builders.js';
 import { buildErrorReply, dropConnection } from '../../tests/support/fakeServer.js';
 import { createTestRuntime } from '../../tests/support/testRuntime.js';
 import { createRuntime } from './createRuntime.js';
-import { getSessionStore } from './session.js';
+import { getSessionStore, saveSession } from './session.js';
 
 test('concurrent first requests create one anonymous user', async () => {
   const { runtime, server } = await createTestRuntime({ user: null });
@@ -44,4 +44,29 @@ test('an unreachable server leaves the session intact', async () => {
   await expect(runtime.api.getCurrentUser()).rejects.toMatchObject({ code: 'unreachable' });
 
   expect(getSessionStore(runtime).getState().token).toBe('stored-token');
+});
+
+test('the refused requests of an account clear its token and are not repeated', async () => {
+  const { runtime, server, services } = await createTestRuntime({
+    user: buildUser({ isAnonymous: false }),
+    routes: { 'GET /me': buildErrorReply(401, 'unauthenticated') },
+  });
+
+  await Promise.allSettled([runtime.api.getCurrentUser(), runtime.api.getCurrentUser()]);
+
+  expect(server.listRequests('GET /me')).toHaveLength(2);
+  expect(server.listRequests('POST /auth/device')).toEqual([]);
+  expect(await services.secureStore.getItem('session')).toBeNull();
+});
+
+test('a late anonymous session does not replace a sign-in', async () => {
+  const { runtime, server } = await createTestRuntime({ user: null });
+  server.routes['POST /auth/device'] = async () => {
+    await saveSession(runtime, { token: 'account-token', user: buildUser({ isAnonymous: false }) });
+    return { token: 'device-token', user: buildUser() };
+  };
+
+  await runtime.api.getCurrentUser();
+
+  expect(getSessionStore(runtime).getState().token).toBe('account-token');
 });

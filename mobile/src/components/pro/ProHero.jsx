@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme/index.js';
+import { Text } from '../ui/Text.jsx';
+import { ProArt } from './ProArt.jsx';
+
+export function ProHero({ icon, title, message }) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.hero}>
+      <ProArt icon={icon} />
+      <Text variant="label" color="highlight" align="center" style={styles.productName}>
+        {t('pro.title')}
+      </Text>
+      <Text role="heading" variant="screenTitle" align="center" maxFontSizeMultiplier={1.5}>
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: spacing.xs, marginVertical: spacing.sm },
+  productName: { letterSpacing: 1.5, textTransform: 'uppercase' },
+});
