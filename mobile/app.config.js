@@ -1,10 +1,17 @@
 const path = require('node:path');
 
 const APPLICATION_ID = 'app.quibble.mobile';
+const SCHEME = 'quibble';
 const CAMERA_PERMISSION = 'Quibble uses the camera to add photos to your plays.';
 const PHOTOS_PERMISSION = 'Quibble adds the photos that you choose to your plays.';
 const DARK_BACKGROUND = '#16131F';
 const LIGHT_BACKGROUND = '#F6F5FA';
+const ALTERNATE_ICON_BACKGROUNDS = {
+  ember: '#7A2318',
+  meadow: '#14573F',
+  parchment: '#F3E7CC',
+  gold: '#F2B63C',
+};
 
 /** The dev entry has another `projectRoot` and shares this config. */
 module.exports = ({ projectRoot }) => {
@@ -14,7 +21,7 @@ module.exports = ({ projectRoot }) => {
   return {
     name: 'Quibble',
     slug: 'quibble',
-    scheme: 'quibble',
+    scheme: SCHEME,
     version: require('./package.json').version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
@@ -22,10 +29,15 @@ module.exports = ({ projectRoot }) => {
     icon: resolveAsset('icon.png'),
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: APPLICATION_ID,
+      // An alternate icon's activity alias inherits these filters, but not that of `scheme`.
+      intentFilters: [
+        { action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: SCHEME }] },
+      ],
       adaptiveIcon: {
         foregroundImage: resolveAsset('adaptive-icon.png'),
         monochromeImage: resolveAsset('monochrome-icon.png'),
@@ -37,6 +49,18 @@ module.exports = ({ projectRoot }) => {
       // Soundtracks are FLAC, which Android decodes from API level 27.
       ['expo-build-properties', { android: { minSdkVersion: 27 } }],
       'expo-sqlite',
+      'expo-apple-authentication',
+      [
+        'expo-alternate-app-icons',
+        Object.entries(ALTERNATE_ICON_BACKGROUNDS).map(([name, backgroundColor]) => ({
+          name,
+          ios: resolveAsset(`icons/${name}.png`),
+          android: {
+            foregroundImage: resolveAsset(`icons/${name}-foreground.png`),
+            backgroundColor,
+          },
+        })),
+      ],
       'expo-background-task',
       ['expo-localization', { supportedLocales: ['en', 'de', 'fr', 'es'] }],
       [

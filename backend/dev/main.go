@@ -103,10 +103,14 @@ func runDevServer(ctx context.Context) error {
 		BGG:            site.NewClient(),
 		PDFEngine:      pdfEngine,
 		Mailer:         mailer,
+		Billing:        devBilling,
 		DownloadPolicy: newDownloadPolicy(listener),
 	})
 	server.AddStartupTask(func(ctx context.Context) error { return seedCatalog(ctx, stores.DB, server.Catalog, site) })
 	server.AddStartupTask(server.Rulebooks.SeedStarterLibrary)
+	server.AddStartupTask(func(ctx context.Context) error {
+		return seedAd(stores.DB.WithContext(ctx), publisherURL+publishersite.GamePagePath)
+	})
 	go music.PreloadAmbiences()
 	return server.Serve(ctx, listener, httpapi.Options{
 		ExtendRouter: func(router *gin.Engine) {

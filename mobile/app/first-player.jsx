@@ -8,12 +8,12 @@ import { Screen } from '../src/components/ui/Screen.jsx';
 import { ScreenHeader } from '../src/components/ui/ScreenHeader.jsx';
 import { SegmentedControl } from '../src/components/ui/SegmentedControl.jsx';
 import { TEAM_COUNTS } from '../src/lib/table/draw.js';
-import { useIsPro } from '../src/state/session.js';
+import { useHasFeature } from '../src/state/pro/offer.js';
 import { spacing } from '../src/theme/index.js';
 
 export default function FirstPlayerScreen() {
   const { t } = useTranslation();
-  const canSplitTeams = useIsPro();
+  const canSplitTeams = useHasFeature('teamSplit');
   const [method, setMethod] = useState('fingers');
   const [selectedTeamCount, setSelectedTeamCount] = useState(null);
   const teamCount = canSplitTeams ? selectedTeamCount : null;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { HistoryEmptyState } from '../src/components/ask/HistoryEmptyState.jsx';
 import { HistoryRow } from '../src/components/ask/HistoryRow.jsx';
+import { AdBanner } from '../src/components/pro/AdBanner.jsx';
 import { List } from '../src/components/ui/List.jsx';
 import { QueryView } from '../src/components/ui/QueryView.jsx';
 import { Screen } from '../src/components/ui/Screen.jsx';
@@ -42,6 +43,7 @@ export default function HistoryScreen() {
           )
         }
       </QueryView>
+      <AdBanner />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { EarlyAccessCard } from '../src/components/pro/EarlyAccessCard.jsx';
 import { AboutCard } from '../src/components/profile/AboutCard.jsx';
 import { PreferencesCard } from '../src/components/profile/PreferencesCard.jsx';
 import { RowCard } from '../src/components/profile/RowCard.jsx';
@@ -27,6 +28,7 @@ export default function SettingsScreen() {
             onPress={() => router.navigate('/import-export')}
           />
         </RowCard>
+        <EarlyAccessCard />
         <AboutCard />
       </ScrollBody>
     </Screen>

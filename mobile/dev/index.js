@@ -5,8 +5,11 @@ import { Platform } from 'react-native';
 import { registerApp } from '../src/registerApp.jsx';
 import { createDeviceServices } from '../src/services/createDeviceServices.js';
 import { createRuntime } from '../src/state/createRuntime.js';
+import { getBilling } from '../src/state/pro/entitlement.js';
+import { refreshUser } from '../src/state/session.js';
 import { createBrowserServices } from './browser/createBrowserServices.js';
 import { loadDemoData } from './demo/loadDemoData.js';
+import { createFakeBilling } from './fakeBilling.js';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -20,18 +23,28 @@ function getApiUrl() {
 const createDevServices = async () => ({
   ...createDeviceServices({ apiUrl: getApiUrl() }),
   ...(isBrowser && (await createBrowserServices())),
+  createBilling: createFakeBilling,
 });
 
-/** Demo data loads on request only: `?demo` in the browser, or the dev menu on a phone. */
+/** A phone's dev menu loads demo data and switches Pro. The browser has `?demo` and `?pro=on|off`. */
 async function createDevRuntime(services) {
   const runtime = await createRuntime(services);
   const loadDemo = () => loadDemoData(runtime).catch(runtime.showError);
+  const setPro = (isPro) =>
+    getBilling(runtime)
+      .setPro(isPro)
+      .then(() => refreshUser(runtime), runtime.showError);
+
   if (!isBrowser) {
     await registerDevMenuItems([
       { name: 'Load demo data', callback: loadDemo, shouldCollapse: true },
+      { name: 'Switch Pro on', callback: () => setPro(true), shouldCollapse: true },
+      { name: 'Switch Pro off', callback: () => setPro(false), shouldCollapse: true },
     ]);
-  } else if (new URLSearchParams(location.search).has('demo')) {
-    await loadDemoData(runtime);
+  } else {
+    const parameters = new URLSearchParams(location.search);
+    if (parameters.has('demo')) await loadDemoData(runtime);
+    if (parameters.has('pro')) await setPro(parameters.get('pro') !== 'off');
   }
   return runtime;
 }

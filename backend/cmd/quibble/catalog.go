@@ -6,11 +6,9 @@ import (
 
 	"github.com/schollz/progressbar/v3"
 	"github.com/spf13/cobra"
+	"gorm.io/gorm"
 
 	"quibble/backend/internal/catalog"
-	"quibble/backend/internal/config"
-	"quibble/backend/internal/database"
-	"quibble/backend/migrations"
 )
 
 func newCatalogCommand() *cobra.Command {
@@ -19,26 +17,14 @@ func newCatalogCommand() *cobra.Command {
 		Use:   "import FILE",
 		Short: "Add and update games from BoardGameGeek's ranks CSV",
 		Args:  cobra.ExactArgs(1),
-		RunE:  func(command *cobra.Command, args []string) error { return runCatalogImport(command, args[0]) },
+		RunE:  runWithDatabase(runCatalogImport),
 	})
 	return command
 }
 
-func runCatalogImport(command *cobra.Command, path string) error {
-	settings, err := config.Load[config.Database]()
+func runCatalogImport(command *cobra.Command, db *gorm.DB, args []string) error {
+	games, err := readRanksFile(args[0])
 	if err != nil {
-		return err
-	}
-	games, err := readRanksFile(path)
-	if err != nil {
-		return err
-	}
-	db, err := database.Open(command.Context(), settings)
-	if err != nil {
-		return err
-	}
-	defer database.Close(db)
-	if err := database.Migrate(command.Context(), db, migrations.Files); err != nil {
 		return err
 	}
 

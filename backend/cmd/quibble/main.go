@@ -33,6 +33,8 @@ func newRootCommand() *cobra.Command {
 		newMigrateCommand(),
 		newCatalogCommand(),
 		newRulebookCommand(),
+		newProCommand(),
+		newAdCommand(),
 	)
 	return root
 }

@@ -78,6 +78,7 @@ func runServer(ctx context.Context) error {
 		PDFEngine:      pdfEngine,
 		Mailer:         mailer,
 		Apple:          appleVerifier,
+		Billing:        settings.Billing,
 		DownloadPolicy: download.IsPublicAddress,
 	})
 	server.AddStartupTask(func(ctx context.Context) error { return server.Catalog.SeedCatalog(ctx, starter.Games()) })

@@ -11,7 +11,9 @@ import (
 	"quibble/backend/internal/answer"
 	"quibble/backend/internal/apple"
 	"quibble/backend/internal/bgg"
+	"quibble/backend/internal/billing"
 	"quibble/backend/internal/catalog"
+	"quibble/backend/internal/config"
 	"quibble/backend/internal/devicesync"
 	"quibble/backend/internal/download"
 	"quibble/backend/internal/httpapi"
@@ -45,7 +47,8 @@ type Dependencies struct {
 	// Mailer is nil on a server without email sign-in.
 	Mailer account.Mailer
 	// Apple is nil on a server without Apple sign-in.
-	Apple *apple.Verifier
+	Apple   *apple.Verifier
+	Billing config.Billing
 }
 
 // App is the assembled server.
@@ -64,6 +67,7 @@ func New(deps Dependencies) *App {
 	a.CheckHealth = a.checkHealth
 
 	a.Accounts = a.newAccountService()
+	a.Billing = billing.NewService(deps.DB, deps.Billing, deps.Now)
 	a.Catalog = catalog.NewService(catalog.Options{
 		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Logger: deps.Logger, Now: deps.Now, BGG: deps.BGG,
 		Translator: deps.Translator, CountUsersByGame: a.countUsersByGame, ListFeaturedGameIDs: a.listFeaturedGameIDs,

@@ -2,6 +2,7 @@
 package config
 
 import (
+	"errors"
 	"log/slog"
 
 	"github.com/caarlos0/env/v11"
@@ -32,6 +33,7 @@ type Server struct {
 	Stores         Stores
 	Model          Model
 	SMTP           SMTP
+	Billing        Billing
 	AppleBundleID  string     `env:"APPLE_BUNDLE_ID"`
 	Port           uint16     `env:"PORT" envDefault:"8080"`
 	SessionSecret  string     `env:"SESSION_SECRET,notEmpty"`
@@ -55,7 +57,7 @@ func LoadServer() (Server, error) {
 	if err := validateSecret("SESSION_SECRET", settings.SessionSecret); err != nil {
 		return Server{}, err
 	}
-	if err := settings.Model.Validate(); err != nil {
+	if err := errors.Join(settings.Model.Validate(), settings.Billing.Validate()); err != nil {
 		return Server{}, err
 	}
 	return settings, nil

@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"quibble/backend/internal/account"
+	"quibble/backend/internal/billing"
 	"quibble/backend/internal/catalog"
 	"quibble/backend/internal/devicesync"
 	"quibble/backend/internal/music"
@@ -18,6 +19,7 @@ type Services struct {
 	CheckHealth func(context.Context) error
 
 	Accounts  *account.Service
+	Billing   *billing.Service
 	Catalog   *catalog.Service
 	Questions *question.Service
 	Rooms     *room.Service

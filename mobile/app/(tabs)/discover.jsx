@@ -5,6 +5,7 @@ import { Ranking } from '../../src/components/discover/Ranking.jsx';
 import { RecentSearches } from '../../src/components/discover/RecentSearches.jsx';
 import { SearchResults } from '../../src/components/discover/SearchResults.jsx';
 import { useOpenGame } from '../../src/components/games/useOpenGame.js';
+import { AdBanner } from '../../src/components/pro/AdBanner.jsx';
 import { Screen } from '../../src/components/ui/Screen.jsx';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader.jsx';
 import { SearchField } from '../../src/components/ui/SearchField.jsx';
@@ -42,6 +43,7 @@ export default function DiscoverScreen() {
       ) : (
         <SearchResults name={name} onSelect={openSearchResult} />
       )}
+      <AdBanner />
     </Screen>
   );
 }

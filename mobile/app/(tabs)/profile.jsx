@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { AccountCard } from '../../src/components/account/AccountCard.jsx';
 import { BackupCard } from '../../src/components/backup/BackupCard.jsx';
 import { PlayTotalsCard } from '../../src/components/plays/PlayTotalsCard.jsx';
+import { AppIconCard } from '../../src/components/pro/AppIconCard.jsx';
+import { ProRow } from '../../src/components/pro/ProRow.jsx';
 import { CollectionCard } from '../../src/components/profile/CollectionCard.jsx';
 import { RowCard } from '../../src/components/profile/RowCard.jsx';
 import { WishlistCard } from '../../src/components/profile/WishlistCard.jsx';
@@ -23,6 +26,7 @@ export default function ProfileScreen() {
         />
       </ScreenHeader>
       <ScrollBody>
+        <AccountCard />
         <PlayTotalsCard />
         <CollectionCard />
         <WishlistCard />
@@ -33,7 +37,9 @@ export default function ProfileScreen() {
             title={t('profile.history')}
             onPress={() => router.navigate('/history')}
           />
+          <ProRow />
         </RowCard>
+        <AppIconCard />
       </ScrollBody>
     </Screen>
   );

@@ -15,6 +15,7 @@ export async function createBrowserServices() {
   return {
     accessibility: { announceText: () => {}, focusView: () => {} },
     appearance: { setTheme: () => {} },
+    appIcon: { applyIcon: async () => true },
     backButton: { intercept: interceptEscapeKey },
     backgroundTask: { setEnabled: async () => {} },
     datePicker: browserDatePicker,

@@ -39,6 +39,12 @@ export function useFormatters() {
     formatNumber: (value, options = {}) =>
       getIntlFormat(Intl.NumberFormat, i18n.language, options).format(value),
 
+    /** @param {string} currency An ISO 4217 code. */
+    formatPrice: (amount, currency) =>
+      getIntlFormat(Intl.NumberFormat, i18n.language, { style: 'currency', currency }).format(
+        amount,
+      ),
+
     formatDuration(durationMin) {
       const hours = Math.floor(durationMin / 60);
       const minutes = durationMin % 60;

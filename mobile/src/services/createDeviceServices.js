@@ -3,9 +3,12 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { fetch } from 'expo/fetch';
 import { accessibility } from './accessibility.js';
 import { appearance } from './appearance.js';
+import { createAppIcon } from './appIcon.js';
+import { appleSignIn } from './appleSignIn.jsx';
 import { appState } from './appState.js';
 import { backButton } from './backButton.js';
 import { backgroundTask } from './backgroundTask.js';
+import { createBilling } from './billing.js';
 import { camera } from './camera.js';
 import { datePicker } from './datePicker.jsx';
 import { documentPicker } from './documentPicker.js';
@@ -31,11 +34,14 @@ export function createDeviceServices({ apiUrl }) {
     accessibility,
     apiUrl: apiUrl.replace(/\/$/, ''),
     appearance,
+    appIcon: createAppIcon(),
+    appleSignIn,
     appState,
     backButton,
     backgroundTask,
     camera,
     clock: { now: () => new Date() },
+    createBilling,
     createUuid: randomUUID,
     datePicker,
     documentPicker,

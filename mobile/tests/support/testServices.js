@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createBilling } from '../../src/services/billing.js';
 import { TEST_TIME } from './builders.js';
 import { createMemoryFiles } from './memoryFiles.js';
 import { openTestConnection } from './testDatabase.js';
@@ -32,6 +33,8 @@ export function createTestServices(server) {
     accessibility: { announceText: jest.fn(), focusView: jest.fn() },
     apiUrl: 'https://api.quibble.test',
     appearance: { setTheme: jest.fn() },
+    appIcon: { applyIcon: jest.fn(async () => true) },
+    appleSignIn: { isAvailable: async () => false },
     appState: createEmitter(),
     backButton: { intercept: backPresses.subscribe, emit: backPresses.emit },
     backgroundTask: { setEnabled: jest.fn(async () => {}) },
@@ -42,6 +45,7 @@ export function createTestServices(server) {
       capturePhoto: jest.fn(),
     },
     clock: { now: () => TEST_TIME },
+    createBilling,
     createUuid: randomUUID,
     datePicker: { openDialog: jest.fn() },
     documentPicker: { pickDocument: jest.fn(async () => null) },
@@ -49,7 +53,7 @@ export function createTestServices(server) {
     haptics: { playEffect: jest.fn() },
     http: server.http,
     keepAwake: { WakeLock: () => null },
-    links: { openWebPage: jest.fn(), openSystemSettings: jest.fn() },
+    links: { openWebPage: jest.fn(), openWebSession: jest.fn(), openSystemSettings: jest.fn() },
     localization: { getLanguageTags: () => ['en-GB'] },
     network: createEmitter(),
     openSqlite: async () => connection,
