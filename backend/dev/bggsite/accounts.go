@@ -5,6 +5,7 @@ import (
 	"slices"
 	"strconv"
 	"strings"
+	"time"
 
 	"quibble/backend/internal/bgg"
 )
@@ -33,7 +34,8 @@ type member struct {
 	loginTokens []string
 	// preparedQueries holds the collection requests that were answered 202 since the latest write.
 	preparedQueries []string
-	staleCollection []bgg.CollectionItem
+	// stale is the account as it was before its latest change.
+	stale Account
 }
 
 // SetAccount adds account, or replaces the data of the member with its Username as an edit on the
@@ -58,6 +60,14 @@ func (s *Site) SetAccount(account Account) {
 	if target == nil {
 		target = &member{UserID: s.generateID()}
 		s.members = append(s.members, target)
+	}
+	for index, item := range account.Collection {
+		isUnchanged := func(previous bgg.CollectionItem) bool {
+			return previous.ID == item.ID && previous.Status == item.Status
+		}
+		if !slices.ContainsFunc(target.Collection, isUnchanged) {
+			account.Collection[index].Status.LastModified = s.generateModificationTime()
+		}
 	}
 	target.invalidateListings()
 	target.Account = account
@@ -91,14 +101,20 @@ func (s *Site) findMember(username string) *member {
 	return nil
 }
 
-// invalidateListings must precede each change of the collection.
+// invalidateListings must precede each change of the collection or the plays.
 func (m *member) invalidateListings() {
-	m.preparedQueries, m.staleCollection = nil, slices.Clone(m.Collection)
+	m.preparedQueries, m.stale = nil, m.clone()
 }
 
 func (s *Site) generateID() string {
 	s.lastID++
 	return strconv.Itoa(firstGeneratedID + s.lastID)
+}
+
+// generateModificationTime returns a later lastmodified with each call. Only a change of status gets one.
+func (s *Site) generateModificationTime() string {
+	s.statusChangeCount++
+	return time.Date(2026, time.January, 1, 0, 0, s.statusChangeCount, 0, time.UTC).Format(time.DateTime)
 }
 
 func (s *Site) addGame(details bgg.Game) {

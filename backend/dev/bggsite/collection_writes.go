@@ -36,6 +36,7 @@ func (s *Site) handleCollectionWrite(e exchange) {
 	}
 	if fieldName == "status" {
 		caller.Collection[index].Status = parseStatusForm(e)
+		caller.Collection[index].Status.LastModified = s.generateModificationTime()
 		e.sendText(http.StatusOK, "text/html", "<div class='status'>Saved</div>")
 		return
 	}

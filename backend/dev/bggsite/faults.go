@@ -49,7 +49,7 @@ const (
 	FaultPartialListing
 	// FaultUndeclaredPartialListing answers with half of the rows and a total that agrees with them.
 	FaultUndeclaredPartialListing
-	// FaultStaleListing answers a collection request with the rows from before the latest write.
+	// FaultStaleListing answers a collection or plays request with the rows from before the latest change.
 	FaultStaleListing
 )
 

@@ -31,14 +31,17 @@ func (s *Site) handleCollection(e exchange) {
 		return
 	}
 
-	items := target.Collection
-	if e.fault == FaultStaleListing {
-		items = target.staleCollection
-	}
-	items, totalCount := applyListingFault(e.fault, filterCollection(e, items))
+	items, totalCount := applyListingFault(e.fault, filterCollection(e, target.getListedAccount(e.fault).Collection))
 	// Unless expansions alone are requested, the site labels them as base games.
 	subtype := getSubtype(e.FormValue("subtype") == subtypeExpansion)
 	e.sendXML("collection", map[string]any{"Items": items, "TotalCount": totalCount, "Subtype": subtype})
+}
+
+func (m *member) getListedAccount(fault Fault) Account {
+	if fault == FaultStaleListing {
+		return m.stale
+	}
+	return m.Account
 }
 
 func filterCollection(e exchange, items []bgg.CollectionItem) []bgg.CollectionItem {
@@ -56,7 +59,7 @@ func (s *Site) handlePlays(e exchange) {
 		e.sendMessageBox("Invalid object or user")
 		return
 	}
-	plays, totalCount := applyListingFault(e.fault, filterPlays(e, target.Plays))
+	plays, totalCount := applyListingFault(e.fault, filterPlays(e, target.getListedAccount(e.fault).Plays))
 	pageNumber := max(1, e.getInt("page"))
 	var page []bgg.Play
 	if pages := slices.Collect(slices.Chunk(plays, bgg.PlaysPerPage)); pageNumber <= len(pages) {

@@ -40,6 +40,7 @@ func (s *Site) savePlay(e exchange, caller *member) {
 			play.Item = owner.Plays[index].Item
 		}
 		play = s.completePlay(play)
+		caller.invalidateListings()
 		if owner == nil {
 			caller.Plays = append(caller.Plays, play)
 		} else {
@@ -58,6 +59,7 @@ func (s *Site) deletePlay(e exchange, caller *member) {
 	case !e.getFlag("finalize"):
 		e.sendText(http.StatusOK, "text/html", "<form>Delete this play?</form>")
 	default:
+		owner.invalidateListings()
 		owner.Plays = slices.Delete(owner.Plays, index, index+1)
 		e.sendJSON(playContentType, map[string]any{"success": true})
 	}

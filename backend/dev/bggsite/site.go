@@ -36,14 +36,15 @@ type Site struct {
 	imageCache sync.Map
 
 	// mutex guards the fields below, and is held while a request other than for an image is handled.
-	mutex         sync.Mutex
-	gameByID      map[string]game
-	hotGameIDs    []string
-	members       []*member
-	lastID        int
-	faults        map[Endpoint][]Fault
-	faultsCleared *sync.Cond
-	requestCount  map[Endpoint]int
+	mutex             sync.Mutex
+	gameByID          map[string]game
+	hotGameIDs        []string
+	members           []*member
+	lastID            int
+	statusChangeCount int
+	faults            map[Endpoint][]Fault
+	faultsCleared     *sync.Cond
+	requestCount      map[Endpoint]int
 }
 
 // New returns a Site with the invented games, the starter games and the development account.

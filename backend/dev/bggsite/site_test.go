@@ -22,6 +22,7 @@ func TestALoadedListingIsServedAndItsGamesBecomeKnown(t *testing.T) {
 	items, err := site.NewClient().ListCollection(t.Context(), "member")
 	require.NoError(t, err)
 	expected := bgg.CollectionItem{ID: "50", GameID: "5", Name: "More Tiles", IsExpansion: true, Status: bgg.CollectionStatus{Own: true}}
+	expected.Status.LastModified = items[0].Status.LastModified
 	assert.Equal(t, []bgg.CollectionItem{expected}, items)
 	assert.Contains(t, site.ListGameIDs(), "5")
 }

@@ -26,6 +26,8 @@ type CollectionStatus struct {
 	Preordered      bool `xml:"preordered,attr"`
 	// WishlistPriority is 1 ("Must have") to PriorityDoNotBuy, and usually 0 off the wishlist.
 	WishlistPriority int `xml:"wishlistpriority,attr"`
+	// LastModified is "YYYY-MM-DD HH:MM:SS" in an unknown zone: compare it only with its own earlier value.
+	LastModified string `xml:"lastmodified,attr"`
 }
 
 // CollectionItem is one row of a member's collection. Each copy of a game has its own row.

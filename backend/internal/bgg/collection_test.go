@@ -62,6 +62,7 @@ func TestAddCollectionItemSetsEveryFlag(t *testing.T) {
 
 	items := listCollection(t, client, "188")
 	require.Len(t, items, 1)
+	status.LastModified = items[0].Status.LastModified
 	assert.Equal(t, status, items[0].Status)
 }
 
@@ -72,7 +73,10 @@ func TestSaveCollectionStatusChangesOneFlagOfOneCopy(t *testing.T) {
 
 	require.NoError(t, client.SaveCollectionStatus(t.Context(), session, items[0]))
 
-	assert.Equal(t, items, listCollection(t, client))
+	savedItems := listCollection(t, client)
+	assert.Greater(t, savedItems[0].Status.LastModified, items[0].Status.LastModified)
+	items[0].Status.LastModified = savedItems[0].Status.LastModified
+	assert.Equal(t, items, savedItems)
 }
 
 func TestSaveWishlistCommentKeepsMarkupAsText(t *testing.T) {
