@@ -1,0 +1,72 @@
+package community_test
+
+import (
+	"context"
+	"sync"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"quibble/backend/dev/bggsite"
+	"quibble/backend/internal/bgg"
+	"quibble/backend/internal/devicesync"
+)
+
+// interruptNextRun calls action after the next run has compared the records, and before it writes any.
+func (f *fixture) interruptNextRun(action func()) {
+	runOnce := sync.OnceFunc(action)
+	f.deps.AddGames = func(context.Context, []bgg.GameSummary) error {
+		runOnce()
+		return nil
+	}
+	f.restartService()
+}
+
+func TestDeviceSyncSoonAfterARunSchedulesAnotherOnlyForEdits(t *testing.T) {
+	f := newSyncedFixture(t, bggsite.Account{})
+
+	f.service.ScheduleSync(t.Context(), f.user.ID, nil)
+	assert.Nil(t, f.getAccount().DueAt)
+
+	f.service.ScheduleSync(t.Context(), f.user.ID, []devicesync.Change{devicesync.NewUpsert(buildOwnedGame(goID), 0)})
+	require.NotNil(t, f.getAccount().DueAt)
+	assert.Equal(t, time.Minute, f.getAccount().DueAt.Sub(f.clock.Now()))
+}
+
+func TestRunOfADeadServerIsRepeatedOnceItsLeaseExpires(t *testing.T) {
+	f := newSyncedFixture(t, bggsite.Account{})
+	saveValue(f, buildLocalPlay(goID, ""))
+	expiry := f.clock.Now().Add(time.Minute)
+	require.NoError(t, f.deps.DB.Exec("UPDATE community_links SET lease_id = gen_random_uuid(), lease_expires_at = ?", expiry).Error)
+	f.syncNow()
+	require.Zero(t, f.countSiteWrites())
+
+	f.clock.Set(expiry)
+	f.runDueSync()
+
+	assert.Len(t, f.getMember().Plays, 1)
+}
+
+func TestUnlinkingStopsARunBeforeItWrites(t *testing.T) {
+	f := newSyncedFixture(t, bggsite.Account{})
+	saveValue(f, buildLocalPlay(goID, ""))
+	f.interruptNextRun(f.unlinkAccount)
+
+	f.syncNow()
+
+	assert.Zero(t, f.countSiteWrites())
+}
+
+func TestEditDuringARunBecomesAConflict(t *testing.T) {
+	f := newSyncedFixture(t, bggsite.Account{Collection: []bgg.CollectionItem{{GameID: goID, Status: buildWishStatus(3)}}})
+	f.editMember(func(member *bggsite.Account) { member.Collection[0].Status = buildWishStatus(4) })
+	f.interruptNextRun(func() { saveValue(f, buildWish(goID, 1, "")) })
+
+	f.syncUntilIdle()
+
+	entry := listEntries[devicesync.WishlistItem](f)[0]
+	assert.Equal(t, 1, entry.Value.Level)
+	assert.True(t, entry.HasConflict)
+}
