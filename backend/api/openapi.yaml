@@ -586,6 +586,7 @@ paths:
       description: |
         Fails with `signInRequired` for an anonymous user, `accountMismatch` when `userId` is not the
         caller, and `cursorExpired` after a database restore. A failed request applies no change.
+        It also schedules the sync of a linked community account.
       x-max-body-bytes: 4194304
       x-timeout-seconds: 60
       requestBody:
@@ -664,6 +665,70 @@ paths:
         default: { $ref: '#/components/responses/Error' }
 
   # Community account
+  /community:
+    get:
+      operationId: getCommunityState
+      tags: [community]
+      summary: Get the caller's link to BoardGameGeek
+      responses:
+        '200': { $ref: '#/components/responses/CommunityState' }
+        default: { $ref: '#/components/responses/Error' }
+  /community/account:
+    put:
+      operationId: linkCommunityAccount
+      tags: [community]
+      summary: Link a BoardGameGeek member, or replace the credentials of the linked one
+      description: |
+        Fails with `signInRequired`, `communityUnavailable`, `communityUnreachable`, `unknownUsername`,
+        `authFailed` for a wrong password, and `alreadyLinked` while another member is linked.
+      x-timeout-seconds: 60
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CommunityLinkRequest' }
+      responses:
+        '200': { $ref: '#/components/responses/CommunityState' }
+        default: { $ref: '#/components/responses/Error' }
+    delete:
+      operationId: unlinkCommunityAccount
+      tags: [community]
+      summary: Erase the link and its credentials. Records stay on both sides
+      responses:
+        '200': { $ref: '#/components/responses/CommunityState' }
+        default: { $ref: '#/components/responses/Error' }
+  /community/sync:
+    post:
+      operationId: startCommunitySync
+      tags: [community]
+      summary: Start a sync at once, and try rejected records again
+      description: Fails with `notLinked`.
+      responses:
+        '200': { $ref: '#/components/responses/CommunityState' }
+        default: { $ref: '#/components/responses/Error' }
+  /community/reviews/{reviewId}:
+    put:
+      operationId: decideCommunityReview
+      tags: [community]
+      summary: Approve or decline the changes of a review. Declining leaves both sides as they are
+      description: |
+        Fails with `reviewChanged` when the review is no longer current, and with `passwordRequired`
+        when it concerns uploads and `credentialRef` is not that of the latest login.
+      parameters:
+        - {
+            name: reviewId,
+            in: path,
+            required: true,
+            schema: { type: string, pattern: '^[0-9a-f]{32}$' },
+          }
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/CommunityDecision' }
+      responses:
+        '200': { $ref: '#/components/responses/CommunityState' }
+        default: { $ref: '#/components/responses/Error' }
 
   # Music
   /games/{gameId}/soundtrack:
@@ -748,11 +813,21 @@ components:
     RulebookId:
       { name: rulebookId, in: path, required: true, schema: { type: string, format: uuid } }
     RoomCode:
-      { name: roomCode, in: path, required: true, schema: { $ref: '#/components/schemas/RoomCode' } }
+      {
+        name: roomCode,
+        in: path,
+        required: true,
+        schema: { $ref: '#/components/schemas/RoomCode' },
+      }
     LifePlayerId:
       { name: playerId, in: path, required: true, schema: { type: string, format: uuid } }
 
   responses:
+    CommunityState:
+      description: The state after the request
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/Community' }
     Audio:
       description: A seamless loop, or the requested range of it
       content:
@@ -1154,7 +1229,12 @@ components:
       properties:
         startingLife: { type: integer, minimum: 1, maximum: 999 }
         players:
-          { type: array, minItems: 1, maxItems: 8, items: { $ref: '#/components/schemas/NewLifePlayer' } }
+          {
+            type: array,
+            minItems: 1,
+            maxItems: 8,
+            items: { $ref: '#/components/schemas/NewLifePlayer' },
+          }
         hostSeat: { $ref: '#/components/schemas/SeatIndex' }
         gameId: { $ref: '#/components/schemas/GameId' }
         gameName: { type: string, maxLength: 500 }
@@ -1189,7 +1269,19 @@ components:
     LifeSession:
       type: object
       required:
-        [id, hostUserId, roomCode, startingLife, status, version, restartCount, startedAt, updatedAt, createdAt, players]
+        [
+          id,
+          hostUserId,
+          roomCode,
+          startingLife,
+          status,
+          version,
+          restartCount,
+          startedAt,
+          updatedAt,
+          createdAt,
+          players,
+        ]
       properties:
         id: { type: string, format: uuid }
         hostUserId: { type: string, format: uuid }
@@ -1203,7 +1295,8 @@ components:
         startedAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
         createdAt: { type: string, format: date-time }
-        players: { type: array, description: By seat, items: { $ref: '#/components/schemas/LifePlayer' } }
+        players:
+          { type: array, description: By seat, items: { $ref: '#/components/schemas/LifePlayer' } }
     LifePlayer:
       type: object
       required: [id, sessionId, name, color, pattern, life, seat]
@@ -1426,6 +1519,106 @@ components:
         createdAt: { $ref: '#/components/schemas/RecordTime' }
 
     # Community account
+    CommunityLinkRequest:
+      type: object
+      required: [username]
+      properties:
+        username: { type: string, minLength: 1, maxLength: 50 }
+        password:
+          { type: string, maxLength: 200, description: Used once. Without it the link only imports }
+    Community:
+      type: object
+      required: [isAvailable]
+      properties:
+        isAvailable:
+          { type: boolean, description: False on a server that does not contact BoardGameGeek }
+        account: { $ref: '#/components/schemas/LinkedAccount' }
+        credentialRef:
+          type: string
+          format: uuid
+          description: An opaque reference to the stored login. Only the request that had the password gets it
+    LinkedAccount:
+      type: object
+      required:
+        [
+          username,
+          status,
+          canUpload,
+          revision,
+          syncedCounts,
+          pendingCount,
+          missingCount,
+          reviews,
+          rejectionCount,
+          rejections,
+        ]
+      properties:
+        username: { type: string }
+        status: { type: string, enum: [ok, authFailed, unreachable] }
+        canUpload: { type: boolean, description: Whether it was linked with a password }
+        lastSyncAt: { type: string, format: date-time }
+        progress: { $ref: '#/components/schemas/CommunityProgress' }
+        revision:
+          {
+            type: integer,
+            description: Increases whenever there are new records for `POST /sync` to return,
+          }
+        syncedCounts:
+          type: object
+          description: The number of records that both sides have, by RecordType
+          additionalProperties: { type: integer }
+        pendingCount: { type: integer, description: Changes in Quibble that have not been sent }
+        missingCount:
+          {
+            type: integer,
+            description: Records that the site no longer lists and Quibble still has,
+          }
+        reviews: { type: array, items: { $ref: '#/components/schemas/CommunityReview' } }
+        rejectionCount: { type: integer }
+        rejections:
+          { type: array, maxItems: 50, items: { $ref: '#/components/schemas/CommunityRejection' } }
+    CommunityProgress:
+      type: object
+      description: Present while a sync is running or about to
+      required: [phase, doneCount, totalCount]
+      properties:
+        phase: { type: string, enum: [queued, collection, plays, upload] }
+        doneCount: { type: integer }
+        totalCount: { type: integer, description: 0 while it is unknown }
+    CommunityReview:
+      type: object
+      description: Changes that wait for the user. A `removal` deletes from Quibble, and the others write to the site
+      required: [id, kind, counts]
+      properties:
+        id: { type: string }
+        kind: { type: string, enum: [firstUpload, bulkUpload, removal] }
+        counts:
+          type: object
+          description: By RecordType
+          additionalProperties: { $ref: '#/components/schemas/CommunityChangeCounts' }
+    CommunityChangeCounts:
+      type: object
+      required: [addedCount, editedCount, removedCount]
+      properties:
+        addedCount: { type: integer }
+        editedCount: { type: integer }
+        removedCount: { type: integer }
+    CommunityDecision:
+      type: object
+      required: [isApproved]
+      properties:
+        isApproved: { type: boolean }
+        credentialRef: { type: string, format: uuid }
+    CommunityRejection:
+      type: object
+      required: [type, id, gameName, reason]
+      properties:
+        type: { $ref: '#/components/schemas/RecordType' }
+        id: { type: string }
+        gameName: { type: string }
+        playedAt: { type: string, description: A calendar date }
+        reason: { type: string, enum: [refused, notApplied, noteTooLong, notImported] }
+        message: { type: string, description: BoardGameGeek's own words }
 
     # Music
     Mood:

@@ -13,6 +13,7 @@ import (
 	"quibble/backend/internal/bgg"
 	"quibble/backend/internal/billing"
 	"quibble/backend/internal/catalog"
+	"quibble/backend/internal/community"
 	"quibble/backend/internal/config"
 	"quibble/backend/internal/devicesync"
 	"quibble/backend/internal/download"
@@ -88,6 +89,10 @@ func New(deps Dependencies) *App {
 	a.Sync = devicesync.NewService(devicesync.Dependencies{
 		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
 		ValidateSchema: httpapi.ValidateSchema, EraseQuestions: question.EraseTexts,
+	})
+	a.Community = community.NewService(community.Dependencies{
+		DB: deps.DB, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
+		Secret: deps.SessionSecret, BGG: deps.BGG, Records: a.Sync, AddGames: a.Catalog.AddGames,
 	})
 	a.Rooms = room.NewService(room.Dependencies{
 		DB: deps.DB, Redis: deps.Redis, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,

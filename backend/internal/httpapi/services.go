@@ -6,6 +6,7 @@ import (
 	"quibble/backend/internal/account"
 	"quibble/backend/internal/billing"
 	"quibble/backend/internal/catalog"
+	"quibble/backend/internal/community"
 	"quibble/backend/internal/devicesync"
 	"quibble/backend/internal/music"
 	"quibble/backend/internal/question"
@@ -26,4 +27,5 @@ type Services struct {
 	Rulebooks *rulebook.Service
 	Music     *music.Service
 	Sync      *devicesync.Service
+	Community *community.Service
 }

@@ -16,15 +16,17 @@ func (h *handlers) SyncRecords(c *gin.Context) {
 	if !ok {
 		return
 	}
+	changes := mapSlice(fromOptional(body.Changes), fromAPISyncChange)
 	reply, err := h.Sync.ExchangeChanges(c.Request.Context(), GetCaller(c), devicesync.Request{
 		OwnerID: fromOptional(body.UserID),
 		Cursor:  fromOptional(body.Cursor),
-		Changes: mapSlice(fromOptional(body.Changes), fromAPISyncChange),
+		Changes: changes,
 	})
 	if err != nil {
 		AbortWithError(c, err)
 		return
 	}
+	h.Community.ScheduleSync(c.Request.Context(), GetCaller(c).ID, changes)
 	c.JSON(http.StatusOK, api.SyncReply{
 		Results: mapSlice(reply.Results, toAPISyncResult),
 		Records: mapSlice(reply.Records, toAPISyncRecord),

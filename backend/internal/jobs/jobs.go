@@ -27,6 +27,8 @@ const (
 	Background Priority = "background"
 	// Compute is for work that a user is waiting for and that occupies a core for seconds.
 	Compute Priority = "compute"
+	// Throttled is for work that spends minutes waiting on the rate limit of an outside service.
+	Throttled Priority = "throttled"
 )
 
 // Type describes a kind of job. Payload is its argument, and is stored as JSON.

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AccountCard } from '../../src/components/account/AccountCard.jsx';
 import { BackupCard } from '../../src/components/backup/BackupCard.jsx';
+import { CommunityRow } from '../../src/components/community/CommunityRow.jsx';
 import { PlayTotalsCard } from '../../src/components/plays/PlayTotalsCard.jsx';
 import { AppIconCard } from '../../src/components/pro/AppIconCard.jsx';
 import { ProRow } from '../../src/components/pro/ProRow.jsx';
@@ -32,6 +33,7 @@ export default function ProfileScreen() {
         <WishlistCard />
         <BackupCard />
         <RowCard>
+          <CommunityRow />
           <ListRow
             icon="time-outline"
             title={t('profile.history')}

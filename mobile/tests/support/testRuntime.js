@@ -16,6 +16,7 @@ export async function createTestRuntime({ routes, services: overrides, user = bu
   const server = createFakeServer({
     'POST /auth/device': { token: 'device-token', user: buildUser() },
     'GET /me': user ?? buildUser(),
+    'GET /community': { isAvailable: true },
     'GET /games': { items: [] },
     'POST /sync': createSyncRoute().handleRequest,
     ...routes,

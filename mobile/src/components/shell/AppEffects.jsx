@@ -1,3 +1,4 @@
+import { useCommunityUpdates } from '../../state/community.js';
 import { useStoredGameCompletion } from '../../state/offlineGames.js';
 import { useLaunchPhotoSweep } from '../../state/plays/photoFiles.js';
 import { useAppIconSync } from '../../state/pro/appIcon.js';
@@ -13,6 +14,7 @@ export function AppEffects() {
   useSignInPrompt();
   useEntitlementCheck();
   useAppIconSync(isUserRefreshing);
+  useCommunityUpdates();
   useStoredGameCompletion();
   useLaunchPhotoSweep();
   useSyncScheduler();
