@@ -4,6 +4,8 @@ const APPLICATION_ID = 'app.quibble.mobile';
 const SCHEME = 'quibble';
 const CAMERA_PERMISSION = 'Quibble uses the camera to add photos to your plays.';
 const PHOTOS_PERMISSION = 'Quibble adds the photos that you choose to your plays.';
+const MICROPHONE_PERMISSION = 'Quibble uses the microphone when you ask a rules question by voice.';
+const RECOGNITION_PERMISSION = 'Quibble turns your spoken rules question into text.';
 const DARK_BACKGROUND = '#16131F';
 const LIGHT_BACKGROUND = '#F6F5FA';
 const ALTERNATE_ICON_BACKGROUNDS = {
@@ -73,6 +75,14 @@ module.exports = ({ projectRoot }) => {
       ],
       // `microphonePermission: false` on either plugin would remove voice mode's permission too.
       ['expo-image-picker', { photosPermission: PHOTOS_PERMISSION }],
+      ['expo-audio', { enableBackgroundPlayback: true, recordAudioAndroid: false }],
+      [
+        'expo-speech-recognition',
+        {
+          microphonePermission: MICROPHONE_PERMISSION,
+          speechRecognitionPermission: RECOGNITION_PERMISSION,
+        },
+      ],
       '@react-native-community/datetimepicker',
       ['expo-secure-store', { faceIDPermission: false }],
       [

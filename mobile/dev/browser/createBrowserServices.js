@@ -2,6 +2,7 @@ import { browserDatePicker } from './browserDatePicker.jsx';
 import { createBrowserFiles } from './browserFiles.js';
 import { browserSecureStore } from './browserSecureStore.js';
 import { browserSharing } from './browserSharing.js';
+import { createScriptedVoice } from './scriptedVoice.js';
 
 /** The Escape key stands for Android's back button. */
 function interceptEscapeKey(listener) {
@@ -22,5 +23,6 @@ export async function createBrowserServices() {
     files: await createBrowserFiles(),
     secureStore: browserSecureStore,
     sharing: browserSharing,
+    ...(navigator.webdriver && createScriptedVoice()),
   };
 }

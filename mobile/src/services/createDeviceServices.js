@@ -6,6 +6,7 @@ import { appearance } from './appearance.js';
 import { createAppIcon } from './appIcon.js';
 import { appleSignIn } from './appleSignIn.jsx';
 import { appState } from './appState.js';
+import { audio } from './audio.js';
 import { backButton } from './backButton.js';
 import { backgroundTask } from './backgroundTask.js';
 import { createBilling } from './billing.js';
@@ -21,6 +22,8 @@ import { network } from './network.js';
 import { photos } from './photos.js';
 import { secureStore } from './secureStore.js';
 import { sharing } from './sharing.js';
+import { speech } from './speech.js';
+import { speechRecognition } from './speechRecognition.js';
 import { toast } from './toast.js';
 
 /**
@@ -37,6 +40,7 @@ export function createDeviceServices({ apiUrl }) {
     appIcon: createAppIcon(),
     appleSignIn,
     appState,
+    audio,
     backButton,
     backgroundTask,
     camera,
@@ -58,6 +62,8 @@ export function createDeviceServices({ apiUrl }) {
     random: Math.random,
     secureStore,
     sharing,
+    speech,
+    speechRecognition,
     toast,
   };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createBilling } from '../../src/services/billing.js';
 import { TEST_TIME } from './builders.js';
+import { createFakeAudio, createFakeVoice } from './fakeAudio.js';
 import { createMemoryFiles } from './memoryFiles.js';
 import { openTestConnection } from './testDatabase.js';
 
@@ -36,6 +37,7 @@ export function createTestServices(server) {
     appIcon: { applyIcon: jest.fn(async () => true) },
     appleSignIn: { isAvailable: async () => false },
     appState: createEmitter(),
+    audio: createFakeAudio(),
     backButton: { intercept: backPresses.subscribe, emit: backPresses.emit },
     backgroundTask: { setEnabled: jest.fn(async () => {}) },
     camera: {
@@ -66,5 +68,6 @@ export function createTestServices(server) {
     secureStore: createMemorySecureStore(),
     sharing: { shareText: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     toast: { show: jest.fn() },
+    ...createFakeVoice(),
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/index.js';
 import { useOpenAsk } from '../ask/useOpenAsk.js';
+import { MusicAction } from '../music/MusicAction.jsx';
 import { Button } from '../ui/Button.jsx';
 import { CollectionAction } from './CollectionAction.jsx';
 import { GameAction } from './GameAction.jsx';
@@ -16,6 +17,7 @@ export function GameActions({ game }) {
       <View style={styles.row}>
         <CollectionAction game={game} />
         <WishlistAction game={game} />
+        <MusicAction game={game} />
         <GameAction
           icon="create-outline"
           label={t('games.page.logPlay')}

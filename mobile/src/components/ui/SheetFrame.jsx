@@ -10,7 +10,7 @@ import { Text } from './Text.jsx';
 import { useSheetLifecycle } from './useSheetLifecycle.js';
 import { useSheetMotion } from './useSheetMotion.js';
 
-/** The scrim, panel and header of one sheet in SheetHost. */
+/** The scrim, panel and header of one sheet in SheetHost. `backdrop` lies behind the content. */
 export function SheetFrame(props) {
   const { isOpen, isTop, isFullHeight, title, subtitle, footer, children, onClose } = props;
   const { t } = useTranslation();
@@ -41,6 +41,7 @@ export function SheetFrame(props) {
             panelStyle,
           ]}
         >
+          {props.backdrop}
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
               <View style={styles.handle} />

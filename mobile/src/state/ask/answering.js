@@ -41,7 +41,7 @@ function storeQuestion({ database, showError }, question) {
  * Streams the answer into the conversation, stores it in the history and returns the question.
  * A stream that drops ends as `failed` with its text kept. Throws when the server refuses it.
  */
-async function requestAnswer(runtime, askedQuestion) {
+async function requestAnswer(runtime, askedQuestion, { isSpoken = false } = {}) {
   let question = resetAnswer(askedQuestion);
   putConversationQuestion(runtime, question);
 
@@ -61,7 +61,8 @@ async function requestAnswer(runtime, askedQuestion) {
     if (isRefusal(error)) throw error;
   }
   if (question.status === 'streaming') handleEvent('done', { status: 'failed' });
-  announceOutcome(runtime, question);
+  // A screen reader would talk over voice mode.
+  if (!isSpoken) announceOutcome(runtime, question);
   await storeQuestion(runtime, question);
   return question;
 }
@@ -86,7 +87,7 @@ export async function askQuestion(runtime, { gameId, text, viaVoice }) {
   store.setState({ draft: '' });
 
   try {
-    return await requestAnswer(runtime, question);
+    return await requestAnswer(runtime, question, { isSpoken: viaVoice });
   } catch (error) {
     if (error.code === 'noRulebook') {
       const waitingQuestion = { ...question, status: 'waiting' };
