@@ -36,7 +36,7 @@ module.exports = defineConfig({
   ],
   webServer: [
     {
-      command: 'go -C backend run ./dev',
+      command: 'go -C backend run ./dev -reset',
       url: `${API_URL}/healthz`,
       env: { PORT: String(API_PORT), DATABASE_URL },
       timeout: STARTUP_TIMEOUT_MS,
