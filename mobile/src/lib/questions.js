@@ -39,12 +39,14 @@ export function resetAnswer({
   };
 }
 
+const isParagraphStart = ({ text }) => text.startsWith('\n\n');
+
 function appendToken(segments, { text, isRuling = false, sourceIndex }) {
   const lastSegment = segments.at(-1);
   const token = { text, isRuling, sourceIndex: sourceIndex ?? lastSegment?.sourceIndex ?? 0 };
-  if (lastSegment?.isRuling !== isRuling || lastSegment.sourceIndex !== token.sourceIndex) {
-    return [...segments, token];
-  }
+  const hasSameRole =
+    lastSegment?.isRuling === isRuling && lastSegment.sourceIndex === token.sourceIndex;
+  if (!hasSameRole || isParagraphStart(token)) return [...segments, token];
   return [...segments.slice(0, -1), { ...token, text: lastSegment.text + text }];
 }
 
@@ -81,4 +83,13 @@ export function sliceSegments(segments, length) {
     remainingLength -= segment.text.length;
   }
   return visibleSegments;
+}
+
+/** Counts the segments up to the end of the last ruling's paragraph. The rest are weaker matches. */
+export function countMainSegments(segments) {
+  const rulingIndex = segments.findLastIndex(({ isRuling }) => isRuling);
+  const relatedIndex = segments.findIndex(
+    (segment, index) => index > rulingIndex && isParagraphStart(segment),
+  );
+  return rulingIndex === -1 || relatedIndex === -1 ? segments.length : relatedIndex;
 }

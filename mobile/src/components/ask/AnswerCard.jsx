@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { countMainSegments, getAnswerText } from '../../lib/questions.js';
 import { joinDetails } from '../../lib/text.js';
 import { createThemedStyles, spacing } from '../../theme/index.js';
 import { Card } from '../ui/Card.jsx';
@@ -49,6 +50,7 @@ export function AnswerCard({ question, game, visibleSegments, isComplete }) {
   }
 
   const isConflicting = isComplete && question.status === 'conflicting';
+  const mainCount = countMainSegments(question.answerSegments);
   const section = !isConflicting && question.sources[0]?.section;
   return (
     <Card style={styles.card}>
@@ -60,7 +62,17 @@ export function AnswerCard({ question, game, visibleSegments, isComplete }) {
       {isConflicting ? (
         <ConflictingRulings question={question} />
       ) : (
-        <AnswerText segments={visibleSegments} />
+        <AnswerText segments={visibleSegments.slice(0, mainCount)} />
+      )}
+      {!isConflicting && visibleSegments.length > mainCount && (
+        <View style={styles.related}>
+          <Text variant="caption" color="textSecondary">
+            {t('ask.related')}
+          </Text>
+          <Text variant="detail" color="textSecondary" selectable>
+            {getAnswerText({ answerSegments: visibleSegments.slice(mainCount) }).trim()}
+          </Text>
+        </View>
       )}
       {isComplete && !isConflicting && (
         <View style={styles.sources}>
@@ -79,6 +91,13 @@ const useStyles = createThemedStyles((colors) => ({
   provenance: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   provenanceText: { flex: 1 },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  related: {
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   conflictingRuling: {
     gap: spacing.sm,
     marginVertical: spacing.xs,

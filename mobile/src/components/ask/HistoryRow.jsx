@@ -19,12 +19,8 @@ export function HistoryRow({ question, onDelete }) {
   return (
     <View style={styles.item}>
       <SwipeToDelete key={id} onDelete={() => onDelete(question)}>
-        {(accessibilityProps) => (
-          <Card
-            onPress={() => router.push(`/question/${id}`)}
-            style={styles.row}
-            {...accessibilityProps}
-          >
+        {(rowProps) => (
+          <Card onPress={() => router.push(`/question/${id}`)} style={styles.row} {...rowProps}>
             <GameCover game={game} />
             <View style={styles.content}>
               <Text variant="bodyStrong" numberOfLines={2}>

@@ -30,12 +30,12 @@ export function LibraryRow({ recordType, game, status, note, trailing, onRemove 
   return (
     <View style={styles.row}>
       <SwipeToDelete key={game.id} onDelete={onRemove}>
-        {(accessibilityProps) => (
+        {(rowProps) => (
           <Card style={styles.card}>
             <PressableScale
               onPress={() => navigateToGame(game.id)}
               style={styles.button}
-              {...accessibilityProps}
+              {...rowProps}
             >
               <GameCover game={game} size={60} />
               <View style={styles.details}>

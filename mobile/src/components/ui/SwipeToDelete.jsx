@@ -10,7 +10,7 @@ import { Text } from './Text.jsx';
 const DELETE_DISTANCE = 110;
 
 /**
- * Calls `onDelete` when its row is swiped left. `children(accessibilityProps)` renders the row
+ * Calls `onDelete` when its row is swiped left. `children(rowProps)` renders the row
  * and spreads those props on it, which offers the same action to a screen reader.
  * In a list that recycles rows, give it the item's id as `key`.
  */
@@ -41,19 +41,17 @@ export function SwipeToDelete({ onDelete, children }) {
       onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={deleteRow}
     >
-      <View style={isSwiping && styles.swipingRow}>
-        {children({
-          accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
-          onAccessibilityAction: deleteRow,
-        })}
-      </View>
+      {children({
+        // Releasing a swipe must not also press the row.
+        disabled: isSwiping,
+        accessibilityActions: [{ name: 'delete', label: t('common.delete') }],
+        onAccessibilityAction: deleteRow,
+      })}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  // Releasing a swipe must not also press the row.
-  swipingRow: { pointerEvents: 'none' },
   action: {
     flex: 1,
     flexDirection: 'row',
