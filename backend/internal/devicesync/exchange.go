@@ -39,10 +39,10 @@ type Reply struct {
 }
 
 // ExchangeChanges applies the changes of request and returns the next page of records. It applies nothing when it
-// returns ErrSignInRequired, ErrAccountMismatch, ErrCursorExpired or an apperror.RateLimited error.
+// returns account.ErrSignInRequired, ErrAccountMismatch, ErrCursorExpired or an apperror.RateLimited error.
 func (s *Service) ExchangeChanges(ctx context.Context, user account.User, request Request) (Reply, error) {
 	if user.IsAnonymous {
-		return Reply{}, ErrSignInRequired
+		return Reply{}, account.ErrSignInRequired
 	}
 	if request.OwnerID != uuid.Nil && request.OwnerID != user.ID {
 		return Reply{}, ErrAccountMismatch

@@ -28,8 +28,7 @@ func startDevice(tb testing.TB) device {
 
 func addAccount(tb testing.TB, server *apitest.Server) device {
 	tb.Helper()
-	client := server.NewUserClient(tb)
-	require.NoError(tb, server.DB.Exec("UPDATE users SET is_anonymous = false WHERE id = ?", client.User.ID).Error)
+	client := server.NewSignedInClient(tb, uuid.NewString()+"@example.com")
 	return device{Client: client, tb: tb, server: server}
 }
 

@@ -17,7 +17,6 @@ import (
 
 // The errors that a client can act on.
 var (
-	ErrSignInRequired  = apperror.NewWithCode(apperror.Forbidden, "signInRequired", "an anonymous user cannot sync")
 	ErrAccountMismatch = apperror.NewWithCode(apperror.Conflict, "accountMismatch", "userId is not the caller")
 	ErrCursorExpired   = apperror.NewWithCode(apperror.Conflict, "cursorExpired", "the epoch of cursor is unknown")
 	ErrVersionConflict = apperror.New(apperror.Conflict, "baseVersion is not the version of the record")
