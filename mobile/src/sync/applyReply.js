@@ -9,20 +9,11 @@ import {
 } from '../db/sync/recordData.js';
 import {
   listDuplicatePlayers,
-  listStagedRecords,
   listUndeletedRecords,
   readTrackedRecords,
   saveTrackedRecords,
 } from '../db/sync/trackedRecords.js';
 import { applyResult, reconcileRecord } from '../lib/sync/reconcile.js';
-
-async function applyResults(connection, results) {
-  const records = await listStagedRecords(connection);
-  await saveTrackedRecords(
-    connection,
-    records.map((record, index) => applyResult(record, results[index])),
-  );
-}
 
 /** Applies the server's records of one `type`, and returns the ids that are new to this device. */
 async function applyRemoteRecords(connection, type, remoteRecords) {
@@ -78,13 +69,16 @@ async function completeDeletions(connection, type) {
 }
 
 /**
- * Stores the reply to a request that carried every staged change. Call it in a transaction.
+ * Stores the reply to a request with the changes of `stagedRecords`. Call it in a transaction.
  * @param {import('../api/generated/types.gen.js').SyncReply} reply
  */
-export async function applyReply(connection, reply, now) {
+export async function applyReply(connection, stagedRecords, reply, now) {
   const selectRecords = (type) => reply.records.filter((record) => record.type === type);
 
-  await applyResults(connection, reply.results);
+  await saveTrackedRecords(
+    connection,
+    stagedRecords.map((record, index) => applyResult(record, reply.results[index])),
+  );
   for (const type of RECORD_TYPES) {
     const records = selectRecords(type);
     if (records.length === 0) continue;

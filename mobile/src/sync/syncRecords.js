@@ -6,15 +6,16 @@ import { stageChanges } from './stageChanges.js';
 /** A full page takes longer than the API client's default on a slow connection. */
 const REQUEST_TIMEOUT_MS = 60_000;
 
-/** Returns the next request. Throws `accountMismatch` unless `userId` owns the local records. */
-async function readRequest(connection, userId) {
+/** Reads what the next request carries. Throws `accountMismatch` unless `userId` is the owner. */
+async function readOutbox(connection, userId) {
   const { ownerId, cursor } = await readSyncAccount(connection);
   if (ownerId !== userId) {
     const message = `The local records belong to ${ownerId}, not to user ${userId}`;
     throw Object.assign(new Error(message), { code: 'accountMismatch' });
   }
-  const records = await listStagedRecords(connection);
-  return { userId, cursor: cursor ?? '', changes: records.map((record) => record.stagedChange) };
+  const stagedRecords = await listStagedRecords(connection);
+  const changes = stagedRecords.map((record) => record.stagedChange);
+  return { stagedRecords, request: { userId, cursor: cursor ?? '', changes } };
 }
 
 const getRequestKey = ({ cursor, changes }) =>
@@ -22,14 +23,14 @@ const getRequestKey = ({ cursor, changes }) =>
 
 /** Sends one request and stores its reply. Returns true when another request is needed. */
 async function exchangePage({ api, database, services }, userId) {
-  const request = await database.read((connection) => readRequest(connection, userId));
+  const { request } = await database.read((connection) => readOutbox(connection, userId));
   const reply = await api.syncRecords({ body: request, timeout: REQUEST_TIMEOUT_MS });
   return database.write(async (connection) => {
     // The local records may have been cleared while the request was in flight.
-    const currentRequest = await readRequest(connection, userId);
-    if (getRequestKey(currentRequest) !== getRequestKey(request)) return true;
+    const outbox = await readOutbox(connection, userId);
+    if (getRequestKey(outbox.request) !== getRequestKey(request)) return true;
 
-    await applyReply(connection, reply, services.clock.now());
+    await applyReply(connection, outbox.stagedRecords, reply, services.clock.now());
     return reply.hasMore || stageChanges(connection, services.createUuid);
   });
 }
