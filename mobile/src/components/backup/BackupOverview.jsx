@@ -37,7 +37,9 @@ export function BackupOverview({ summary, conflicts, pendingRecords }) {
     );
   }
   return (
-    <ScrollBody footer={<Button {...action} />}>
+    <ScrollBody
+      footer={<Button variant={state === 'conflict' ? 'outline' : 'primary'} {...action} />}
+    >
       <Notice icon={icon} tone={tone} title={title} message={message}>
         <Text variant="caption" color="textSecondary">
           {details}

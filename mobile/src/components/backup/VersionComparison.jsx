@@ -13,6 +13,9 @@ const SOURCE_ICONS = {
   community: 'link-outline',
 };
 
+/** The card's heading conveys these fields while the versions agree on them. */
+const HEADING_FIELDS = ['presence', 'game', 'playedAt', 'name', 'text'];
+
 function FieldRow({ field, isDifferent, texts, sources }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -55,7 +58,7 @@ export function VersionComparison({ conflict }) {
   const sources = ['local', conflict.source];
   const versions = [conflict.localData, conflict.otherData];
   const rows = compareVersions(conflict.type, versions)
-    .filter(({ field, isDifferent }) => field !== 'presence' || isDifferent)
+    .filter(({ field, isDifferent }) => isDifferent || !HEADING_FIELDS.includes(field))
     .map((row) => ({ ...row, texts: versions.map((data) => describeField(row.field, data)) }))
     .filter(({ texts }) => texts.some(Boolean));
   return (
