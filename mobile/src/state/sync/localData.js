@@ -3,6 +3,7 @@ import { readBackupSummary } from '../../db/sync/status.js';
 import { getConversationStore } from '../ask/conversation.js';
 import { sweepOrphanedPhotos } from '../plays/photoFiles.js';
 import { getPlayFilterStore } from '../plays/plays.js';
+import { deletePrivatePages } from '../rulebooks/pages.js';
 import { getSetupStore } from '../table/setup.js';
 import { getSyncStore } from './runs.js';
 
@@ -24,11 +25,12 @@ export async function countUnsentChanges({ database }) {
   return unsentCount;
 }
 
-/** Removes the records, their photos and their owner from this phone. The server keeps its own. */
+/** Removes the owner, with their records and files, from this phone. The server keeps its own. */
 export async function clearLocalData(runtime) {
   await runtime.database.write(deleteOwnedRecords);
   for (const store of STORE_GETTERS.map((getStore) => getStore(runtime))) {
     store.setState(store.getInitialState());
   }
   await sweepOrphanedPhotos(runtime);
+  await deletePrivatePages(runtime);
 }

@@ -6,6 +6,7 @@ import {
   PLAY_ID,
 } from '../../../tests/support/syncBuilders.js';
 import { getPhotoPath } from '../../lib/plays/playRecord.js';
+import { getRulebookPreferencesStore } from '../rulebooks/preferences.js';
 import { clearSession, saveSession } from '../session.js';
 import { clearLocalData, countUnsentChanges, getLocalDataOwner } from './localData.js';
 
@@ -58,6 +59,28 @@ test('counts a play whose photo has not been uploaded as unsent', async () => {
   await app.runSync();
 
   expect(await countUnsentChanges(app.runtime)).toBe(1);
+});
+
+test('clearing the phone keeps only the files of public rulebooks', async () => {
+  const { runtime, services, logPlay } = await createSyncApp();
+  const privatePaths = [
+    getPhotoPath(buildUuid(50)),
+    'rulebooks/own/1.jpg',
+    'cache/rulebooks/own/2.jpg',
+  ];
+  const paths = [...privatePaths, 'rulebooks/public/1.jpg'];
+  await Promise.all(paths.map((path) => services.files.writeFile(path, 'jpeg')));
+  await logPlay({ photoIds: [buildUuid(50)] });
+  getRulebookPreferencesStore(runtime).setState({
+    savedRulebooks: [
+      { id: 'own', origin: 'player' },
+      { id: 'public', origin: 'library' },
+    ],
+  });
+
+  await clearLocalData(runtime);
+
+  expect(paths.filter(services.files.hasFile)).toEqual(['rulebooks/public/1.jpg']);
 });
 
 test('clearing the phone deletes nothing from the backup', async () => {
