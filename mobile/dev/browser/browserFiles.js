@@ -23,6 +23,14 @@ export async function createBrowserFiles() {
     indexFile(path, blob);
   }
 
+  async function deleteFile(path) {
+    await cache.delete(`/${path}`);
+    filesByPath.delete(path);
+  }
+
+  const listFiles = async (directory) =>
+    [...filesByPath.values()].filter(({ path }) => path.startsWith(`${directory}/`));
+
   for (const request of await cache.keys()) {
     const response = await cache.match(request);
     indexFile(decodeURI(new URL(request.url).pathname.slice(1)), await response.blob());
@@ -31,8 +39,8 @@ export async function createBrowserFiles() {
   return {
     getUri: (path) => filesByPath.get(path)?.uri,
     hasFile: (path) => filesByPath.has(path),
-    listFiles: async (directory) =>
-      [...filesByPath.values()].filter(({ path }) => path.startsWith(`${directory}/`)),
+    listFiles,
+    deleteFile,
     readBytes: async (uri) => new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
     getSize: async (uri) => (await fetchBlob(uri)).size,
     readRange: async (uri, offset, length) =>
@@ -45,9 +53,8 @@ export async function createBrowserFiles() {
     downloadFile: async (url, path, { headers } = {}) =>
       storeFile(path, await fetchBlob(url, { ...headers, 'Cache-Control': 'no-cache' })),
 
-    async deleteFile(path) {
-      await cache.delete(`/${path}`);
-      filesByPath.delete(path);
+    async deleteDirectory(directory) {
+      for (const { path } of await listFiles(directory)) await deleteFile(path);
     },
 
     async uploadFile(uri, url, { method, headers, multipart, onProgress, signal }) {

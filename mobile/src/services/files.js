@@ -55,6 +55,11 @@ export const files = {
     if (file.exists) file.delete();
   },
 
+  async deleteDirectory(path) {
+    const directory = new Directory(getRootDirectory(path), path);
+    if (directory.exists) directory.delete();
+  },
+
   /** Downloads to a temporary file first, because Android keeps the part of a failed download. */
   async downloadFile(url, path, { headers } = {}) {
     const temporaryFile = prepareDestination(`cache/downloads/${path}`);

@@ -38,6 +38,9 @@ export function createMemoryFiles(server) {
   const store = createMemoryFileStore();
   return {
     ...store,
+    async deleteDirectory(directory) {
+      for (const { path } of await store.listFiles(directory)) await store.deleteFile(path);
+    },
     downloadFile: jest.fn((url, path) => store.writeFile(path, url)),
     uploadFile: server.uploadFile,
   };

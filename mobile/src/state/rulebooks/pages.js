@@ -4,7 +4,9 @@ import { throwNetworkError } from '../../api/ApiError.js';
 import { useRuntime } from '../runtime.js';
 import { getRulebookPreferencesStore, useSavedRulebooks } from './preferences.js';
 
-const getSavedDirectory = (rulebookId) => `rulebooks/${rulebookId}`;
+const ROOT_DIRECTORY = 'rulebooks';
+
+const getSavedDirectory = (rulebookId) => `${ROOT_DIRECTORY}/${rulebookId}`;
 
 const getSavedPath = ({ rulebookId, page }) => `${getSavedDirectory(rulebookId)}/${page}.jpg`;
 
@@ -58,6 +60,16 @@ export async function deleteRulebookCopy(runtime, rulebookId) {
     await files.deleteFile(path);
   }
   runtime.queryClient.removeQueries({ queryKey: ['rulebookPage', rulebookId] });
+}
+
+/** Deletes the copies of the player's own rulebooks, and the cache, which may hold their pages. */
+export async function deletePrivatePages(runtime) {
+  const { savedRulebooks } = getRulebookPreferencesStore(runtime).getState();
+  for (const { id } of savedRulebooks.filter(({ origin }) => origin === 'player')) {
+    await deleteRulebookCopy(runtime, id);
+  }
+  await runtime.services.files.deleteDirectory(`cache/${ROOT_DIRECTORY}`);
+  runtime.queryClient.removeQueries({ queryKey: ['rulebookPage'] });
 }
 
 /** Controls the copy of `rulebook` on the phone. `progress` is null unless it is downloading. */
