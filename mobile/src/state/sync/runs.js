@@ -7,7 +7,7 @@ import { transferPhotos } from '../../sync/transferPhotos.js';
 import { sweepOrphanedPhotos } from '../plays/photoFiles.js';
 import { isDeviceOnline } from '../queries.js';
 import { memoizePerRuntime } from '../runtime.js';
-import { getSessionStore } from '../session.js';
+import { getSessionStore, isSignedIn } from '../session.js';
 import { defineStore } from '../stores.js';
 
 /** `error` is the failure of the latest run, or null. */
@@ -18,7 +18,7 @@ const getRecordMutex = memoizePerRuntime(() => new Mutex());
 const getPhotoMutex = memoizePerRuntime(() => new Mutex());
 
 /** Returns the signed-in user of `session`, or null for an anonymous one. */
-export const selectAccount = ({ user }) => (user && !user.isAnonymous ? user : null);
+export const selectAccount = ({ user }) => (isSignedIn(user) ? user : null);
 
 const getAccount = (runtime) => selectAccount(getSessionStore(runtime).getState());
 
