@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../state/queries.js';
-import { useUser } from '../../state/session.js';
+import { useIsSignedIn } from '../../state/session.js';
 import { EmptyState } from '../ui/EmptyState.jsx';
 import { navigateBack } from '../ui/navigateBack.js';
 import { Screen } from '../ui/Screen.jsx';
@@ -11,7 +11,7 @@ import { ScreenHeader } from '../ui/ScreenHeader.jsx';
 export function RoomGate({ title, resumePath, children }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isSignedIn = useUser()?.isAnonymous === false;
+  const isSignedIn = useIsSignedIn();
   if (isOnline && !isSignedIn) {
     return <Redirect href={{ pathname: '/sign-in', params: { next: resumePath } }} />;
   }
