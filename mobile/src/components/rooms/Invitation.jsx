@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { useRuntime } from '../../state/runtime.js';
 import { lightColors, radii, spacing } from '../../theme/index.js';
 import { Button } from '../ui/Button.jsx';
+import { QrCode } from '../ui/QrCode.jsx';
 import { Text } from '../ui/Text.jsx';
 
 /** A room's code, with its link as a QR code and behind a share button. */
@@ -17,7 +17,7 @@ export function Invitation({ roomCode }) {
   return (
     <View style={styles.invitation}>
       <View accessible role="img" aria-label={t('rooms.invite.qrCode')} style={styles.qrCode}>
-        <QRCode value={url} size={148} color={lightColors.textPrimary} />
+        <QrCode value={url} size={148} color={lightColors.textPrimary} />
       </View>
       <Text
         testID="room-code"
