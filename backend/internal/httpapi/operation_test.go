@@ -81,3 +81,23 @@ func TestOversizedBodyIsRefused(t *testing.T) {
 		client.SendBody(http.MethodPost, "/ask", "application/json", body).RequireError(http.StatusRequestEntityTooLarge, "requestTooLarge")
 	}
 }
+
+func TestKeyInAnotherLetterCaseIsIgnored(t *testing.T) {
+	t.Parallel()
+	host := newRoomClient(t, apitest.StartServer(t))
+	body := `{"startingLife": 20, "STARTINGLIFE": 5000, "players": [{"name": "Ada"}]}`
+
+	room := decodeRoom(host.SendBody(http.MethodPost, "/rooms", "application/json", strings.NewReader(body)))
+
+	assert.Equal(t, 20, room.StartingLife)
+}
+
+func TestRepeatedKeyIsRefused(t *testing.T) {
+	t.Parallel()
+	host := newRoomClient(t, apitest.StartServer(t))
+	body := `{"startingLife": 20, "players": [{"name": "Ada", "life": 50000}], "players": [{"name": "Ada"}]}`
+
+	response := host.SendBody(http.MethodPost, "/rooms", "application/json", strings.NewReader(body))
+
+	response.RequireError(http.StatusBadRequest, "invalidRequest")
+}

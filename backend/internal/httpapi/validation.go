@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"bytes"
+	"errors"
 	"fmt"
 	"io"
 	"net/http"
@@ -12,6 +13,7 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/gin-gonic/gin"
+	strictjson "sigs.k8s.io/json"
 
 	"quibble/backend/internal/apperror"
 )
@@ -86,9 +88,20 @@ func validateJSONText(request *http.Request) error {
 // bindJSON decodes the request body. When it returns false, the request has been aborted with 400.
 func bindJSON[Body any](c *gin.Context) (Body, bool) {
 	var body Body
-	if err := c.ShouldBindJSON(&body); err != nil {
+	if err := decodeValidatedJSON(c.Request.Body, &body); err != nil {
 		AbortWithError(c, newRequestError(err))
 		return body, false
 	}
 	return body, true
+}
+
+// decodeValidatedJSON gives target only values that the validator has seen. encoding/json would also
+// read a key in another letter case, and merge the values of a repeated key.
+func decodeValidatedJSON(body io.Reader, target any) error {
+	data, err := io.ReadAll(body)
+	if err != nil {
+		return err
+	}
+	duplicateKeyErrors, err := strictjson.UnmarshalStrict(data, target, strictjson.DisallowDuplicateFields)
+	return errors.Join(append(duplicateKeyErrors, err)...)
 }
