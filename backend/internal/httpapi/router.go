@@ -30,7 +30,6 @@ type Options struct {
 
 // handlers implements api.ServerInterface.
 type handlers struct {
-	api.ServerInterface
 	Services
 }
 
@@ -46,7 +45,7 @@ func NewRouter(services Services, logger *slog.Logger, options Options) (http.Ha
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
-	router.Use(logRequests(logger), writeErrors, gin.CustomRecoveryWithWriter(nil, abortWithPanic))
+	router.Use(logRequests(logger), measureRequest, writeErrors, gin.CustomRecoveryWithWriter(nil, abortWithPanic))
 	router.NoRoute(func(c *gin.Context) {
 		AbortWithError(c, apperror.New(apperror.NotFound, "no operation has this method and path"))
 	})

@@ -58,11 +58,11 @@ func (q *Queue) StartWorkers() (stopWorkers func(), err error) {
 			DelayedTaskCheckInterval: retryCheckInterval,
 			RetryDelayFunc:           computeRetryDelay,
 			ShutdownTimeout:          shutdownTimeout,
-			ErrorHandler:             asynq.ErrorHandlerFunc(q.logFailure),
+			ErrorHandler:             asynq.ErrorHandlerFunc(q.reportFailure),
 			Logger:                   asynqLogger{q.logger},
 			LogLevel:                 asynq.WarnLevel,
 		})
-		if err := server.Start(q.mux); err != nil {
+		if err := server.Start(measureJobs(q.mux)); err != nil {
 			stopWorkers()
 			return nil, fmt.Errorf("start %s workers: %w", priority, err)
 		}
@@ -75,7 +75,8 @@ func (q *Queue) buildName(priority Priority) string {
 	return q.redis.BuildKey(string(priority))
 }
 
-func (q *Queue) logFailure(ctx context.Context, task *asynq.Task, err error) {
+func (q *Queue) reportFailure(ctx context.Context, task *asynq.Task, err error) {
+	failureCount.WithLabelValues(task.Type()).Inc()
 	q.logger.ErrorContext(ctx, "job failed", "job", task.Type(), "isLastAttempt", IsLastAttempt(ctx), "error", err)
 }
 

@@ -43,11 +43,20 @@ type Outcome struct {
 //
 // With an error, the Outcome is still valid and has StatusFailed.
 func (a *Attempt) GenerateAnswer(ctx context.Context, emit func(answer.Token) error) (Outcome, error) {
+	outcome, err := a.streamAnswer(ctx, emit)
+	answerCount.WithLabelValues(string(outcome.Status)).Inc()
+	return outcome, err
+}
+
+func (a *Attempt) streamAnswer(ctx context.Context, emit func(answer.Token) error) (Outcome, error) {
 	if !a.evidence.IsFound() {
 		return a.endWithoutAnswer(ctx, answer.StatusNotFound, nil)
 	}
 	a.question.AnswerText = ""
 	result, err := a.service.deps.Generator.Generate(ctx, a.evidence, func(token answer.Token) error {
+		if a.question.AnswerText == "" {
+			firstTokenDelay.Observe(a.service.deps.Now().Sub(a.question.AttemptedAt).Seconds())
+		}
 		a.question.AnswerText += token.Text
 		return emit(token)
 	})

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"quibble/backend/internal/answer"
 	"quibble/backend/internal/retrieval"
@@ -75,6 +76,7 @@ func buildCacheKey(gameID string, rulebooks []rulebook.Rulebook) string {
 }
 
 func (s *Service) buildIndex(ctx context.Context, gameID string, rulebooks []rulebook.Rulebook) (*gameIndex, error) {
+	defer prometheus.NewTimer(indexBuildDuration).ObserveDuration()
 	gameName, err := s.deps.GetGameName(ctx, gameID)
 	if err != nil {
 		return nil, err

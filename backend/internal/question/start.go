@@ -20,6 +20,7 @@ import (
 // It stores nothing when it returns an error, such as ErrBlankText, ErrNoRulebook, ErrQuotaExhausted,
 // ErrIDInUse or an apperror.RateLimited error.
 func (s *Service) StartAttempt(ctx context.Context, user account.User, request Request) (*Attempt, error) {
+	now := s.deps.Now()
 	request.ID = cmp.Or(request.ID, uuid.New())
 	request.Text = strings.TrimSpace(request.Text)
 	if request.Text == "" {
@@ -33,7 +34,6 @@ func (s *Service) StartAttempt(ctx context.Context, user account.User, request R
 		return nil, err
 	}
 
-	now := s.deps.Now()
 	attempt := &Attempt{
 		service:  s,
 		user:     user,
