@@ -13,6 +13,7 @@ import (
 
 	"quibble/backend/api"
 	"quibble/backend/internal/apperror"
+	"quibble/backend/internal/database"
 )
 
 // statusClientClosedRequest is nginx's status for a client that disconnected. Only the log shows it.
@@ -54,14 +55,25 @@ func writeErrors(c *gin.Context) {
 		return
 	}
 
-	appError := apperror.From(err)
-	if appError.Kind == apperror.Internal && errors.Is(err, context.DeadlineExceeded) {
-		appError = apperror.New(apperror.Unavailable, "the request timed out")
-	}
+	appError := classifyError(err)
 	if appError.RetryAfter > 0 {
 		c.Header("Retry-After", strconv.Itoa(int(math.Ceil(appError.RetryAfter.Seconds()))))
 	}
 	c.JSON(statusByKind[appError.Kind], api.Error{Code: appError.Code, Message: appError.Message})
+}
+
+// classifyError reports a timeout or an outage of PostgreSQL as Unavailable, so that the client tries again.
+func classifyError(err error) *apperror.Error {
+	switch appError := apperror.From(err); {
+	case appError.Kind != apperror.Internal:
+		return appError
+	case errors.Is(err, context.DeadlineExceeded):
+		return apperror.New(apperror.Unavailable, "the request timed out")
+	case database.IsUnavailable(err):
+		return apperror.New(apperror.Unavailable, "a store is unreachable")
+	default:
+		return appError
+	}
 }
 
 // newRequestError converts a failure to read or parse a request to 413 or 400.

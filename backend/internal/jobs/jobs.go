@@ -13,6 +13,8 @@ import (
 	"time"
 
 	"github.com/hibiken/asynq"
+
+	"quibble/backend/internal/apperror"
 )
 
 const defaultTimeout = time.Minute
@@ -46,7 +48,7 @@ type Type[Payload any] struct {
 	UniqueFor time.Duration
 }
 
-// Enqueue adds a job to queue.
+// Enqueue adds a job to queue. It returns an apperror.Unavailable error when Redis does not answer.
 func (t Type[Payload]) Enqueue(ctx context.Context, queue *Queue, payload Payload) error {
 	return t.enqueueWithOptions(ctx, queue, payload)
 }
@@ -67,7 +69,7 @@ func (t Type[Payload]) enqueueWithOptions(ctx context.Context, queue *Queue, pay
 	_, err = queue.client.EnqueueContext(ctx, asynq.NewTask(t.Name, encodedPayload), options...)
 	isDuplicate := errors.Is(err, asynq.ErrDuplicateTask) || errors.Is(err, asynq.ErrTaskIDConflict)
 	if err != nil && !isDuplicate {
-		return fmt.Errorf("enqueue job %s: %w", t.Name, err)
+		return fmt.Errorf("%w: %w", apperror.New(apperror.Unavailable, "cannot enqueue job %s", t.Name), err)
 	}
 	return nil
 }
