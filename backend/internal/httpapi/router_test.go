@@ -91,6 +91,26 @@ func TestClientNetworkIsTheAddressThatTrustedProxyAppended(t *testing.T) {
 	}
 }
 
+func TestClientCannotChooseItsNetworkWithHeaders(t *testing.T) {
+	t.Parallel()
+	const clientAddress, proxyAddress = "203.0.113.7", "192.0.2.1"
+	for _, peerAddress := range []string{clientAddress, proxyAddress} {
+		request := newGetRequest(t, "/test/1")
+		request.RemoteAddr = peerAddress + ":1234"
+		for _, name := range []string{"X-Forwarded-For", "X-Real-IP", "Forwarded", "CF-Connecting-IP", "True-Client-IP"} {
+			request.Header.Set(name, "198.51.100.1")
+		}
+		if peerAddress == proxyAddress {
+			// HAProxy adds a header line instead of extending the client's.
+			request.Header.Add("X-Forwarded-For", clientAddress)
+		}
+
+		response, _ := serveTestRoute(t, request, func(c *gin.Context) { c.String(http.StatusOK, getClientNetwork(c)) })
+
+		assert.Equal(t, clientAddress, response.Body.String(), "peer %s", peerAddress)
+	}
+}
+
 func TestEscapedBackslashBeforeU0000IsValidText(t *testing.T) {
 	t.Parallel()
 	request := httptest.NewRequestWithContext(t.Context(), http.MethodPost, "/", strings.NewReader(`{"text": "\\u0000"}`))
