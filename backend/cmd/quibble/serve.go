@@ -49,6 +49,10 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
+	metricsListener, err := app.ListenForMetrics(ctx, settings.MetricsAddress)
+	if err != nil {
+		return err
+	}
 	pdfEngine := pdf.NewEngine(pdf.Options{})
 	defer pdfEngine.Close()
 
@@ -66,20 +70,21 @@ func runServer(ctx context.Context) error {
 	}
 	limiter := ratelimit.NewLimiter(stores.Redis, 1)
 	server := app.New(app.Dependencies{
-		Stores:         stores,
-		Logger:         logger,
-		Now:            time.Now,
-		Limiter:        limiter,
-		SessionSecret:  settings.SessionSecret,
-		Generator:      app.NewGenerator(settings.Model, logger),
-		Translator:     app.NewTranslator(settings.Model),
-		Music:          music.NewSettings(settings.MusicStorageMB),
-		BGG:            newBGGClient(settings.BGGToken, limiter),
-		PDFEngine:      pdfEngine,
-		Mailer:         mailer,
-		Apple:          appleVerifier,
-		Billing:        settings.Billing,
-		DownloadPolicy: download.IsPublicAddress,
+		Stores:          stores,
+		Logger:          logger,
+		Now:             time.Now,
+		Limiter:         limiter,
+		SessionSecret:   settings.SessionSecret,
+		Generator:       app.NewGenerator(settings.Model, logger),
+		Translator:      app.NewTranslator(settings.Model),
+		Music:           music.NewSettings(settings.MusicStorageMB),
+		BGG:             newBGGClient(settings.BGGToken, limiter),
+		PDFEngine:       pdfEngine,
+		Mailer:          mailer,
+		Apple:           appleVerifier,
+		Billing:         settings.Billing,
+		DownloadPolicy:  download.IsPublicAddress,
+		MetricsListener: metricsListener,
 	})
 	server.AddStartupTask(func(ctx context.Context) error { return server.Catalog.SeedCatalog(ctx, starter.Games()) })
 	server.AddStartupTask(server.Rulebooks.SeedStarterLibrary)

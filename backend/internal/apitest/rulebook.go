@@ -4,6 +4,7 @@ import (
 	"bytes"
 	"mime/multipart"
 	"net/http"
+	"testing"
 
 	"github.com/stretchr/testify/require"
 
@@ -11,20 +12,27 @@ import (
 	"quibble/backend/internal/testsupport"
 )
 
-// UploadRulebook sends content as the file rules.pdf, and title after it unless that is empty.
+// EncodeRulebookForm returns a form with content as the file rules.pdf, and title after it unless that is empty.
+func EncodeRulebookForm(tb testing.TB, title string, content []byte) (contentType string, body []byte) {
+	tb.Helper()
+	var buffer bytes.Buffer
+	form := multipart.NewWriter(&buffer)
+	file, err := form.CreateFormFile("file", "rules.pdf")
+	require.NoError(tb, err)
+	_, err = file.Write(content)
+	require.NoError(tb, err)
+	if title != "" {
+		require.NoError(tb, form.WriteField("title", title))
+	}
+	require.NoError(tb, form.Close())
+	return form.FormDataContentType(), buffer.Bytes()
+}
+
+// UploadRulebook sends the form of EncodeRulebookForm.
 func (c *Client) UploadRulebook(gameID, title string, content []byte) Response {
 	c.tb.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	file, err := form.CreateFormFile("file", "rules.pdf")
-	require.NoError(c.tb, err)
-	_, err = file.Write(content)
-	require.NoError(c.tb, err)
-	if title != "" {
-		require.NoError(c.tb, form.WriteField("title", title))
-	}
-	require.NoError(c.tb, form.Close())
-	return c.SendBody(http.MethodPost, "/games/"+gameID+"/rulebooks", form.FormDataContentType(), &body)
+	contentType, body := EncodeRulebookForm(c.tb, title, content)
+	return c.SendBody(http.MethodPost, "/games/"+gameID+"/rulebooks", contentType, bytes.NewReader(body))
 }
 
 // AddRulebook uploads content and returns its rulebook once that is ready.

@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"net/netip"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -55,7 +56,7 @@ func StartServer(tb testing.TB, options ...Option) *Server {
 		URL:        "http://" + listener.Addr().String(),
 		Clock:      clock,
 		Mailbox:    inbox,
-		httpClient: &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: maxIdleConnections}},
+		httpClient: newHTTPClient(),
 	}
 
 	ctx, stopServer := context.WithCancel(context.WithoutCancel(tb.Context()))
@@ -75,6 +76,14 @@ func StartServer(tb testing.TB, options ...Option) *Server {
 	client := server.NewClient(tb)
 	testsupport.WaitUntil(tb, "the server is healthy", func() bool { return client.Get("/healthz").Status == http.StatusOK })
 	return server
+}
+
+// newHTTPClient returns a client that follows no redirect, and honours "Expect: 100-continue".
+func newHTTPClient() *http.Client {
+	return &http.Client{
+		Transport:     &http.Transport{MaxIdleConnsPerHost: maxIdleConnections, ExpectContinueTimeout: time.Minute},
+		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+	}
 }
 
 func newDependencies(tb testing.TB, clock *testsupport.Clock) app.Dependencies {

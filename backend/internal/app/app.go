@@ -4,6 +4,7 @@ package app
 import (
 	"context"
 	"log/slog"
+	"net"
 	"sync/atomic"
 	"time"
 
@@ -50,6 +51,8 @@ type Dependencies struct {
 	// Apple is nil on a server without Apple sign-in.
 	Apple   *apple.Verifier
 	Billing config.Billing
+	// MetricsListener is nil on a server that exposes no metrics.
+	MetricsListener net.Listener
 }
 
 // App is the assembled server.

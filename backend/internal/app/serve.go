@@ -32,7 +32,7 @@ func Listen(ctx context.Context, port uint16) (net.Listener, error) {
 	return listener, nil
 }
 
-// Serve runs the API on listener, room events, the job workers, the startup tasks and then the periodic jobs.
+// Serve runs the API on listener, metrics, room events, the job workers, the startup tasks and then the periodic jobs.
 // When ctx is done, it lets running requests and jobs finish and returns nil.
 func (a *App) Serve(ctx context.Context, listener net.Listener, options httpapi.Options) error {
 	router, err := httpapi.NewRouter(a.Services, a.deps.Logger, options)
@@ -47,6 +47,9 @@ func (a *App) Serve(ctx context.Context, listener net.Listener, options httpapi.
 
 	group, groupCtx := errgroup.WithContext(ctx)
 	group.Go(func() error { return a.serveHTTP(groupCtx, listener, router) })
+	if a.deps.MetricsListener != nil {
+		group.Go(func() error { return a.serveHTTP(groupCtx, a.deps.MetricsListener, a.newMetricsHandler()) })
+	}
 	group.Go(func() error {
 		a.Rooms.Events.Run(groupCtx)
 		return nil

@@ -8,10 +8,14 @@ import (
 	"io"
 	"net/http"
 	"net/url"
+	"strings"
 )
 
 // maxResponseBytes is above a 50,000-row collection and the largest box art.
 const maxResponseBytes = 64 << 20
+
+// nulEscapeRemover removes U+0000, which PostgreSQL cannot store, from JSON. Its first pair skips an escaped backslash.
+var nulEscapeRemover = strings.NewReplacer(`\\`, `\\`, `\u0000`, "")
 
 // response is an HTTP response whose body has been read.
 type response struct {
@@ -78,7 +82,7 @@ func (c *Client) getJSON(ctx context.Context, address string, query url.Values, 
 	if err != nil {
 		return err
 	}
-	if err := json.Unmarshal(body, target); err != nil {
+	if err := json.Unmarshal([]byte(nulEscapeRemover.Replace(string(body))), target); err != nil {
 		return fmt.Errorf("%w: decode %s: %w", ErrUnreachable, address, err)
 	}
 	return nil

@@ -2,6 +2,7 @@ package bgg
 
 import (
 	"html"
+	"math"
 	"regexp"
 	"strconv"
 	"strings"
@@ -49,9 +50,12 @@ func (e valueElement) parseInt() int {
 	return int(value)
 }
 
-// parseFloat returns 0 for a value that is not a number.
+// parseFloat returns 0 for a value that is not a finite number.
 func (e valueElement) parseFloat() float64 {
 	value, _ := strconv.ParseFloat(e.Value, 64)
+	if math.IsNaN(value) || math.IsInf(value, 0) {
+		return 0
+	}
 	return value
 }
 

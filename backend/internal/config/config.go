@@ -36,6 +36,7 @@ type Server struct {
 	Billing        Billing
 	AppleBundleID  string     `env:"APPLE_BUNDLE_ID"`
 	Port           uint16     `env:"PORT" envDefault:"8080"`
+	MetricsAddress string     `env:"METRICS_ADDRESS"`
 	SessionSecret  string     `env:"SESSION_SECRET,notEmpty"`
 	TrustedProxies []string   `env:"TRUSTED_PROXIES"`
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
