@@ -35,32 +35,32 @@ var getAppleKey = sync.OnceValues(generateRSAKey)
 // appleFixture is a server that trusts a local key set.
 type appleFixture struct {
 	*apitest.Server
-	t                  *testing.T
+	tb                 testing.TB
 	signingKey         *rsa.PrivateKey
 	keySetRequestCount atomic.Int32
 }
 
-func startAppleFixture(t *testing.T, bundleID string) *appleFixture {
-	t.Helper()
+func startAppleFixture(tb testing.TB, bundleID string, options ...apitest.Option) *appleFixture {
+	tb.Helper()
 	key, err := getAppleKey()
-	require.NoError(t, err)
-	f := &appleFixture{t: t, signingKey: key}
+	require.NoError(tb, err)
+	f := &appleFixture{tb: tb, signingKey: key}
 	keySet := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
 		f.keySetRequestCount.Add(1)
 		fmt.Fprintf(writer, `{"keys": [{"kty": "RSA", "use": "sig", "alg": "RS256", "kid": %q, "n": %q, "e": "AQAB"}]}`,
 			appleKeyID, base64.RawURLEncoding.EncodeToString(key.N.Bytes()))
 	}))
-	t.Cleanup(keySet.Close)
-	f.Server = apitest.StartServer(t, func(deps *app.Dependencies) {
-		deps.Apple, err = app.NewAppleVerifier(t.Context(), keySet.URL, bundleID, deps.Now)
-		require.NoError(t, err)
-	})
+	tb.Cleanup(keySet.Close)
+	f.Server = apitest.StartServer(tb, append(options, func(deps *app.Dependencies) {
+		deps.Apple, err = app.NewAppleVerifier(tb.Context(), keySet.URL, bundleID, deps.Now)
+		require.NoError(tb, err)
+	})...)
 	return f
 }
 
 // issueCredential returns a credential that is valid unless overrides make it otherwise.
 func (f *appleFixture) issueCredential(overrides jwt.MapClaims) api.AppleCredential {
-	f.t.Helper()
+	f.tb.Helper()
 	nonce := rand.Text()
 	claims := jwt.MapClaims{
 		"iss": apple.Issuer, "aud": appleBundleID, "sub": "001.subject", "nonce": apple.HashNonce(nonce),
@@ -70,17 +70,17 @@ func (f *appleFixture) issueCredential(overrides jwt.MapClaims) api.AppleCredent
 	token := jwt.NewWithClaims(jwt.SigningMethodRS256, claims)
 	token.Header["kid"] = appleKeyID
 	identityToken, err := token.SignedString(f.signingKey)
-	require.NoError(f.t, err)
+	require.NoError(f.tb, err)
 	return api.AppleCredential{IdentityToken: identityToken, Nonce: nonce}
 }
 
 func (f *appleFixture) sendCredential(credential api.AppleCredential) apitest.Response {
-	f.t.Helper()
-	return f.NewClient(f.t).Post("/auth/apple", credential)
+	f.tb.Helper()
+	return f.NewClient(f.tb).Post("/auth/apple", credential)
 }
 
 func (f *appleFixture) signIn(overrides jwt.MapClaims) api.User {
-	f.t.Helper()
+	f.tb.Helper()
 	return apitest.DecodeJSON[api.Session](f.sendCredential(f.issueCredential(overrides)), http.StatusOK).User
 }
 
