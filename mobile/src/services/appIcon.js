@@ -1,6 +1,6 @@
 import { getAppIconName, setAlternateAppIcon } from 'expo-alternate-app-icons';
 
-/** The config plugin capitalizes the names in app.config.js. The primary icon has no name. */
+/** The names in app.config.js are capitalized. The primary icon has no name. */
 const toNativeName = (iconChoice) =>
   iconChoice === 'default' ? null : iconChoice[0].toUpperCase() + iconChoice.slice(1);
 

@@ -14,8 +14,8 @@ export function AppIconOption({ name, image, isSelected, isLocked, ...pressableP
       style={styles.option}
       {...pressableProps}
     >
-      <View style={[styles.ring, isSelected && styles.selectedRing]}>
-        <Image source={image} alt="" style={styles.image} />
+      <View aria-hidden style={[styles.ring, isSelected && styles.selectedRing]}>
+        <Image source={image} style={styles.image} />
         {(isSelected || isLocked) && (
           <View style={[styles.badge, isSelected && styles.selectedBadge]}>
             <Icon

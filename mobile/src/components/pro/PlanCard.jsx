@@ -44,7 +44,7 @@ export function PlanCard({ plan, savingPercent, isSelected, onPress }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  card: { flexGrow: 1, minWidth: '47%', paddingVertical: spacing.md, borderWidth: 2 },
+  card: { flexGrow: 1, minWidth: '46%', paddingVertical: spacing.md, borderWidth: 2 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primarySubtle },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   saving: {
