@@ -9,10 +9,10 @@ const RECOGNITION_PERMISSION = 'Quibble turns your spoken rules question into te
 const DARK_BACKGROUND = '#16131F';
 const LIGHT_BACKGROUND = '#F6F5FA';
 const ALTERNATE_ICON_BACKGROUNDS = {
-  ember: '#7A2318',
-  meadow: '#14573F',
-  parchment: '#F3E7CC',
-  gold: '#F2B63C',
+  Ember: '#7A2318',
+  Meadow: '#14573F',
+  Parchment: '#F3E7CC',
+  Gold: '#F2B63C',
 };
 
 /** The dev entry has another `projectRoot` and shares this config. */
@@ -56,9 +56,9 @@ module.exports = ({ projectRoot }) => {
         'expo-alternate-app-icons',
         Object.entries(ALTERNATE_ICON_BACKGROUNDS).map(([name, backgroundColor]) => ({
           name,
-          ios: resolveAsset(`icons/${name}.png`),
+          ios: resolveAsset(`icons/${name.toLowerCase()}.png`),
           android: {
-            foregroundImage: resolveAsset(`icons/${name}-foreground.png`),
+            foregroundImage: resolveAsset(`icons/${name.toLowerCase()}-foreground.png`),
             backgroundColor,
           },
         })),
