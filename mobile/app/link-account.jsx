@@ -7,12 +7,12 @@ import { QueryView } from '../src/components/ui/QueryView.jsx';
 import { Screen } from '../src/components/ui/Screen.jsx';
 import { ScreenHeader } from '../src/components/ui/ScreenHeader.jsx';
 import { useCommunity } from '../src/state/community.js';
-import { useAccountId } from '../src/state/sync/scheduler.js';
+import { useIsSignedIn } from '../src/state/session.js';
 
 export default function LinkAccountScreen() {
   const { t } = useTranslation();
   const query = useCommunity({ staleTime: 0 });
-  const isSignedIn = useAccountId() !== null;
+  const isSignedIn = useIsSignedIn();
 
   function renderContent({ isAvailable, account }) {
     if (account) return <LinkedOverview account={account} query={query} />;

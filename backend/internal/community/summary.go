@@ -43,7 +43,7 @@ type Rejection struct {
 
 // Summary describes the records at the end of a run.
 type Summary struct {
-	// SyncedCounts counts the records that both sides have.
+	// SyncedCounts counts the records that both sides have, and a play by its quantity.
 	SyncedCounts map[devicesync.RecordType]int
 	// PendingCount counts the local changes that the site has not acknowledged.
 	PendingCount int
@@ -65,9 +65,7 @@ func (r *run) computeAttemptDigest(p *pair) string {
 func (r *run) buildSummary() Summary {
 	summary := Summary{SyncedCounts: map[devicesync.RecordType]int{}}
 	for _, p := range r.pairs {
-		if p.Base.Local != nil && p.Base.Remote != nil {
-			summary.SyncedCounts[p.key.Type]++
-		}
+		summary.SyncedCounts[p.key.Type] += p.getSyncedCount()
 		switch {
 		case p.isSkipped(), p.Write != nil && p.Write.IsAcknowledged:
 		case p.Failure != nil:
@@ -84,4 +82,15 @@ func (r *run) buildSummary() Summary {
 	summary.RejectionCount = len(summary.Rejections)
 	summary.Rejections = summary.Rejections[:min(summary.RejectionCount, maxListedRejectionCount)]
 	return summary
+}
+
+func (p *pair) getSyncedCount() int {
+	switch {
+	case p.Base.Local == nil || p.Base.Remote == nil:
+		return 0
+	case p.key.Type == devicesync.TypePlay:
+		return p.Base.Local.Quantity
+	default:
+		return 1
+	}
 }

@@ -77,9 +77,12 @@ async function linkAccount(runtime, credentials) {
   return state;
 }
 
-async function unlinkAccount({ api, services }) {
-  const state = await api.unlinkCommunityAccount();
-  await services.secureStore.deleteItem(CREDENTIAL_REF_KEY);
+export const eraseCredentialRef = ({ services }) =>
+  services.secureStore.deleteItem(CREDENTIAL_REF_KEY);
+
+async function unlinkAccount(runtime) {
+  const state = await runtime.api.unlinkCommunityAccount();
+  await eraseCredentialRef(runtime);
   return state;
 }
 

@@ -7,10 +7,17 @@ import { Notice } from '../ui/Notice.jsx';
 export function LinkNotices({ account, onEnterPassword }) {
   const { t } = useTranslation();
   const conflictCount = useBackupSummary().data?.conflictCount;
-  const { status, canUpload, missingCount } = account;
+  const { status, canUpload, missingCount, progress, lastSyncAt } = account;
   const passwordAction = { label: t('community.password.action'), onPress: onEnterPassword };
   return (
     <>
+      {progress && !lastSyncAt && (
+        <Notice
+          icon="hourglass-outline"
+          title={t('community.firstImport.title')}
+          message={t('community.firstImport.message')}
+        />
+      )}
       {status === 'authFailed' && (
         <Notice
           icon="lock-closed-outline"
