@@ -1,6 +1,7 @@
 import { deleteOwnedRecords, readSyncAccount } from '../../db/sync/account.js';
 import { readBackupSummary } from '../../db/sync/status.js';
 import { getConversationStore } from '../ask/conversation.js';
+import { eraseCredentialRef } from '../community.js';
 import { sweepOrphanedPhotos } from '../plays/photoFiles.js';
 import { getPlayFilterStore } from '../plays/plays.js';
 import { deletePrivatePages } from '../rulebooks/pages.js';
@@ -31,6 +32,7 @@ export async function clearLocalData(runtime) {
   for (const store of STORE_GETTERS.map((getStore) => getStore(runtime))) {
     store.setState(store.getInitialState());
   }
+  await eraseCredentialRef(runtime);
   await sweepOrphanedPhotos(runtime);
   await deletePrivatePages(runtime);
 }
