@@ -13,7 +13,6 @@ import (
 
 	"quibble/backend/internal/account"
 	"quibble/backend/internal/bgg"
-	"quibble/backend/internal/devicesync"
 	"quibble/backend/internal/ratelimit"
 )
 
@@ -46,11 +45,11 @@ func (s *Service) GetAccount(ctx context.Context, userID uuid.UUID) (Account, er
 }
 
 // LinkAccount links user to username and starts a run. With an empty password, the link only imports.
-// Repeating it for the linked member replaces the credentials. It returns devicesync.ErrSignInRequired,
+// Repeating it for the linked member replaces the credentials. It returns account.ErrSignInRequired,
 // ErrUnavailable, ErrUnknownUsername, ErrWrongPassword, ErrUnreachable or ErrAlreadyLinked.
 func (s *Service) LinkAccount(ctx context.Context, user account.User, username, password string) (credentialRef *uuid.UUID, err error) {
 	if user.IsAnonymous {
-		return nil, devicesync.ErrSignInRequired
+		return nil, account.ErrSignInRequired
 	}
 	if !s.IsAvailable() {
 		return nil, ErrUnavailable
