@@ -44,6 +44,10 @@ test('free music', async ({ page, captureScreen }) => {
   await setScreenLocked(page, false);
   await openTab(page, 'Table');
   await captureScreen('music-mini-bar-paused');
+  await getButton(page, 'Start game').click();
+  await getButton(page, 'Game menu').click();
+  await getButton(page, 'Music').click({ trial: true });
+  await captureScreen('music-counter-menu');
 });
 
 test('Pro music', async ({ page, context, captureScreen }) => {

@@ -1,6 +1,9 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { getMusicPlayer } from '../../src/state/music/player.js';
+import { getLocalCounter } from '../../src/state/table/counter.js';
 import { buildGame } from '../support/builders.js';
+import { chooseMenuAction, layOutBoard } from '../support/counter.js';
 import { buildErrorReply } from '../support/fakeServer.js';
 import {
   AMBIENCE_ID,
@@ -10,6 +13,7 @@ import {
 } from '../support/musicBuilders.js';
 import { pressButton, pressControl } from '../support/renderApp.jsx';
 import { renderAsk } from '../support/renderAsk.js';
+import { buildTable } from '../support/tableBuilders.js';
 
 const MINI_PLAYER = /^Music player: Backgammon/;
 
@@ -24,6 +28,31 @@ describe('music', () => {
     await pressButton(MINI_PLAYER);
     return app;
   }
+
+  async function chooseCounterMusic({ gameId }) {
+    const { runtime } = await renderMusicApp();
+    await screen.findByLabelText('Ask about a rule');
+    await act(async () => {
+      getLocalCounter(runtime).startGame({ ...buildTable(), gameId });
+      router.push('/counter');
+    });
+    await layOutBoard();
+    await chooseMenuAction('Music');
+  }
+
+  test('plays the counter’s game from its menu', async () => {
+    await chooseCounterMusic({ gameId: '2397' });
+
+    expect(await screen.findByText('Original · Fireside')).toBeOnTheScreen();
+  });
+
+  test('asks for a game when the counter has none', async () => {
+    await chooseCounterMusic({ gameId: null });
+
+    await pressButton(/Backgammon/);
+
+    expect(await screen.findByText('Original · Fireside')).toBeOnTheScreen();
+  });
 
   test('plays a game’s soundtrack from its page', async () => {
     const { services } = await renderMusicApp({ url: '/game/2397' });

@@ -9,6 +9,8 @@ import { useServices } from '../../state/runtime.js';
 import { useLifeSession } from '../../state/table/counter.js';
 import { useOpenAsk } from '../ask/useOpenAsk.js';
 import { useOpenFirstPlayer } from '../firstPlayer/useOpenFirstPlayer.js';
+import { MusicSheet } from '../music/MusicSheet.jsx';
+import { useMusicSheet } from '../music/useMusicSheet.js';
 import { ActionTile, ActionTiles } from '../table/ActionTiles.jsx';
 import { UprightSwitch } from '../table/UprightSwitch.jsx';
 import { ConfirmSheet } from '../ui/ConfirmSheet.jsx';
@@ -65,6 +67,7 @@ export function CounterMenu({
   const openAsk = useOpenAsk();
   const openFirstPlayer = useOpenFirstPlayer();
   const historySheet = useSheet();
+  const musicSheet = useMusicSheet();
   const restartSheet = useSheet();
 
   const actions = [
@@ -78,6 +81,11 @@ export function CounterMenu({
       icon: 'chatbubble-ellipses-outline',
       label: t('table.menu.ask'),
       onPress: () => openAsk(game),
+    },
+    {
+      icon: 'musical-notes-outline',
+      label: t('music.title'),
+      onPress: () => musicSheet.open(game),
     },
     ...extraActions,
     onRestart && { icon: 'refresh', label: t('table.restart.action'), onPress: restartSheet.open },
@@ -117,6 +125,7 @@ export function CounterMenu({
       <Sheet title={t('table.history.title')} isFullHeight {...historySheet.props}>
         <LifeHistory counter={counter} onClose={historySheet.close} />
       </Sheet>
+      <MusicSheet {...musicSheet.props} />
       <ConfirmSheet
         title={t('table.restart.title')}
         message={t('table.restart.message', { life: summary.startingLife })}
