@@ -20,10 +20,10 @@ function createFakePlayer({ onStatus, onError }) {
   return player;
 }
 
-/** Implements the `audio` service. A player is found by the id of the file that it holds. */
+/** Implements the `audio` service. A player is found by the id of its file, or its stream's URL. */
 export function createFakeAudio() {
   const players = [];
-  const getFileId = ({ uri }) => uri.match(/([^/]+)\.flac$/)[1];
+  const getFileId = ({ uri }) => uri.match(/^file:.*\/(.+)\.flac$/)?.[1] ?? uri;
   return {
     applyPlaybackMode: jest.fn(async () => {}),
     createLoopPlayer(listeners) {

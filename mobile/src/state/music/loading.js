@@ -23,14 +23,14 @@ async function waitUntilRendered(runtime, request, firstReply) {
   return soundtrack;
 }
 
-/** Stores the ambience, calls `onAmbienceStored(soundtrack)`, then stores the rendered track. */
-async function downloadSoundtrack(runtime, request, onAmbienceStored) {
+/** Calls `onReply(soundtrack)`, then stores the ambience and the rendered track. */
+async function downloadSoundtrack(runtime, request, onReply) {
   if (!isDeviceOnline()) throw createOfflineError();
 
   async function storeAmbience(soundtrack) {
     recordSoundtrackUse(runtime, { ...soundtrack, gameId: request.game.id, mood: request.mood });
+    onReply?.(soundtrack);
     await storeAudioFile(runtime, soundtrack.ambience);
-    onAmbienceStored?.(soundtrack);
   }
 
   async function requestRenderedSoundtrack() {
@@ -64,19 +64,32 @@ async function downloadSoundtrack(runtime, request, onAmbienceStored) {
  *   ambience can play, and then `{ trackUri }`.
  */
 export async function loadSoundtrack(runtime, request, onLoad) {
-  const getUri = (audioFile) => runtime.services.files.getUri(getAudioPath(audioFile));
-  const reportAmbience = (soundtrack) =>
-    onLoad({ soundtrack, ambienceUri: getUri(soundtrack.ambience) });
+  const { files } = runtime.services;
+  let soundtrack = findCachedSoundtrack(runtime, { gameId: request.game.id, mood: request.mood });
 
-  const cached = findCachedSoundtrack(runtime, { gameId: request.game.id, mood: request.mood });
-  if (!cached) {
-    onLoad({ trackUri: getUri(await downloadSoundtrack(runtime, request, reportAmbience)) });
-    return;
+  /** An ambience that is not stored yet is streamed. */
+  function reportAmbience() {
+    const path = getAudioPath(soundtrack.ambience);
+    const url = runtime.api.resolveUrl(soundtrack.ambience.url);
+    onLoad({ soundtrack, ambienceUri: files.hasFile(path) ? files.getUri(path) : url });
   }
 
-  recordSoundtrackUse(runtime, cached);
-  reportAmbience(cached);
-  onLoad({ trackUri: getUri(cached) });
-  // Stores a newer composition for the next play. After a failure the cached one stays in use.
-  downloadSoundtrack(runtime, request).catch(() => {});
+  function handleReply(reply) {
+    soundtrack = reply;
+    reportAmbience();
+  }
+
+  try {
+    if (soundtrack) {
+      recordSoundtrackUse(runtime, soundtrack);
+      // Stores a newer composition for the next play. After a failure the cached one stays in use.
+      downloadSoundtrack(runtime, request).catch(() => {});
+    } else {
+      await downloadSoundtrack(runtime, request, handleReply);
+    }
+  } finally {
+    // The file replaces a stream even when the track fails: Android fetches a stream on each loop.
+    if (soundtrack) reportAmbience();
+  }
+  onLoad({ trackUri: files.getUri(getAudioPath(soundtrack)) });
 }

@@ -25,9 +25,9 @@ async function replayGame(player) {
   await jest.advanceTimersByTimeAsync(0);
 }
 
-test('plays the ambience alone until the track is rendered', async () => {
+test('streams the ambience until the track is rendered, then plays both files', async () => {
   const { audio, server } = await startRendering();
-  expect(audio.listPlayingIds()).toEqual([AMBIENCE_ID]);
+  expect(audio.listPlayingIds()).toEqual([expect.stringMatching(/^https:.*fireside/)]);
 
   await finishRendering(server);
 
@@ -51,6 +51,14 @@ test('times out after 45 seconds of rendering', async () => {
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(getMusic().error.code).toBe('renderTimeout');
+});
+
+test('continues the ambience from its file after a timeout', async () => {
+  const { audio } = await startRendering();
+
+  await jest.advanceTimersByTimeAsync(45_000);
+
+  expect(audio.listPlayingIds()).toEqual([AMBIENCE_ID]);
 });
 
 test('requests the soundtrack again after a refused track download', async () => {
