@@ -11,8 +11,16 @@ function interceptEscapeKey(listener) {
   return () => document.removeEventListener('keydown', handleKeyDown, true);
 }
 
+/** expo-audio's web player drops the promise of play(), which rejects if a pause precedes the sound. */
+function ignoreInterruptedPlay(event) {
+  if (event.reason?.name !== 'AbortError' || !event.reason.message.includes('play()')) return;
+  event.preventDefault();
+  event.stopImmediatePropagation();
+}
+
 /** Creates stand-ins for the device services that a browser lacks. */
 export async function createBrowserServices() {
+  window.addEventListener('unhandledrejection', ignoreInterruptedPlay, true);
   return {
     accessibility: { announceText: () => {}, focusView: () => {} },
     appearance: { setTheme: () => {} },
