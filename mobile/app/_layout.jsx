@@ -1,3 +1,6 @@
+import { Pane } from '../src/components/panes/Pane.jsx';
+import { PaneLayoutProvider } from '../src/components/panes/PaneLayoutProvider.jsx';
+import { SplitView } from '../src/components/panes/SplitView.jsx';
 import { AppEffects } from '../src/components/shell/AppEffects.jsx';
 import { AppProviders } from '../src/components/shell/AppProviders.jsx';
 import { RootStack } from '../src/components/shell/RootStack.jsx';
@@ -12,10 +15,16 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   return (
     <AppProviders>
-      <SheetHost>
-        <RootStack />
-      </SheetHost>
-      <ToastHost />
+      <PaneLayoutProvider>
+        <SheetHost>
+          <SplitView>
+            <RootStack />
+          </SplitView>
+        </SheetHost>
+        <Pane name="first" isOverlay>
+          <ToastHost />
+        </Pane>
+      </PaneLayoutProvider>
       <AppEffects />
     </AppProviders>
   );

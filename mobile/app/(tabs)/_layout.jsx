@@ -1,6 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
+import { StyleSheet, View } from 'react-native';
 import { MiniPlayer } from '../../src/components/music/MiniPlayer.jsx';
-import { TabBar, TABS } from '../../src/components/shell/TabBar.jsx';
+import { useIsPaneWide } from '../../src/components/panes/paneContexts.js';
+import { TabBar, TabRail, TABS } from '../../src/components/shell/TabBar.jsx';
+import { spacing } from '../../src/theme/index.js';
 
 const renderTabBar = (props) => (
   <TabBar {...props}>
@@ -8,12 +11,29 @@ const renderTabBar = (props) => (
   </TabBar>
 );
 
+const renderTabRail = (props) => <TabRail {...props} />;
+
 export default function TabsLayout() {
+  const isWide = useIsPaneWide();
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={renderTabBar}>
-      {Object.keys(TABS).map((name) => (
-        <Tabs.Screen key={name} name={name} />
-      ))}
-    </Tabs>
+    <>
+      <Tabs
+        screenOptions={{ headerShown: false, tabBarPosition: isWide ? 'left' : 'bottom' }}
+        tabBar={isWide ? renderTabRail : renderTabBar}
+      >
+        {Object.keys(TABS).map((name) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+      {isWide && (
+        <View style={styles.player}>
+          <MiniPlayer />
+        </View>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  player: { paddingHorizontal: spacing.md },
+});

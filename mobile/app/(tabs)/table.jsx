@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOpenFirstPlayer } from '../../src/components/firstPlayer/useOpenFirstPlayer.js';
+import { useSelectionMarker } from '../../src/components/panes/useSelectionMarker.js';
 import { RoomCard } from '../../src/components/rooms/RoomCard.jsx';
 import { ActionTile, ActionTiles } from '../../src/components/table/ActionTiles.jsx';
 import { LocalGameCard } from '../../src/components/table/LocalGameCard.jsx';
@@ -19,6 +20,7 @@ export default function TableTab() {
   const { t } = useTranslation();
   const { players } = useNamedSetup();
   const openFirstPlayer = useOpenFirstPlayer();
+  const pickerMarker = useSelectionMarker('firstPlayer', 'picker');
   return (
     <Screen isTab>
       <ScreenHeader isTab title={t('common.tabs.table')} />
@@ -30,6 +32,7 @@ export default function TableTab() {
             icon="finger-print"
             label={t('table.firstPlayer.title')}
             onPress={() => openFirstPlayer(players)}
+            {...pickerMarker}
           />
           <ActionTile
             icon="people-outline"

@@ -1,5 +1,6 @@
 import { browserDatePicker } from './browserDatePicker.jsx';
 import { createBrowserFiles } from './browserFiles.js';
+import { createBrowserFold } from './browserFold.js';
 import { browserSecureStore } from './browserSecureStore.js';
 import { browserSharing } from './browserSharing.js';
 import { createScriptedVoice } from './scriptedVoice.js';
@@ -29,6 +30,7 @@ export async function createBrowserServices() {
     backgroundTask: { setEnabled: async () => {} },
     datePicker: browserDatePicker,
     files: await createBrowserFiles(),
+    fold: createBrowserFold(),
     secureStore: browserSecureStore,
     sharing: browserSharing,
     ...(navigator.webdriver && createScriptedVoice()),

@@ -14,6 +14,7 @@ import { camera } from './camera.js';
 import { datePicker } from './datePicker.jsx';
 import { documentPicker } from './documentPicker.js';
 import { files } from './files.js';
+import { fold } from './fold.js';
 import { haptics } from './haptics.js';
 import { keepAwake } from './keepAwake.js';
 import { links } from './links.js';
@@ -50,6 +51,7 @@ export function createDeviceServices({ apiUrl }) {
     datePicker,
     documentPicker,
     files,
+    fold,
     haptics,
     // axios cannot stream a response on the phone, so event streams use expo/fetch.
     http: { axiosAdapter: 'xhr', fetch },

@@ -52,6 +52,7 @@ export function createTestServices(server) {
     datePicker: { openDialog: jest.fn() },
     documentPicker: { pickDocument: jest.fn(async () => null) },
     files: createMemoryFiles(server),
+    fold: createEmitter(),
     haptics: { playEffect: jest.fn() },
     http: server.http,
     keepAwake: { WakeLock: () => null },

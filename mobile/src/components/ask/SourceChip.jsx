@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { useOpenDetail } from '../panes/detailNavigation.js';
+import { useSelectionMarker } from '../panes/useSelectionMarker.js';
 import { Icon } from '../ui/Icon.jsx';
 import { PressableScale } from '../ui/PressableScale.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -12,9 +14,16 @@ export function SourceChip({ source }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const sheet = useSheet();
+  const openSource = useOpenDetail('source', sheet.open);
+  const marker = useSelectionMarker('source', source.id);
   return (
     <>
-      <PressableScale hitSlop={spacing.xs} onPress={sheet.open} style={styles.chip}>
+      <PressableScale
+        hitSlop={spacing.xs}
+        accessibilityState={marker.accessibilityState}
+        onPress={() => openSource(source)}
+        style={[marker.style, styles.chip]}
+      >
         <Icon name="document-text-outline" size={16} color="primary" />
         <Text variant="label" color="primary" style={styles.label}>
           {formatCitation(t, source)}

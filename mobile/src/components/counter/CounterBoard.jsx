@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { translateHinge } from '../../lib/paneLayout.js';
 import {
   computeOwnSeatLayout,
   computeSeatLayout,
@@ -10,6 +11,7 @@ import {
 import { useLifeSession } from '../../state/table/counter.js';
 import { useSetupField } from '../../state/table/setup.js';
 import { createThemedStyles, radii } from '../../theme/index.js';
+import { useHinge } from '../panes/paneContexts.js';
 import { IconButton } from '../ui/IconButton.jsx';
 import { LifePanel } from './LifePanel.jsx';
 
@@ -20,7 +22,9 @@ function BoardContent({ counter, editableSeats, size, onOpenMenu }) {
   const playId = useLifeSession(counter, (session) => session.playId);
   const playerCount = useLifeSession(counter, (session) => session.players.length);
 
-  const area = { playerCount, width: size.width, height: size.height, hinge: null };
+  // The board's parent fills the window, so its layout is in the hinge's coordinates.
+  const hinge = translateHinge(useHinge(), size);
+  const area = { playerCount, width: size.width, height: size.height, hinge };
   const { panels, menuButton } =
     editableSeats?.length === 1
       ? computeOwnSeatLayout({ ...area, ownSeat: editableSeats[0] })

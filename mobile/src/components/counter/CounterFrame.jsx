@@ -1,13 +1,15 @@
 import { useIsFocused } from 'expo-router';
+import { useFullWindowRequest } from '../../state/detailPane.js';
 import { useServices } from '../../state/runtime.js';
 import { useTheme } from '../../theme/index.js';
 import { Screen } from '../ui/Screen.jsx';
 
-/** The screen around a CounterBoard. The display stays on while it is in front. */
+/** A CounterBoard's screen. While in front, it spans any hinge and keeps the display on. */
 export function CounterFrame({ children }) {
   const { colors } = useTheme();
   const { keepAwake } = useServices();
   const isFocused = useIsFocused();
+  useFullWindowRequest(isFocused);
   return (
     <Screen style={{ backgroundColor: colors.surfaceInset }}>
       {isFocused && <keepAwake.WakeLock />}

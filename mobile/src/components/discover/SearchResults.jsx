@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { buildCustomGame } from '../../lib/games.js';
 import { useGameChoices } from '../../state/games.js';
 import { useServices } from '../../state/runtime.js';
@@ -7,10 +7,20 @@ import { spacing } from '../../theme/index.js';
 import { AddByNameRow } from '../games/AddByNameRow.jsx';
 import { BoardGameGeekCredit } from '../games/BoardGameGeekCredit.jsx';
 import { GameRow } from '../games/GameRow.jsx';
+import { useSelectionMarker } from '../panes/useSelectionMarker.js';
 import { EmptyState } from '../ui/EmptyState.jsx';
 import { List } from '../ui/List.jsx';
 import { ListSkeleton } from '../ui/ListSkeleton.jsx';
 import { QueryNotice } from '../ui/QueryNotice.jsx';
+
+function ResultRow({ game, onPress }) {
+  const marker = useSelectionMarker('game', game.id);
+  return (
+    <View style={[styles.row, marker.style]}>
+      <GameRow game={game} accessibilityState={marker.accessibilityState} onPress={onPress} />
+    </View>
+  );
+}
 
 /** The catalogue's and the device's games that match `name`, and the offer to add it. */
 export function SearchResults({ name, onSelect }) {
@@ -41,7 +51,7 @@ export function SearchResults({ name, onSelect }) {
   return (
     <List
       data={games}
-      renderItem={({ item: game }) => <GameRow game={game} onPress={() => onSelect(game)} />}
+      renderItem={({ item: game }) => <ResultRow game={game} onPress={() => onSelect(game)} />}
       ListHeaderComponent={
         <QueryNotice
           query={catalogQuery}
@@ -56,6 +66,7 @@ export function SearchResults({ name, onSelect }) {
 }
 
 const styles = StyleSheet.create({
+  row: { marginHorizontal: -spacing.sm, paddingHorizontal: spacing.sm },
   notice: { marginVertical: spacing.xs },
   skeleton: { paddingHorizontal: 0 },
 });

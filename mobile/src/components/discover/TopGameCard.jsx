@@ -5,6 +5,7 @@ import { radii, shadows, spacing, useTheme } from '../../theme/index.js';
 import { GameCover } from '../games/GameCover.jsx';
 import { RatingLine } from '../games/RatingLine.jsx';
 import { useGameFacts } from '../games/useGameFacts.js';
+import { useSelectionMarker } from '../panes/useSelectionMarker.js';
 import { PressableScale } from '../ui/PressableScale.jsx';
 import { Text } from '../ui/Text.jsx';
 import { RankMovement } from './RankMovement.jsx';
@@ -16,8 +17,13 @@ export function TopGameCard({ entry: { rank, movement, game }, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const facts = useGameFacts(game);
+  const marker = useSelectionMarker('game', game.id);
   return (
-    <PressableScale onPress={onPress}>
+    <PressableScale
+      accessibilityState={marker.accessibilityState}
+      onPress={onPress}
+      style={[marker.style, styles.button]}
+    >
       <LinearGradient
         colors={[colors.tint, colors.primarySubtle]}
         start={{ x: 0, y: 0 }}
@@ -47,11 +53,12 @@ export function TopGameCard({ entry: { rank, movement, game }, onPress }) {
 }
 
 const styles = StyleSheet.create({
+  // The gradient would cover an inset selection outline.
+  button: { marginBottom: spacing.sm, outlineOffset: 0 },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
-    marginBottom: spacing.sm,
     padding: spacing.lg,
     borderRadius: radii.card,
   },

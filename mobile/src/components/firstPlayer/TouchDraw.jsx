@@ -5,6 +5,7 @@ import { getMinimumEntrantCount } from '../../lib/table/draw.js';
 import { addTouches, cancelTouches, liftTouches, moveTouches } from '../../lib/table/touchRound.js';
 import { useTouchRound } from '../../state/table/useTouchRound.js';
 import { createThemedStyles, radii, spacing, useTheme } from '../../theme/index.js';
+import { usePane } from '../panes/paneContexts.js';
 import { Notice } from '../ui/Notice.jsx';
 import { PatternFill } from '../ui/PatternFill.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -45,18 +46,19 @@ function TouchMarkers({ round, isCountingDown, area }) {
   ));
 }
 
-/** The draw by fingers. As a direct child of Screen, its layout is in the touches' coordinates. */
+/** The draw by fingers. As a direct child of Screen, its layout is in its pane's coordinates. */
 export function TouchDraw({ teamCount, onUseNames }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const pane = usePane();
   const [area, setArea] = useState({ x: 0, y: 0, width: 0, height: 0 });
   const { round, setRound, isCountingDown } = useTouchRound(teamCount);
 
   const createTouchHandler = (updateRound) => (event) => {
     const points = Array.from(event.nativeEvent.changedTouches, (touch) => ({
       id: touch.identifier,
-      x: touch.pageX - area.x,
-      y: touch.pageY - area.y,
+      x: touch.pageX - pane.x - area.x,
+      y: touch.pageY - pane.y - area.y,
     }));
     setRound((current) => updateRound(current, points));
   };

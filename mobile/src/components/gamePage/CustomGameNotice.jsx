@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeError } from '../../i18n/describeError.js';
+import { useSelectDetail } from '../../state/detailPane.js';
 import { useMatchGame } from '../../state/matchGame.js';
 import { useServices } from '../../state/runtime.js';
 import { GameRow } from '../games/GameRow.jsx';
+import { useIsInDetailPane } from '../panes/paneContexts.js';
 import { ConfirmSheet } from '../ui/ConfirmSheet.jsx';
 import { FieldError } from '../ui/FieldError.jsx';
 import { Notice } from '../ui/Notice.jsx';
@@ -18,8 +20,11 @@ export function CustomGameNotice({ game }) {
   const { toast } = useServices();
   const searchSheet = useSheet();
   const [targetGame, setTargetGame] = useState(null);
+  const isInDetailPane = useIsInDetailPane();
+  const selectGame = useSelectDetail('game');
   const match = useMatchGame(game.id, ({ id, name }) => {
-    router.setParams({ id });
+    if (isInDetailPane) selectGame(id);
+    else router.setParams({ id });
     toast.show({ message: t('games.match.done', { name }) });
   });
 

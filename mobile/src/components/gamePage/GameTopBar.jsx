@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getGameWebUrl, isCustomGameId } from '../../lib/games.js';
 import { useRuntime } from '../../state/runtime.js';
 import { createThemedStyles, spacing } from '../../theme/index.js';
+import { BackButton } from '../ui/BackButton.jsx';
 import { IconButton } from '../ui/IconButton.jsx';
-import { navigateBack } from '../ui/navigateBack.js';
 import { Text } from '../ui/Text.jsx';
 import { HERO_COVER_SIZE } from './GameHero.jsx';
 import { RenameGameButton } from './RenameGameButton.jsx';
@@ -39,7 +39,7 @@ export function GameTopBar({ game, scrollOffset }) {
       ]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, backgroundStyle]} />
-      <IconButton icon="chevron-back" label={t('common.back')} onPress={navigateBack} />
+      <BackButton />
       <Animated.View aria-hidden style={[styles.title, titleStyle]}>
         <Text variant="sectionTitle" maxFontSizeMultiplier={1.3} numberOfLines={1}>
           {game.name}

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useSaveGameSummary } from '../../state/games.js';
+import { useOpenDetail } from '../panes/detailNavigation.js';
 
 export const navigateToGame = (gameId) => router.navigate(`/game/${gameId}`);
 
 /** Returns `openGame(game)`. It stores the game first, so its page opens at once, offline too. */
 export function useOpenGame() {
   const { mutate: saveGame } = useSaveGameSummary();
-  return (game) => saveGame(game, { onSettled: () => navigateToGame(game.id) });
+  const showGame = useOpenDetail('game', navigateToGame);
+  return (game) => saveGame(game, { onSettled: () => showGame(game.id) });
 }

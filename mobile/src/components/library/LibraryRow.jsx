@@ -9,6 +9,8 @@ import { GameCover } from '../games/GameCover.jsx';
 import { RatingLine } from '../games/RatingLine.jsx';
 import { useGameFacts } from '../games/useGameFacts.js';
 import { navigateToGame } from '../games/useOpenGame.js';
+import { useOpenDetail } from '../panes/detailNavigation.js';
+import { useSelectionMarker } from '../panes/useSelectionMarker.js';
 import { Card } from '../ui/Card.jsx';
 import { PressableScale } from '../ui/PressableScale.jsx';
 import { SwipeToDelete } from '../ui/SwipeToDelete.jsx';
@@ -24,6 +26,8 @@ import { Text } from '../ui/Text.jsx';
 export function LibraryRow({ recordType, game, status, note, trailing, onRemove }) {
   const { t } = useTranslation();
   const facts = useGameFacts(game);
+  const marker = useSelectionMarker('game', game.id);
+  const showGame = useOpenDetail('game', navigateToGame);
   const syncLabel = useRowSyncLabel(recordType, game.id);
   const band = getComplexityBand(game.complexity);
   const details = joinDetails([facts.kind, facts.playerCount, facts.playingTime]);
@@ -31,9 +35,10 @@ export function LibraryRow({ recordType, game, status, note, trailing, onRemove 
     <View style={styles.row}>
       <SwipeToDelete key={game.id} onDelete={onRemove}>
         {(rowProps) => (
-          <Card style={styles.card}>
+          <Card style={[styles.card, marker.style]}>
             <PressableScale
-              onPress={() => navigateToGame(game.id)}
+              accessibilityState={marker.accessibilityState}
+              onPress={() => showGame(game.id)}
               style={styles.button}
               {...rowProps}
             >

@@ -7,6 +7,8 @@ import { spacing } from '../../theme/index.js';
 import { SyncLabel } from '../backup/SyncLabel.jsx';
 import { useRowSyncLabel } from '../backup/useSyncLabel.js';
 import { GameCover } from '../games/GameCover.jsx';
+import { useOpenDetail } from '../panes/detailNavigation.js';
+import { useSelectionMarker } from '../panes/useSelectionMarker.js';
 import { Card } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -37,6 +39,8 @@ export function PlayRow({ play, context, style }) {
   const { formatDate, formatDuration } = useFormatters();
   const { describeDay, describeOutcome } = usePlayText();
   const syncLabel = useRowSyncLabel('play', play.id);
+  const openPlay = useOpenDetail('play', (playId) => router.push(`/play/${playId}`));
+  const marker = useSelectionMarker('play', play.id);
   const { game, playedAt, players, durationMin, quantity, photoIds } = play;
   const title = context === 'game' ? describeDay(playedAt) : game.name;
   const playerCount = players.length > 0 && t('common.playerCount', { count: players.length });
@@ -51,8 +55,9 @@ export function PlayRow({ play, context, style }) {
   return (
     <Card
       aria-label={joinDetails([title, describeOutcome(play), details, photoCount, syncLabel?.text])}
-      onPress={() => router.push(`/play/${play.id}`)}
-      style={[styles.row, context === 'game' && styles.rowWithoutCover, style]}
+      accessibilityState={marker.accessibilityState}
+      onPress={() => openPlay(play.id)}
+      style={[styles.row, context === 'game' && styles.rowWithoutCover, marker.style, style]}
     >
       {context !== 'game' && <GameCover game={game} size={60} />}
       <View style={styles.content}>

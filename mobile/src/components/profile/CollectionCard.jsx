@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -27,6 +26,7 @@ export function CollectionCard() {
   return (
     <>
       <LibraryCard
+        listName="collection"
         title={t('collection.title')}
         itemCount={preview?.itemCount}
         error={error}
@@ -34,7 +34,6 @@ export function CollectionCard() {
           message: t('collection.empty.message'),
           action: { label: t('collection.add'), onPress: addSheet.open },
         }}
-        onOpen={() => router.navigate('/collection')}
       >
         <View onLayout={fitCovers} style={styles.covers}>
           {preview?.items.map(({ game }) => (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { groupWishlistItems } from '../../lib/wishlist.js';
@@ -49,6 +48,7 @@ export function WishlistCard() {
   return (
     <>
       <LibraryCard
+        listName="wishlist"
         title={t('collection.wishlist.title')}
         itemCount={items?.length}
         error={error}
@@ -56,7 +56,6 @@ export function WishlistCard() {
           message: t('collection.wishlist.empty.message'),
           action: { label: t('collection.wishlist.add'), onPress: addSheet.open },
         }}
-        onOpen={() => router.navigate('/wishlist')}
       >
         <View style={styles.levels}>
           {groupWishlistItems(items ?? []).map((group) => (

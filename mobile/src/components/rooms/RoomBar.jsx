@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsRoomOffline, useRoomState } from '../../state/rooms/roomStore.js';
 import { sizes, spacing } from '../../theme/index.js';
+import { useHinge } from '../panes/paneContexts.js';
 import { Icon } from '../ui/Icon.jsx';
 import { Notice } from '../ui/Notice.jsx';
 import { PressableScale } from '../ui/PressableScale.jsx';
@@ -23,12 +25,15 @@ export function RoomBar({ isInitiallyOpen }) {
   const summary = useRoomState(selectSummary);
   const isOffline = useIsRoomOffline();
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const hinge = useHinge();
+  const insets = useSafeAreaInsets();
+  const maxWidth = hinge?.orientation === 'vertical' ? hinge.x - insets.left : undefined;
   const title = t('rooms.title', summary);
   const joinedText = t('rooms.joinedCount', summary);
 
   return (
     <>
-      <PressableScale onPress={() => setIsOpen(true)} style={styles.bar}>
+      <PressableScale onPress={() => setIsOpen(true)} style={[styles.bar, { maxWidth }]}>
         <Icon name="qr-code-outline" size={18} color="primary" />
         <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}

@@ -30,8 +30,13 @@ export function ZoomablePage({ uri, label, rects }) {
     requestAnimationFrame(() => zoomRef.current?.setTransformState(transform, false));
   }
 
+  function handleLayout({ nativeEvent: { layout } }) {
+    // A hidden pane reports an empty layout.
+    if (layout.height > 0) setContainer(layout);
+  }
+
   return (
-    <View style={styles.fill} onLayout={(event) => setContainer(event.nativeEvent.layout)}>
+    <View style={styles.fill} onLayout={handleLayout}>
       {page ? (
         <ResumableZoom ref={zoomRef} maxScale={MAX_PAGE_SCALE} extendGestures>
           <View accessible role="img" aria-label={label} style={page} onLayout={focusPassage}>

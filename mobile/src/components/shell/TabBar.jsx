@@ -39,32 +39,51 @@ function Tab({ labelKey, icon, isSelected, onPress }) {
   );
 }
 
-/** The floating pill. `children` sit above it, and the keyboard hides both. */
-export function TabBar({ state, navigation, children }) {
+function TabPill({ state, navigation, style }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
   function selectTab(route) {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (!event.defaultPrevented) navigation.navigate(route.name);
   }
 
+  return (
+    <View role="tablist" style={[styles.pill, style]}>
+      {state.routes.map((route, index) => (
+        <Tab
+          key={route.key}
+          {...TABS[route.name]}
+          isSelected={index === state.index}
+          onPress={() => selectTab(route)}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** The floating pill. `children` sit above it, and the keyboard hides both. */
+export function TabBar({ state, navigation, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+
   // The spacer gives tab screens the same bottom edge as other screens above the keyboard.
   if (isKeyboardVisible) return <View style={{ height: insets.bottom }} />;
   return (
     <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
       {children}
-      <View role="tablist" style={styles.pill}>
-        {state.routes.map((route, index) => (
-          <Tab
-            key={route.key}
-            {...TABS[route.name]}
-            isSelected={index === state.index}
-            onPress={() => selectTab(route)}
-          />
-        ))}
-      </View>
+      <TabPill state={state} navigation={navigation} style={styles.horizontalPill} />
+    </View>
+  );
+}
+
+/** The same pill at the left edge, for a pane that is too short for a TabBar. */
+export function TabRail({ state, navigation }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]}>
+      <TabPill state={state} navigation={navigation} style={styles.verticalPill} />
     </View>
   );
 }
@@ -76,10 +95,17 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.md,
     backgroundColor: colors.background,
   },
-  pill: {
-    flexDirection: 'row',
-    height: sizes.tabBar,
+  rail: { backgroundColor: colors.background },
+  horizontalPill: { flexDirection: 'row', height: sizes.tabBar, paddingHorizontal: spacing.sm },
+  verticalPill: {
+    flex: 1,
+    minWidth: sizes.tabBar,
+    marginVertical: spacing.sm,
+    marginLeft: spacing.md,
     paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.md,
+  },
+  pill: {
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,

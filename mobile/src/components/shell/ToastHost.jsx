@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme/index.js';
+import { usePane } from '../panes/paneContexts.js';
 import { Button } from '../ui/Button.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -39,12 +40,14 @@ const TOAST_CONFIG = {
 /** Draws the messages of the `toast` service. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const { isAboveHinge, isWide } = usePane();
   return (
     <Toast
       config={TOAST_CONFIG}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET - (isWide ? sizes.tabBar : 0)}
+      avoidKeyboard={!isAboveHinge}
     />
   );
 }

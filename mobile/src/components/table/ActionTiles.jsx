@@ -7,13 +7,18 @@ import { Text } from '../ui/Text.jsx';
 const MIN_TILE_WIDTH = 86;
 
 /** An icon above its label, inside ActionTiles. `isInset` suits a tile on a sheet. */
-export function ActionTile({ icon, label, isInset = false, ...pressableProps }) {
+export function ActionTile({ icon, label, isInset = false, style, ...pressableProps }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
     <Card
       aria-label={label}
-      style={[styles.tile, isInset && styles.inset, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
+      style={[
+        styles.tile,
+        isInset && styles.inset,
+        { flexBasis: MIN_TILE_WIDTH * fontScale },
+        style,
+      ]}
       {...pressableProps}
     >
       <Icon name={icon} size={26} color="primary" />

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../theme/index.js';
+import { useIsPaneWide } from '../panes/paneContexts.js';
 import { Button } from './Button.jsx';
 import { Illustration } from './Illustration.jsx';
 import { Text } from './Text.jsx';
@@ -9,9 +10,11 @@ import { Text } from './Text.jsx';
  * @param {{ action?: object }} props `action` holds the props of its Button.
  */
 export function EmptyState({ icon, title, message, action, children }) {
+  // A short pane has room for the illustration or the action, not for both.
+  const hasIllustration = !useIsPaneWide() || !action;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <Illustration icon={icon} />
+      {hasIllustration && <Illustration icon={icon} />}
       <Text role="heading" variant="sectionTitle" align="center" style={styles.spaced}>
         {title}
       </Text>

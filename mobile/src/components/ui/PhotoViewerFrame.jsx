@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery } from 'react-native-zoom-toolkit';
 import tinycolor from 'tinycolor2';
 import { darkColors, darkTheme, spacing, ThemeContext } from '../../theme/index.js';
+import { PaneView } from '../panes/Pane.jsx';
 import { IconButton } from './IconButton.jsx';
 import { PhotoViewerPage } from './PhotoViewerPage.jsx';
 import { Text } from './Text.jsx';
@@ -50,46 +51,48 @@ export function PhotoViewerFrame(props) {
         style={[StyleSheet.absoluteFill, styles.viewer, !isOpen && styles.closing, scrimStyle]}
       >
         <StatusBar style="light" />
-        <View style={[styles.bar, { top: 0, paddingTop: insets.top + spacing.md }]}>
-          <Text
-            ref={titleRef}
-            role="heading"
-            aria-live="polite"
-            variant="label"
-            style={styles.fill}
-          >
-            {title}
-          </Text>
-          <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
-        </View>
-        <Gallery
-          ref={galleryRef}
-          data={photos}
-          renderItem={renderPage}
-          initialIndex={initialIndex}
-          windowSize={MOUNTED_PAGE_COUNT}
-          gap={spacing.lg}
-          tapOnEdgeToItem={false}
-          onIndexChange={setIndex}
-          onVerticalPull={handleVerticalPull}
-        />
-        <View style={[styles.bar, { bottom: 0, paddingBottom: insets.bottom + spacing.md }]}>
-          <IconButton
-            icon="chevron-back"
-            label={t('common.photoViewer.previous')}
-            disabled={index === 0}
-            onPress={() => showPhoto(index - 1)}
+        <PaneView>
+          <View style={[styles.bar, { top: 0, paddingTop: insets.top + spacing.md }]}>
+            <Text
+              ref={titleRef}
+              role="heading"
+              aria-live="polite"
+              variant="label"
+              style={styles.fill}
+            >
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={() => onClose()} />
+          </View>
+          <Gallery
+            ref={galleryRef}
+            data={photos}
+            renderItem={renderPage}
+            initialIndex={initialIndex}
+            windowSize={MOUNTED_PAGE_COUNT}
+            gap={spacing.lg}
+            tapOnEdgeToItem={false}
+            onIndexChange={setIndex}
+            onVerticalPull={handleVerticalPull}
           />
-          <Text variant="detail" align="center" numberOfLines={4} style={styles.fill}>
-            {photos[index]?.caption}
-          </Text>
-          <IconButton
-            icon="chevron-forward"
-            label={t('common.photoViewer.next')}
-            disabled={index === photos.length - 1}
-            onPress={() => showPhoto(index + 1)}
-          />
-        </View>
+          <View style={[styles.bar, { bottom: 0, paddingBottom: insets.bottom + spacing.md }]}>
+            <IconButton
+              icon="chevron-back"
+              label={t('common.photoViewer.previous')}
+              disabled={index === 0}
+              onPress={() => showPhoto(index - 1)}
+            />
+            <Text variant="detail" align="center" numberOfLines={4} style={styles.fill}>
+              {photos[index]?.caption}
+            </Text>
+            <IconButton
+              icon="chevron-forward"
+              label={t('common.photoViewer.next')}
+              disabled={index === photos.length - 1}
+              onPress={() => showPhoto(index + 1)}
+            />
+          </View>
+        </PaneView>
       </Animated.View>
     </ThemeContext>
   );

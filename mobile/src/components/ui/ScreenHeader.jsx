@@ -1,25 +1,30 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme/index.js';
-import { IconButton } from './IconButton.jsx';
-import { navigateBack } from './navigateBack.js';
+import { useIsPaneWide } from '../panes/paneContexts.js';
+import { BackButton } from './BackButton.jsx';
 import { Text } from './Text.jsx';
 
 /** The screen's title, with a back button unless `isTab`. `children` are its actions. */
-export function ScreenHeader({ title, isTab = false, onBack = navigateBack, children }) {
-  const { t } = useTranslation();
+export function ScreenHeader({ title, subtitle, isTab = false, onBack, children }) {
+  const isWide = useIsPaneWide();
   return (
-    <View style={styles.header}>
-      {!isTab && <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack} />}
-      <Text
-        role="heading"
-        variant={isTab ? 'screenTitle' : 'sectionTitle'}
-        maxFontSizeMultiplier={1.3}
-        numberOfLines={2}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+    <View style={[styles.header, isWide && styles.compactHeader]}>
+      {!isTab && <BackButton onPress={onBack} />}
+      <View style={styles.titles}>
+        <Text
+          role="heading"
+          variant={isTab ? 'screenTitle' : 'sectionTitle'}
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={2}
+        >
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       {children}
     </View>
   );
@@ -34,5 +39,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.md,
   },
-  title: { flex: 1 },
+  compactHeader: { minHeight: sizes.touchTarget + 2 * spacing.xs, paddingVertical: spacing.xs },
+  titles: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../theme/index.js';
+import { usePane } from '../panes/paneContexts.js';
 
 /**
  * A screen's scrolling content, which keeps the focused field above the keyboard.
@@ -11,6 +12,7 @@ import { spacing, useTheme } from '../../theme/index.js';
 export function ScrollBody({ footer, contentStyle, ...scrollProps }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { isAboveHinge } = usePane();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
@@ -21,7 +23,7 @@ export function ScrollBody({ footer, contentStyle, ...scrollProps }) {
         {...scrollProps}
       />
       {footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView enabled={!isAboveHinge} offset={{ opened: insets.bottom }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[styles.footer, { backgroundColor: colors.background }]}

@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useContext, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
+import { useIsInDetailPane } from '../panes/paneContexts.js';
 import { SheetHostContext } from './SheetHost.jsx';
 
 /**
@@ -18,10 +19,11 @@ import { SheetHostContext } from './SheetHost.jsx';
 export function Sheet({ isOpen, ...frameProps }) {
   const sheetId = useId();
   const { showSheet, hideSheet } = useContext(SheetHostContext);
+  const isFromDetailPane = useIsInDetailPane();
   const isVisible = useIsFocused() && isOpen;
 
   useLayoutEffect(() => {
-    if (isVisible) showSheet(sheetId, frameProps);
+    if (isVisible) showSheet(sheetId, { ...frameProps, isFromDetailPane });
   });
 
   useLayoutEffect(() => {

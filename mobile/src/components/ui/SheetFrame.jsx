@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { usePaneStyle } from '../panes/Pane.jsx';
 import { IconButton } from './IconButton.jsx';
 import { Text } from './Text.jsx';
 import { useSheetLifecycle } from './useSheetLifecycle.js';
@@ -16,6 +17,7 @@ export function SheetFrame(props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const paneStyle = usePaneStyle();
   const titleRef = useSheetLifecycle(props);
   const closeSheet = () => onClose();
   const { dragGesture, scrimStyle, panelStyle } = useSheetMotion({ isOpen, onClose: closeSheet });
@@ -28,7 +30,7 @@ export function SheetFrame(props) {
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.positioner, { paddingTop: insets.top + spacing.xl }]}
+        style={[paneStyle, styles.positioner, { paddingTop: insets.top + spacing.xl }]}
       >
         <Animated.View
           role="dialog"
@@ -79,7 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
   closing: { pointerEvents: 'none' },
   scrim: { backgroundColor: colors.scrim },
   positioner: {
-    flex: 1,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     pointerEvents: 'box-none',

@@ -1,14 +1,22 @@
 import { createContext, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PaneScope } from '../panes/Pane.jsx';
+import { useHinge } from '../panes/paneContexts.js';
 import { SheetFrame } from './SheetFrame.jsx';
 
 export const SheetHostContext = createContext(null);
+export const HasOpenSheetContext = createContext(false);
+
+/** A sheet opens over the pane that asked for it, unless the keyboard would cover that pane. */
+const choosePaneName = ({ isFromDetailPane }, hinge) =>
+  isFromDetailPane && hinge?.orientation === 'vertical' ? 'second' : 'first';
 
 /**
  * Draws every Sheet above `children`. Sheets are not native modals, because iOS cannot present a
  * picker or a second modal while one is closing, and a modal would cover the toasts.
  */
 export function SheetHost({ children }) {
+  const hinge = useHinge();
   const [sheets, setSheets] = useState([]);
 
   const actions = useMemo(() => {
@@ -31,17 +39,18 @@ export function SheetHost({ children }) {
   return (
     <SheetHostContext value={actions}>
       <View aria-hidden={topSheet !== undefined} collapsable={false} style={styles.content}>
-        {children}
+        <HasOpenSheetContext value={topSheet !== undefined}>{children}</HasOpenSheetContext>
       </View>
       {sheets.map((sheet) => (
-        <sheet.Frame
-          key={sheet.key}
-          sheetKey={sheet.key}
-          isOpen={sheet.id !== null}
-          isTop={sheet === topSheet}
-          onHidden={actions.removeSheet}
-          {...sheet.frameProps}
-        />
+        <PaneScope key={sheet.key} name={choosePaneName(sheet.frameProps, hinge)}>
+          <sheet.Frame
+            sheetKey={sheet.key}
+            isOpen={sheet.id !== null}
+            isTop={sheet === topSheet}
+            onHidden={actions.removeSheet}
+            {...sheet.frameProps}
+          />
+        </PaneScope>
       ))}
     </SheetHostContext>
   );

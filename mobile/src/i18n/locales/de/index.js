@@ -7,6 +7,7 @@ export { default as discover } from './discover.json';
 export { default as errors } from './errors.json';
 export { default as games } from './games.json';
 export { default as music } from './music.json';
+export { default as panes } from './panes.json';
 export { default as plays } from './plays.json';
 export { default as pro } from './pro.json';
 export { default as profile } from './profile.json';
