@@ -4,12 +4,19 @@ import { getConversationStore } from '../ask/conversation.js';
 import { eraseCredentialRef } from '../community.js';
 import { sweepOrphanedPhotos } from '../plays/photoFiles.js';
 import { getPlayFilterStore } from '../plays/plays.js';
+import { getRoomStore } from '../rooms/roomStore.js';
 import { deletePrivatePages } from '../rulebooks/pages.js';
 import { getSetupStore } from '../table/setup.js';
 import { getSyncStore } from './runs.js';
 
 /** The stores that hold parts of an account's records. */
-const STORE_GETTERS = [getConversationStore, getPlayFilterStore, getSetupStore, getSyncStore];
+const STORE_GETTERS = [
+  getConversationStore,
+  getPlayFilterStore,
+  getRoomStore,
+  getSetupStore,
+  getSyncStore,
+];
 
 /**
  * Returns the account to which this phone's records belong. It outlasts that account's session.
