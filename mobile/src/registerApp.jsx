@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { RuntimeLoader } from './components/shell/RuntimeLoader.jsx';
 import { defineBackgroundTask } from './services/backgroundTask.js';
 import { createRuntime } from './state/createRuntime.js';
+import { createRuntimeLoader } from './state/runtimeLoader.js';
 import { runFullSync } from './state/sync/runs.js';
 
 const routeContext = require.context('../app', true, /\.jsx$/);
@@ -14,19 +15,7 @@ const routeContext = require.context('../app', true, /\.jsx$/);
  * @param {typeof createRuntime} [buildRuntime] Builds the runtime from those services.
  */
 export function registerApp(createServices, buildRuntime = createRuntime) {
-  let runtimePromise;
-
-  /** Creates the runtime once. A call after a failure tries again. */
-  function loadRuntime() {
-    runtimePromise ??= Promise.resolve()
-      .then(createServices)
-      .then(buildRuntime)
-      .catch((error) => {
-        runtimePromise = undefined;
-        throw error;
-      });
-    return runtimePromise;
-  }
+  const loadRuntime = createRuntimeLoader(async () => buildRuntime(await createServices()));
 
   defineBackgroundTask(() => loadRuntime().then(runFullSync));
   SplashScreen.preventAutoHideAsync();

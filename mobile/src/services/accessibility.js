@@ -1,8 +1,12 @@
 import { AccessibilityInfo } from 'react-native';
 
 export const accessibility = {
-  announceText: (text) => AccessibilityInfo.announceForAccessibility(text),
+  /** Queued, so that it does not cut off what VoiceOver is saying. */
+  announceText: (text) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
 
-  /** Moves the screen reader's focus to a mounted host component. */
-  focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  /** Moves the screen reader's focus to a host component, unless it is null or has unmounted. */
+  focusView(view) {
+    if (view?.isConnected) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+  },
 };

@@ -4,7 +4,8 @@ export const camera = {
   /** The viewfinder. Its ref goes to `capturePhoto` once `onCameraReady` has fired. */
   Preview: CameraView,
 
-  isDenied: async () => (await Camera.getCameraPermissionsAsync()).status === 'denied',
+  /** Android also reports an expired "Only this time" grant as `denied`, but asks again for it. */
+  isDenied: async () => !(await Camera.getCameraPermissionsAsync()).canAskAgain,
 
   /** Resolves to whether the camera may be used. */
   requestPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,

@@ -59,7 +59,8 @@ export function createDeviceServices({ apiUrl }) {
     links,
     localization,
     network,
-    openSqlite: () => openDatabaseAsync('quibble.db'),
+    // Android would close a shared connection when it collects the handle of a failed launch.
+    openSqlite: () => openDatabaseAsync('quibble.db', { useNewConnection: true }),
     photos,
     random: Math.random,
     secureStore,

@@ -76,6 +76,8 @@ export const files = {
       httpMethod: method,
       headers,
       signal,
+      // An iOS background session waits days for an unreachable server, unless it is aborted.
+      sessionType: signal ? 'background' : 'foreground',
       uploadType: multipart ? UploadType.MULTIPART : UploadType.BINARY_CONTENT,
       ...multipart,
       onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),

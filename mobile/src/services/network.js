@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { appState } from './appState.js';
 
 export const network = {
   /**
@@ -7,8 +8,17 @@ export const network = {
    */
   subscribe(listener) {
     const reportState = ({ isConnected }) => listener(isConnected !== false);
-    getNetworkStateAsync().then(reportState);
+    const refreshState = () => getNetworkStateAsync().then(reportState);
     const subscription = addNetworkStateListener(reportState);
-    return () => subscription.remove();
+    // Android reports no network while it blocks a background app's data, and no event afterwards.
+    const unsubscribeAppState = appState.subscribe((isForeground) => {
+      if (isForeground) refreshState();
+    });
+    refreshState();
+
+    return () => {
+      subscription.remove();
+      unsubscribeAppState();
+    };
   },
 };
