@@ -1,11 +1,9 @@
 const path = require('node:path');
+const PERMISSION_PROMPTS = require('./config/permissionPrompts.json');
+const withoutBackgroundFetch = require('./config/withoutBackgroundFetch.js');
 
 const APPLICATION_ID = 'app.quibble.mobile';
 const SCHEME = 'quibble';
-const CAMERA_PERMISSION = 'Quibble uses the camera to add photos to your plays.';
-const PHOTOS_PERMISSION = 'Quibble adds the photos that you choose to your plays.';
-const MICROPHONE_PERMISSION = 'Quibble uses the microphone when you ask a rules question by voice.';
-const RECOGNITION_PERMISSION = 'Quibble turns your spoken rules question into text.';
 const DARK_BACKGROUND = '#16131F';
 const LIGHT_BACKGROUND = '#F6F5FA';
 const ALTERNATE_ICON_BACKGROUNDS = {
@@ -14,6 +12,16 @@ const ALTERNATE_ICON_BACKGROUNDS = {
   Parchment: '#F3E7CC',
   Gold: '#F2B63C',
 };
+
+/** The template and libraries declare these for features that the app does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
 
 /** The dev entry has another `projectRoot` and shares this config. */
 module.exports = ({ projectRoot }) => {
@@ -29,13 +37,20 @@ module.exports = ({ projectRoot }) => {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: resolveAsset('icon.png'),
+    locales: Object.fromEntries(
+      Object.entries(PERMISSION_PROMPTS).map(([language, ios]) => [language, { ios }]),
+    ),
     ios: {
       bundleIdentifier: APPLICATION_ID,
       usesAppleSignIn: true,
       config: { usesNonExemptEncryption: false },
+      infoPlist: { ...PERMISSION_PROMPTS.en },
     },
     android: {
       package: APPLICATION_ID,
+      // Auto Backup would restore only preferences, among them another phone's permission denials.
+      allowBackup: false,
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       // An alternate icon's activity alias inherits these filters, but not that of `scheme`.
       intentFilters: [
         { action: 'VIEW', category: ['BROWSABLE', 'DEFAULT'], data: [{ scheme: SCHEME }] },
@@ -64,25 +79,17 @@ module.exports = ({ projectRoot }) => {
         })),
       ],
       'expo-background-task',
-      ['expo-localization', { supportedLocales: ['en', 'de', 'fr', 'es'] }],
+      withoutBackgroundFetch,
+      // A right-to-left layout would mirror the first-player markers away from their fingers.
       [
-        'expo-camera',
-        {
-          cameraPermission: CAMERA_PERMISSION,
-          recordAudioAndroid: false,
-          barcodeScannerEnabled: false,
-        },
+        'expo-localization',
+        { supportedLocales: Object.keys(PERMISSION_PROMPTS), supportsRTL: false },
       ],
+      ['expo-camera', { recordAudioAndroid: false, barcodeScannerEnabled: false }],
       // `microphonePermission: false` on either plugin would remove voice mode's permission too.
-      ['expo-image-picker', { photosPermission: PHOTOS_PERMISSION }],
+      'expo-image-picker',
       ['expo-audio', { enableBackgroundPlayback: true, recordAudioAndroid: false }],
-      [
-        'expo-speech-recognition',
-        {
-          microphonePermission: MICROPHONE_PERMISSION,
-          speechRecognitionPermission: RECOGNITION_PERMISSION,
-        },
-      ],
+      'expo-speech-recognition',
       '@react-native-community/datetimepicker',
       ['expo-secure-store', { faceIDPermission: false }],
       [
