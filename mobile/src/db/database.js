@@ -1,10 +1,13 @@
 import { Mutex } from 'async-mutex';
+import debounce from 'lodash.debounce';
 import { MIGRATIONS } from './migrations/index.js';
 
 /**
  * @typedef {Pick<import('expo-sqlite').SQLiteDatabase,
  *   'execAsync' | 'runAsync' | 'getAllAsync' | 'getFirstAsync' | 'isInTransactionAsync'>} Connection
  */
+
+const JOB_NOTIFICATION_INTERVAL_MS = 2000;
 
 async function runTransaction(connection, task) {
   await connection.execAsync('BEGIN IMMEDIATE');
@@ -43,19 +46,50 @@ export async function openDatabase(connection, migrations = MIGRATIONS) {
 
   const mutex = new Mutex();
   const listeners = new Set();
+  const notifyListeners = () => listeners.forEach((listener) => listener());
 
-  return {
+  const createAccessors = (onCommit) => ({
     /** Runs `task(connection)` and returns its result. */
     read: (task) => mutex.runExclusive(() => task(connection)),
 
     /** Runs `task(connection)` in a transaction, then notifies subscribers unless `isSilent`. */
     async write(task, { isSilent = false } = {}) {
       const result = await mutex.runExclusive(() => runTransaction(connection, task));
-      if (!isSilent) listeners.forEach((listener) => listener());
+      if (!isSilent) onCommit();
       return result;
     },
+  });
 
-    /** Calls `listener` after each committed write and returns the unsubscribe function. */
+  return {
+    ...createAccessors(notifyListeners),
+
+    /**
+     * Runs `job({ read, write })` for background work with many writes. Each notification refetches
+     * every mounted query, so these writes notify once in an interval and when the job ends.
+     */
+    async runJob(job) {
+      let hasUnreportedWrite = false;
+      function reportWrites() {
+        if (hasUnreportedWrite) notifyListeners();
+        hasUnreportedWrite = false;
+      }
+      const scheduleReport = debounce(reportWrites, JOB_NOTIFICATION_INTERVAL_MS, {
+        maxWait: JOB_NOTIFICATION_INTERVAL_MS,
+      });
+      function handleCommit() {
+        hasUnreportedWrite = true;
+        scheduleReport();
+      }
+
+      try {
+        return await job(createAccessors(handleCommit));
+      } finally {
+        scheduleReport.cancel();
+        reportWrites();
+      }
+    },
+
+    /** Calls `listener` after committed writes and returns the unsubscribe function. */
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -73,3 +73,46 @@ test('a database from a newer release is refused', async () => {
 
   await expect(openDatabase(connection, [])).rejects.toThrow('Schema version 1');
 });
+
+describe('a background job', () => {
+  let database, listener;
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    database = await openDatabase(openTestConnection(), [CREATE_NOTES]);
+    listener = jest.fn();
+    database.subscribe(listener);
+  });
+
+  const writeNote = ({ write }) => write((connection) => insertNote(connection, 'committed'));
+
+  test('notifies every two seconds, however often it writes', async () => {
+    const notificationCount = await database.runJob(async (accessors) => {
+      for (let elapsedMs = 0; elapsedMs < 5000; elapsedMs += 100) {
+        await writeNote(accessors);
+        jest.advanceTimersByTime(100);
+      }
+      return listener.mock.calls.length;
+    });
+
+    expect(notificationCount).toBe(2);
+  });
+
+  test('reports its committed writes at once when it fails', async () => {
+    const job = database.runJob(async (accessors) => {
+      await writeNote(accessors);
+      await accessors.write(insertAndFail);
+    });
+
+    await expect(job).rejects.toThrow('Task failed');
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  test('does not delay the notification of a write from outside it', async () => {
+    const notificationCount = await database.runJob(async () => {
+      await writeNote(database);
+      return listener.mock.calls.length;
+    });
+
+    expect(notificationCount).toBe(1);
+  });
+});

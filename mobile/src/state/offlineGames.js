@@ -65,23 +65,26 @@ async function downloadArt({ api, database, services: { files } }, game) {
   await database.write((connection) => markGameArtSaved(connection, game), { isSilent: true });
 }
 
+async function fetchMissingParts(runtime) {
+  const { database, i18n, services } = runtime;
+  const context = { language: getBaseLanguage(i18n.language), now: services.clock.now() };
+  await processBatches(
+    await database.read((connection) => listGamesNeedingDetails(connection, context)),
+    (games) => fetchDetails(runtime, games, context),
+  );
+  await processBatches(await database.read(listGamesNeedingArt), (games) =>
+    Promise.allSettled(games.map((game) => downloadArt(runtime, game))),
+  );
+}
+
 /**
  * Fetches the details and box art that stored games lack, so that their pages and the collection's
  * filters work offline. A game whose request fails is tried again by the next call.
  */
-export function completeStoredGames(runtime) {
-  const { database, i18n, services } = runtime;
-  return getMutex(runtime).runExclusive(async () => {
-    const context = { language: getBaseLanguage(i18n.language), now: services.clock.now() };
-    await processBatches(
-      await database.read((connection) => listGamesNeedingDetails(connection, context)),
-      (games) => fetchDetails(runtime, games, context),
-    );
-    await processBatches(await database.read(listGamesNeedingArt), (games) =>
-      Promise.allSettled(games.map((game) => downloadArt(runtime, game))),
-    );
-  });
-}
+export const completeStoredGames = (runtime) =>
+  getMutex(runtime).runExclusive(() =>
+    runtime.database.runJob((database) => fetchMissingParts({ ...runtime, database })),
+  );
 
 const getRetryDelay = ({ state: { dataUpdateCount, errorUpdateCount } }) => {
   const attemptCount = dataUpdateCount + errorUpdateCount;

@@ -108,3 +108,16 @@ test('stops at the first batch when the server is unreachable', async () => {
 
   expect(server.listRequests('GET /games/20')).toEqual([]);
 });
+
+test('refreshes the screens once for several batches of games', async () => {
+  jest.useFakeTimers();
+  const games = Array.from({ length: 24 }, (_, index) => buildGame({ id: String(index + 1) }));
+  games.forEach((game) => (server.routes[`GET /games/${game.id}`] = game));
+  await storeGames(games);
+  const listener = jest.fn();
+  database.subscribe(listener);
+
+  await completeStoredGames(runtime);
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});

@@ -54,23 +54,29 @@ async function syncSessionRecords(runtime) {
   }
   if (!ownerId) await adoptLocalRecords(runtime);
   if (!isDeviceOnline()) throw createOfflineError();
-  await syncRecords(runtime, account.id);
+  await runtime.database.runJob((database) => syncRecords({ ...runtime, database }, account.id));
 }
 
 /** Syncs the records of the signed-in account, which first adopts any that have no owner. */
 export const runRecordSync = (runtime) =>
   reportRun(runtime, () => getRecordMutex(runtime).runExclusive(() => syncSessionRecords(runtime)));
 
+const transferAccountPhotos = (runtime, accountId) =>
+  runtime.database.runJob((database) => {
+    const jobRuntime = { ...runtime, database };
+    return transferPhotos(jobRuntime, () =>
+      getRecordMutex(runtime).runExclusive(() => syncRecords(jobRuntime, accountId)),
+    );
+  });
+
 /** Transfers the photos that are due, and deletes the files that are no longer needed. */
 export async function runPhotoSync(runtime) {
   const account = getAccount(runtime);
   if (!account) return;
 
-  const syncAccountRecords = () =>
-    getRecordMutex(runtime).runExclusive(() => syncRecords(runtime, account.id));
   await reportRun(runtime, () =>
     getPhotoMutex(runtime).runExclusive(async () => {
-      await transferPhotos(runtime, syncAccountRecords);
+      await transferAccountPhotos(runtime, account.id);
       await sweepOrphanedPhotos(runtime);
     }),
   );
