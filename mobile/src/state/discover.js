@@ -7,7 +7,7 @@ import { definePersistentStore, useStoreState } from './stores.js';
 
 export const getRankingStore = definePersistentStore('ranking', { ranking: undefined });
 
-const getRecentSearchStore = definePersistentStore('recentSearches', { searches: [] });
+export const getRecentSearchStore = definePersistentStore('recentSearches', { searches: [] });
 
 /** Queries the daily ranking. Its data is the last stored ranking until the server replies. */
 export function useRanking() {

@@ -7,7 +7,7 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useId, useSyncExternalStore } from 'react';
 import { isTransientError } from '../api/ApiError.js';
 import { useRuntime } from './runtime.js';
 
@@ -41,6 +41,18 @@ export function createQueryClient({ services, database, showError }) {
   return queryClient;
 }
 
+/**
+ * Discards what is cached for the previous user. Mounted local queries are left alone: they follow
+ * SQLite by themselves, and a reset would unmount an open form.
+ */
+export function resetUserQueries({ queryClient }) {
+  queryClient.removeQueries({
+    queryKey: [LOCAL_SCOPE],
+    predicate: (query) => query.getObserversCount() === 0,
+  });
+  queryClient.resetQueries({ predicate: ({ queryKey }) => queryKey[0] !== LOCAL_SCOPE });
+}
+
 /** Queries SQLite with `readData(connection)`. `key` lists every value that the read uses. */
 export function useLocalQuery(key, readData, options) {
   const { database } = useRuntime();
@@ -50,6 +62,10 @@ export function useLocalQuery(key, readData, options) {
     ...options,
   });
 }
+
+/** Reads SQLite once for each mount, for a form, which keeps the values that it opened with. */
+export const useSnapshotQuery = (readData) =>
+  useLocalQuery(['snapshot', useId()], readData, { gcTime: 0, staleTime: 'static' });
 
 const flattenPages = ({ pages }) => pages.flatMap((page) => page.items);
 

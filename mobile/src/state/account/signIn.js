@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { isTransientError } from '../../api/ApiError.js';
 import { describeError } from '../../i18n/describeError.js';
+import { resetUserQueries } from '../queries.js';
 import { useRuntime } from '../runtime.js';
 import { getSessionStore, revokeToken, saveSession } from '../session.js';
 import { clearLocalData, countUnsentChanges, getLocalDataOwner } from '../sync/localData.js';
@@ -79,7 +80,7 @@ async function findOtherOwner(runtime, user) {
 async function startSession(runtime, session) {
   if (await findOtherOwner(runtime, session.user)) await clearLocalData(runtime);
   await saveSession(runtime, session);
-  runtime.queryClient.resetQueries();
+  resetUserQueries(runtime);
   runtime.services.toast.show({ message: runtime.i18n.t('account.signIn.done') });
 }
 

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { resetUserQueries } from '../queries.js';
 import { useRuntime } from '../runtime.js';
 import { clearSession, getSessionStore, revokeToken } from '../session.js';
 import { clearLocalData, countUnsentChanges } from '../sync/localData.js';
@@ -8,7 +9,7 @@ import { syncNow } from '../sync/scheduler.js';
 async function clearAccount(runtime) {
   await clearSession(runtime);
   await clearLocalData(runtime);
-  runtime.queryClient.resetQueries();
+  resetUserQueries(runtime);
 }
 
 /** `mutate()` attempts a backup. Its `data` is the number of changes that remain unsent. */

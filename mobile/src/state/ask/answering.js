@@ -9,6 +9,7 @@ import { prefetchPage } from '../rulebooks/pages.js';
 import { updateSessionUser } from '../session.js';
 import {
   getConversationStore,
+  hasConversationQuestion,
   putConversationQuestion,
   removeConversationQuestion,
 } from './conversation.js';
@@ -45,14 +46,18 @@ async function requestAnswer(runtime, askedQuestion, { isSpoken = false } = {}) 
   let question = resetAnswer(askedQuestion);
   putConversationQuestion(runtime, question);
 
+  // The user may delete the question, or sign out, while its answer streams.
+  const isDiscarded = () => !hasConversationQuestion(runtime, question.id);
+
   function handleEvent(name, data) {
     const isFirstToken = name === 'token' && question.answerSegments.length === 0;
     question = applyAnswerEvent(question, name, data);
+    if (data.user) updateSessionUser(runtime, data.user).catch(runtime.showError);
+    if (isDiscarded()) return;
     putConversationQuestion(runtime, question);
     // The question is charged from here on, so it must be retryable if the app is killed.
     if (isFirstToken) storeQuestion(runtime, { ...question, status: 'failed' });
     if (name === 'sources') data.items.forEach((source) => prefetchPage(runtime, source));
-    if (data.user) updateSessionUser(runtime, data.user).catch(runtime.showError);
   }
 
   try {
@@ -61,6 +66,7 @@ async function requestAnswer(runtime, askedQuestion, { isSpoken = false } = {}) 
     if (isRefusal(error)) throw error;
   }
   if (question.status === 'streaming') handleEvent('done', { status: 'failed' });
+  if (isDiscarded()) return question;
   // A screen reader would talk over voice mode.
   if (!isSpoken) announceOutcome(runtime, question);
   await storeQuestion(runtime, question);

@@ -5,6 +5,7 @@ import { createTestRuntime } from '../../../tests/support/testRuntime.js';
 import { saveGameSummaries } from '../../db/games.js';
 import { listQuestions } from '../../db/questions.js';
 import { getAnswerText } from '../../lib/questions.js';
+import { clearLocalData } from '../sync/localData.js';
 import { askQuestion, retryQuestion } from './answering.js';
 import { getConversationStore } from './conversation.js';
 
@@ -96,4 +97,26 @@ test('announces a finished answer once', async () => {
   await askQuestion(runtime, REQUEST);
 
   expect(services.accessibility.announceText.mock.calls).toEqual([['There is no limit.']]);
+});
+
+test('does not store an answer that finishes after signing out', async () => {
+  const app = await createAskingApp(async function* signOutAfterOneToken() {
+    yield ANSWER_EVENTS[0];
+    await clearLocalData(app.runtime);
+    yield* ANSWER_EVENTS.slice(1);
+  });
+
+  await askQuestion(app.runtime, REQUEST);
+
+  expect(await app.readHistory()).toEqual([]);
+});
+
+test('refreshes the local queries twice, however many tokens arrive', async () => {
+  const app = await createAskingApp([...Array(50).fill(ANSWER_EVENTS[0]), ...ANSWER_EVENTS]);
+  const listener = jest.fn();
+  app.database.subscribe(listener);
+
+  await askQuestion(app.runtime, REQUEST);
+
+  expect(listener).toHaveBeenCalledTimes(2);
 });

@@ -5,6 +5,11 @@ import { defineStore, useStoreState } from '../stores.js';
 /** The text being typed, and the questions asked since launch in the order of asking. */
 export const getConversationStore = defineStore({ draft: '', questions: [] });
 
+export const hasConversationQuestion = (runtime, questionId) =>
+  getConversationStore(runtime)
+    .getState()
+    .questions.some(({ id }) => id === questionId);
+
 /** Replaces the question with the same id, or appends it. */
 export function putConversationQuestion(runtime, question) {
   getConversationStore(runtime).setState(({ questions }) => ({

@@ -1,4 +1,3 @@
-import { useId } from 'react';
 import { findGame } from '../../db/games.js';
 import { findPlay, listLatestPlays } from '../../db/plays/list.js';
 import { listPlayers } from '../../db/plays/players.js';
@@ -12,7 +11,7 @@ import {
 } from '../../lib/plays/newPlay.js';
 import { buildFormValues } from '../../lib/plays/playForm.js';
 import { PLAY_DEFAULTS, playSchema } from '../../lib/plays/playRecord.js';
-import { useLocalQuery } from '../queries.js';
+import { useSnapshotQuery } from '../queries.js';
 import { useRuntime, useServices } from '../runtime.js';
 
 async function readGameDefaults(connection, game) {
@@ -61,10 +60,6 @@ export async function chooseNewPlayId(connection, requestedId, { createUuid }) {
   const isValid = playSchema.shape.id.safeParse(requestedId).success;
   return isValid && !(await findPlay(connection, requestedId)) ? requestedId : createUuid();
 }
-
-/** A form keeps its first values, so they are read once for each mount and never cached. */
-export const useSnapshotQuery = (readData) =>
-  useLocalQuery(['playFormValues', useId()], readData, { gcTime: 0, staleTime: 'static' });
 
 /** Queries `{ playId, values }` for a new play. */
 export function useNewPlayValues(parameters) {

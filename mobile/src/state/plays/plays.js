@@ -11,11 +11,15 @@ import { deletePlays, readPlays, savePlays } from '../../db/plays/records.js';
 import { EMPTY_FILTERS } from '../../lib/plays/playList.js';
 import { PLAY_DEFAULTS, playSchema } from '../../lib/plays/playRecord.js';
 import { preserveConcurrentEdit } from '../../sync/conflicts.js';
-import { useLocalMutation, useLocalPagedQuery, useLocalQuery } from '../queries.js';
+import {
+  useLocalMutation,
+  useLocalPagedQuery,
+  useLocalQuery,
+  useSnapshotQuery,
+} from '../queries.js';
 import { useRuntime, useServices } from '../runtime.js';
 import { defineStore, useStoreState } from '../stores.js';
 import { refreshRecords } from '../sync/scheduler.js';
-import { useSnapshotQuery } from './formValues.js';
 import { sweepOrphanedPhotos } from './photoFiles.js';
 
 export const getPlayFilterStore = defineStore({ ...EMPTY_FILTERS, sort: 'newest' });

@@ -2,20 +2,23 @@ import { deleteOwnedRecords, readSyncAccount } from '../../db/sync/account.js';
 import { readBackupSummary } from '../../db/sync/status.js';
 import { getConversationStore } from '../ask/conversation.js';
 import { eraseCredentialRef } from '../community.js';
+import { getRecentSearchStore } from '../discover.js';
 import { sweepOrphanedPhotos } from '../plays/photoFiles.js';
 import { getPlayFilterStore } from '../plays/plays.js';
 import { getRoomStore } from '../rooms/roomStore.js';
 import { deletePrivatePages } from '../rulebooks/pages.js';
+import { getEntrantStore } from '../table/drawEntrants.js';
 import { getSetupStore } from '../table/setup.js';
 import { getSyncStore } from './runs.js';
 
-/** The stores that hold parts of an account's records. */
+/** The stores that hold an account's questions, searches or players' names. */
 const STORE_GETTERS = [
   getConversationStore,
+  getEntrantStore,
   getPlayFilterStore,
+  getRecentSearchStore,
   getRoomStore,
   getSetupStore,
-  getSyncStore,
 ];
 
 /**
@@ -39,6 +42,7 @@ export async function clearLocalData(runtime) {
   for (const store of STORE_GETTERS.map((getStore) => getStore(runtime))) {
     store.setState(store.getInitialState());
   }
+  getSyncStore(runtime).setState({ error: null });
   await eraseCredentialRef(runtime);
   await sweepOrphanedPhotos(runtime);
   await deletePrivatePages(runtime);

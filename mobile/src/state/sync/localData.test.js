@@ -1,14 +1,19 @@
 import { buildUser, buildUuid } from '../../../tests/support/builders.js';
+import { buildRoom, HOST } from '../../../tests/support/roomBuilders.js';
 import {
   ACCOUNT,
   buildPlayRecord,
   createSyncApp,
   PLAY_ID,
 } from '../../../tests/support/syncBuilders.js';
+import { readPreferences } from '../../db/preferences.js';
 import { getPhotoPath } from '../../lib/plays/playRecord.js';
+import { getRecentSearchStore } from '../discover.js';
+import { enterRoom } from '../rooms/roomStore.js';
 import { getRulebookPreferencesStore } from '../rulebooks/preferences.js';
 import { clearSession, saveSession } from '../session.js';
 import { clearLocalData, countUnsentChanges, getLocalDataOwner } from './localData.js';
+import { getSyncStore } from './runs.js';
 
 const signIn = ({ runtime }, user) => saveSession(runtime, { token: 'account-token', user });
 
@@ -93,4 +98,22 @@ test('clearing the phone deletes nothing from the backup', async () => {
 
   await app.runSync();
   expect(await app.readPlay()).toMatchObject({ id: PLAY_ID });
+});
+
+test('clearing the phone during a sync leaves no run counted as active', async () => {
+  const app = await createSyncApp();
+
+  await Promise.allSettled([app.runSync(), clearLocalData(app.runtime)]);
+
+  expect(getSyncStore(app.runtime).getState().activeRunCount).toBe(0);
+});
+
+test("clearing the phone erases a room's names and the recent searches", async () => {
+  const { runtime, database } = await createSyncApp();
+  enterRoom(runtime, { room: buildRoom(), userId: HOST.id });
+  getRecentSearchStore(runtime).setState({ searches: ['Hearts'] });
+
+  await clearLocalData(runtime);
+
+  expect(JSON.stringify([...(await database.read(readPreferences))])).not.toMatch(/Cleo|Hearts/);
 });

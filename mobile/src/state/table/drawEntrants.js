@@ -2,7 +2,7 @@ import { useRuntime } from '../runtime.js';
 import { defineStore, useStoreState } from '../stores.js';
 import { useNamedSetup } from './setup.js';
 
-const getEntrantStore = defineStore({ entrants: null });
+export const getEntrantStore = defineStore({ entrants: null });
 
 /** Returns `setEntrants(players)`, which replaces the players of the draw by names. */
 export function useSetDrawEntrants() {
