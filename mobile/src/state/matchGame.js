@@ -1,8 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { readMergedWishlistItem, replaceGame } from '../db/replaceGame.js';
+import { getConversationStore } from './ask/conversation.js';
+import { getSelectionStore } from './ask/selectedGame.js';
+import { getPlayFilterStore } from './plays/plays.js';
+import { getRoomStore } from './rooms/roomStore.js';
 import { getRulebookPreferencesStore } from './rulebooks/preferences.js';
 import { refreshRulebooks } from './rulebooks/rulebookList.js';
 import { useRuntime } from './runtime.js';
+import { getLocalCounter } from './table/counter.js';
+import { getSetupStore } from './table/setup.js';
 
 async function moveRulebooks({ api }, sourceId, targetId) {
   const { items } = await api.listRulebooks({ path: { gameId: sourceId } });
@@ -11,14 +17,25 @@ async function moveRulebooks({ api }, sourceId, targetId) {
   }
 }
 
-function moveRulebookPreferences(runtime, sourceId, targetId) {
+/** Moves the references that stores hold, which no foreign key covers. */
+function moveStoreReferences(runtime, sourceId, targetId) {
+  const moveReference = (item) =>
+    item?.gameId === sourceId ? { ...item, gameId: targetId } : item;
+
+  for (const getStore of [getPlayFilterStore, getSelectionStore, getSetupStore]) {
+    getStore(runtime).setState(moveReference);
+  }
+  for (const store of [getLocalCounter(runtime).store, getRoomStore(runtime)]) {
+    store.setState(({ session }) => ({ session: moveReference(session) }));
+  }
+  getConversationStore(runtime).setState(({ questions }) => ({
+    questions: questions.map(moveReference),
+  }));
   getRulebookPreferencesStore(runtime).setState(({ excludedIdsByGame, savedRulebooks }) => {
     const { [sourceId]: sourceIds = [], [targetId]: targetIds = [], ...others } = excludedIdsByGame;
     return {
       excludedIdsByGame: { ...others, [targetId]: [...targetIds, ...sourceIds] },
-      savedRulebooks: savedRulebooks.map((rulebook) =>
-        rulebook.gameId === sourceId ? { ...rulebook, gameId: targetId } : rulebook,
-      ),
+      savedRulebooks: savedRulebooks.map(moveReference),
     };
   });
 }
@@ -35,7 +52,7 @@ export async function matchGame(runtime, { sourceId, targetGame }) {
   await database.write((connection) =>
     replaceGame(connection, { sourceId, targetGame, now: services.clock.now() }),
   );
-  moveRulebookPreferences(runtime, sourceId, targetGame.id);
+  moveStoreReferences(runtime, sourceId, targetGame.id);
   refreshRulebooks(runtime, targetGame.id);
 }
 

@@ -11,6 +11,7 @@ import {
   storeWishedGame,
 } from '../../tests/support/libraryBuilders.js';
 import { BACKGAMMON, CHESS, storePlays } from '../../tests/support/playBuilders.js';
+import { buildTable } from '../../tests/support/tableBuilders.js';
 import { createTestRuntime } from '../../tests/support/testRuntime.js';
 import { listCollectionItems } from '../db/collection.js';
 import { findGame, saveGameSummaries } from '../db/games.js';
@@ -18,7 +19,9 @@ import { readPlayCounts } from '../db/playCounts.js';
 import { saveQuestions } from '../db/questions.js';
 import { listWishlistItems } from '../db/wishlist.js';
 import { matchGame } from './matchGame.js';
+import { getPlayFilterStore } from './plays/plays.js';
 import { getRulebookPreferencesStore } from './rulebooks/preferences.js';
+import { getLocalCounter } from './table/counter.js';
 
 const OWN_RULEBOOK = buildRulebook({ gameId: CUSTOM_GAME.id, origin: 'player' });
 const UPDATE_ROUTE = `PATCH /rulebooks/${RULEBOOK_ID}`;
@@ -127,4 +130,21 @@ test('keeps the source game when a rulebook cannot be moved', async () => {
   await expect(matchCustomGame()).rejects.toMatchObject({ code: 'unreachable' });
 
   expect(await findCustomGame()).toMatchObject({ name: CUSTOM_GAME.name });
+});
+
+test('moves a running life counter to the catalogue game', async () => {
+  const counter = getLocalCounter(runtime);
+  counter.startGame({ ...buildTable(), gameId: CUSTOM_GAME.id });
+
+  await matchCustomGame();
+
+  expect(counter.store.getState().session.gameId).toBe(BACKGAMMON.id);
+});
+
+test("moves the Log's game filter to the catalogue game", async () => {
+  getPlayFilterStore(runtime).setState({ gameId: CUSTOM_GAME.id });
+
+  await matchCustomGame();
+
+  expect(getPlayFilterStore(runtime).getState().gameId).toBe(BACKGAMMON.id);
 });

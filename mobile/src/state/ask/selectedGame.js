@@ -3,7 +3,7 @@ import { useLocalQuery } from '../queries.js';
 import { useRuntime } from '../runtime.js';
 import { definePersistentStore, useStoreState } from '../stores.js';
 
-const getSelectionStore = definePersistentStore('askSelection', { gameId: null });
+export const getSelectionStore = definePersistentStore('askSelection', { gameId: null });
 
 /** Queries the game that the Ask tab is about: the chosen one, or else the most recent one. */
 export function useSelectedGame() {

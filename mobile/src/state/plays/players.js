@@ -6,7 +6,8 @@ import {
   setOwnPlayer,
 } from '../../db/plays/players.js';
 import { useLocalMutation, useLocalQuery } from '../queries.js';
-import { useServices } from '../runtime.js';
+import { useRuntime, useServices } from '../runtime.js';
+import { getPlayFilterStore } from './plays.js';
 
 export const usePlayers = (options) => useLocalQuery(['players'], listPlayers, options);
 
@@ -24,10 +25,18 @@ export function useSetOwnPlayer() {
   );
 }
 
+/** Returns a mutation of `{ sourceId, targetId }`. The Log's player filter follows the plays. */
 export function useMergePlayers() {
   const { clock } = useServices();
-  return useLocalMutation((connection, playerIds) =>
-    mergePlayers(connection, playerIds, clock.now()),
+  const filterStore = getPlayFilterStore(useRuntime());
+  return useLocalMutation(
+    (connection, playerIds) => mergePlayers(connection, playerIds, clock.now()),
+    {
+      onSuccess(_result, { sourceId, targetId }) {
+        if (filterStore.getState().playerId === sourceId)
+          filterStore.setState({ playerId: targetId });
+      },
+    },
   );
 }
 
