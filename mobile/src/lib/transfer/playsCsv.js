@@ -1,13 +1,7 @@
 import Papa from 'papaparse';
 import { isCustomGameId } from '../games.js';
 import { parseScore } from '../plays/score.js';
-
-const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
-const NUMBER_OR_DATE_PATTERN = /^[\s($€£.]*\d[\d\s.,:/%$€£)e+-]*$|^(true|false)$/i;
-
-/** A leading apostrophe stops a spreadsheet from running text or reading it as a number or date. */
-const protectText = (text) =>
-  FORMULA_PATTERN.test(text) || NUMBER_OR_DATE_PATTERN.test(text) ? `'${text}` : text;
+import { protectText } from './spreadsheetText.js';
 
 const joinNames = (items) => protectText(items.map((item) => item.name).join(', '));
 
