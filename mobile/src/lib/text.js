@@ -1,10 +1,13 @@
+/** The letters that Unicode does not decompose into a base letter and an accent. */
+const LETTER_FOLDINGS = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
+
 /** Folds letter case, accents and white space, so that "Café" matches "cafe". */
 export function normalizeSearchText(text) {
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/ß/g, 'ss')
+    .replace(/[ßæœøłđı]/g, (letter) => LETTER_FOLDINGS[letter])
     .replace(/[‘’]/g, "'")
     .replace(/\s+/g, ' ')
     .trim();
