@@ -5,10 +5,13 @@ export function createMemoryFileStore() {
   const contentsByUri = new Map();
   const getUri = (path) => `${URI_PREFIX}${path}`;
 
-  async function readBytes(uri) {
+  function getBuffer(uri) {
     if (!contentsByUri.has(uri)) throw new Error(`File ${uri} does not exist`);
-    return new Uint8Array(Buffer.from(contentsByUri.get(uri)));
+    const content = contentsByUri.get(uri);
+    return Buffer.isBuffer(content) ? content : Buffer.from(content);
   }
+
+  const readBytes = async (uri) => new Uint8Array(getBuffer(uri));
 
   async function writeFile(path, content) {
     contentsByUri.set(getUri(path), content);
@@ -22,8 +25,9 @@ export function createMemoryFileStore() {
     hasFile: (path) => contentsByUri.has(getUri(path)),
     copyFile: async (uri, path) => writeFile(path, await readBytes(uri)),
     deleteFile: async (path) => contentsByUri.delete(getUri(path)),
-    getSize: async (uri) => (await readBytes(uri)).length,
-    readRange: async (uri, offset, length) => (await readBytes(uri)).slice(offset, offset + length),
+    getSize: async (uri) => getBuffer(uri).length,
+    readRange: async (uri, offset, length) =>
+      new Uint8Array(getBuffer(uri).subarray(offset, offset + length)),
     appendFile: async (path, bytes) =>
       writeFile(path, Buffer.concat([await readBytes(getUri(path)), bytes])),
     listFiles: async (directory) =>

@@ -45,7 +45,6 @@ const getStatsWeight = (play) => (play.isIgnoredInStats ? 0 : play.quantity);
 function buildPlayRow(play, searchNamesById) {
   const scores = listScoreValues(play.players);
   return {
-    ...play,
     searchPlace: normalizeSearchText(play.place),
     searchPlayers: play.players
       .map(({ playerId }) => searchNamesById.get(playerId))
@@ -54,13 +53,21 @@ function buildPlayRow(play, searchNamesById) {
     scoreCount: scores.length,
     scoreSum: scores.reduce((sum, score) => sum + score, 0),
     bestScore: findBestScore(scores, play.isLowestScoreBest),
+    ...play,
   };
 }
 
 function buildPlayerRows(play) {
   const { id: playId, gameId, playedAt } = play;
-  const playColumns = { playId, gameId, playedAt, statsWeight: getStatsWeight(play) };
-  return play.players.map((player, seat) => ({ ...player, ...playColumns, seat }));
+  const statsWeight = getStatsWeight(play);
+  return play.players.map((player, seat) => ({
+    playId,
+    seat,
+    gameId,
+    playedAt,
+    statsWeight,
+    ...player,
+  }));
 }
 
 const buildExpansionRows = (play) =>

@@ -1,5 +1,5 @@
 import { buildCustomGame, buildMinimalGame } from '../games.js';
-import { PLAY_DEFAULTS, playerSchema, playSchema, resolvePlayerColor } from '../plays/playRecord.js';
+import { playerSchema, playSchema, resolvePlayerColor } from '../plays/playRecord.js';
 import { joinDetails } from '../text.js';
 import { WISHLIST_LEVELS } from '../wishlist.js';
 import { gameRecordSchema, SkippedRecordError, wishlistRecordSchema } from './records.js';
@@ -94,20 +94,23 @@ export function convertPlay(play, { games, players, locations, importedAt }) {
   const resolveGame = ({ gameRefId }) => resolveReference(games, gameRefId, 'unknownGame');
   const sourceGame = resolveGame(play);
   const mode = getMode(play, sourceGame);
+  const { playedAt, createdAt } = convertPlayDate(play.playDate, importedAt);
   return playSchema.parse({
-    ...PLAY_DEFAULTS,
-    ...convertPlayDate(play.playDate, importedAt),
     id: play.uuid,
     gameId: sourceGame.game.id,
+    playedAt,
     durationMin: play.durationMin,
     place: locations.get(play.locationRefId)?.name ?? '',
     note: [play.board, play.comments].filter(Boolean).join('\n'),
     mode,
     isLowestScoreBest: !sourceGame.highestWins && !sourceGame.noPoints && mode !== 'cooperative',
+    quantity: 1,
     isIgnoredInStats: play.ignored,
     remoteId: play.bggId && String(play.bggId),
+    createdAt,
     updatedAt: importedAt,
     players: convertScores(play, players),
     expansionIds: play.expansionPlays.map((expansion) => resolveGame(expansion).game.id),
+    photoIds: [],
   });
 }

@@ -5,11 +5,19 @@ const withDefault = (schema, defaultValue) =>
   schema.nullish().transform((value) => value ?? defaultValue);
 
 // Versions of BG Stats write a flag as a boolean or as 0 and 1, and an absent number as 0.
-const flag = withDefault(z.union([z.boolean(), z.number()]).transform(Boolean), false);
-const optionalNumber = withDefault(z.number(), 0).transform((value) => (value > 0 ? value : null));
-const text = withDefault(z.union([z.string(), z.number()]), '').transform((value) =>
-  String(value).replaceAll('\0', '').trim(),
-);
+const flag = z.union([z.boolean(), z.number()]).nullish().transform(Boolean);
+const optionalNumber = z
+  .number()
+  .nullish()
+  .transform((value) => (value > 0 ? value : null));
+const text = z
+  .union([z.string(), z.number()])
+  .nullish()
+  .transform((value) =>
+    String(value ?? '')
+      .replaceAll('\0', '')
+      .trim(),
+  );
 const uuid = z.guid().toLowerCase();
 const createListSchema = (shape) => withDefault(z.array(z.object(shape)), []);
 

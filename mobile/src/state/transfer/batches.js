@@ -9,10 +9,10 @@ const MAX_LABEL_LENGTH = 200;
 export const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /** Calls `task(batch, completedRatio)` for each slice of `items`, and yields between slices. */
-export async function forEachBatch(items, task) {
-  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+export async function forEachBatch(items, task, batchSize = BATCH_SIZE) {
+  for (let start = 0; start < items.length; start += batchSize) {
     if (start > 0) await yieldToEventLoop();
-    const batch = items.slice(start, start + BATCH_SIZE);
+    const batch = items.slice(start, start + batchSize);
     await task(batch, (start + batch.length) / items.length);
   }
 }

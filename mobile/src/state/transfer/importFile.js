@@ -18,6 +18,8 @@ import { isZipArchive, listZipEntries, readChunks, readZipEntry } from './zipRea
 
 /** JPEGs hardly compress, so an archive whose photos expand more than this is a ZIP bomb. */
 const MAX_EXPANSION_RATIO = 2;
+/** SQLite works off the JavaScript thread, and its cost for each play falls with the batch size. */
+const SAVED_PLAY_BATCH_SIZE = 500;
 
 async function listBackupEntries(source) {
   checkLimit('archiveBytes', source.size);
@@ -88,10 +90,11 @@ async function savePlan(connection, plan, { now, onProgress }) {
   await saveCollectionItems(connection, plan.collection);
   await saveWishlistItems(connection, plan.wishlist);
   await forEachBatch(plan.questions, (questions) => saveQuestions(connection, questions));
-  await forEachBatch(plan.plays, async (plays, completedRatio) => {
+  async function savePlayBatch(plays, completedRatio) {
     await savePlays(connection, plays);
     onProgress(completedRatio);
-  });
+  }
+  await forEachBatch(plan.plays, savePlayBatch, SAVED_PLAY_BATCH_SIZE);
 }
 
 /** Stores the result of previewImport: all of it, or after an error none of it. */
