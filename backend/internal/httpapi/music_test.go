@@ -35,9 +35,9 @@ func requestSoundtrack(client *apitest.Client, mood api.Mood) api.Soundtrack {
 	return apitest.DecodeJSON[api.Soundtrack](client.Post(soundtrackPath, request), http.StatusOK)
 }
 
-func waitForTrackURL(t *testing.T, client *apitest.Client, mood api.Mood) string {
-	t.Helper()
-	testsupport.WaitUntil(t, "the track is ready", func() bool {
+func waitForTrackURL(tb testing.TB, client *apitest.Client, mood api.Mood) string {
+	tb.Helper()
+	testsupport.WaitUntil(tb, "the track is ready", func() bool {
 		return requestSoundtrack(client, mood).Status == api.SoundtrackStatusReady
 	})
 	return *requestSoundtrack(client, mood).TrackURL
