@@ -3,7 +3,6 @@
 package faulttest
 
 import (
-	"net"
 	"os"
 	"os/exec"
 	"path/filepath"
@@ -19,7 +18,10 @@ import (
 // waitUntil is testsupport.WaitUntil with a timeout that covers an expired lease and the next run of a periodic job.
 func waitUntil(t *testing.T, description string, condition func() bool) {
 	t.Helper()
-	require.Eventually(t, condition, 3*time.Minute, 50*time.Millisecond, "timed out waiting until %s", description)
+	deadline := time.Now().Add(3 * time.Minute)
+	for ticks := time.Tick(50 * time.Millisecond); !condition(); {
+		require.True(t, (<-ticks).Before(deadline), "timed out waiting until %s", description)
+	}
 }
 
 func runCommand(t *testing.T, name string, arguments ...string) string {
@@ -27,14 +29,6 @@ func runCommand(t *testing.T, name string, arguments ...string) string {
 	output, err := exec.CommandContext(t.Context(), name, arguments...).CombinedOutput()
 	require.NoError(t, err, "%s: %s", name, output)
 	return strings.TrimSpace(string(output))
-}
-
-func findFreePort(t *testing.T) string {
-	t.Helper()
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
-	require.NoError(t, err)
-	defer listener.Close()
-	return strconv.Itoa(listener.Addr().(*net.TCPAddr).Port)
 }
 
 // process is a program that a test can start, kill and start again.

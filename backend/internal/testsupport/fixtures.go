@@ -2,6 +2,8 @@ package testsupport
 
 import (
 	"log/slog"
+	"net"
+	"strconv"
 	"testing"
 	"time"
 
@@ -52,6 +54,15 @@ func CreateUser(tb testing.TB, db *gorm.DB) account.User {
 	user := account.NewAnonymousUser(NewClock().Now())
 	require.NoError(tb, db.Create(&user).Error)
 	return user
+}
+
+// FindFreePort returns a loopback port for a process that the test starts.
+func FindFreePort(tb testing.TB) string {
+	tb.Helper()
+	listener, err := new(net.ListenConfig).Listen(tb.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(tb, err)
+	defer listener.Close()
+	return strconv.Itoa(listener.Addr().(*net.TCPAddr).Port)
 }
 
 // WaitUntil polls condition, on the test's goroutine, and fails the test if it stays false for a minute.

@@ -13,11 +13,16 @@ import (
 	"quibble/backend/internal/redisdb"
 )
 
+// GetRedisURL returns the address of the Redis that tests use.
+func GetRedisURL() string {
+	return cmp.Or(os.Getenv("TEST_REDIS_URL"), "redis://127.0.0.1:6379")
+}
+
 // NewRedis returns a client with a key prefix of its own. Its keys are deleted when the test ends.
 func NewRedis(tb testing.TB) *redisdb.Client {
 	tb.Helper()
 	settings := config.Redis{
-		URL:       cmp.Or(os.Getenv("TEST_REDIS_URL"), "redis://127.0.0.1:6379"),
+		URL:       GetRedisURL(),
 		KeyPrefix: "test-" + rand.Text(),
 	}
 	client, err := redisdb.Open(tb.Context(), settings)
