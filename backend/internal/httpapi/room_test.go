@@ -15,7 +15,6 @@ import (
 	"quibble/backend/api"
 	"quibble/backend/internal/apitest"
 	"quibble/backend/internal/app"
-	"quibble/backend/internal/ratelimit"
 )
 
 var fourPlayerRoom = api.CreateRoomRequest{
@@ -41,13 +40,12 @@ func patchLife(client *apitest.Client, room api.LifeSession, seat, life int) api
 	return client.SendJSON(http.MethodPatch, path, map[string]int{"life": life})
 }
 
-// startServerPair returns two servers that share their stores and admit thousands of users from one address.
+// startServerPair returns two servers that share their stores.
 func startServerPair(tb testing.TB) [2]*apitest.Server {
 	tb.Helper()
-	raiseLimits := func(deps *app.Dependencies) { deps.Limiter = ratelimit.NewLimiter(deps.Redis, 10_000) }
-	first := apitest.StartServer(tb, raiseLimits)
+	first := apitest.StartServer(tb)
 	shareStores := func(deps *app.Dependencies) { deps.Stores = first.Stores }
-	return [2]*apitest.Server{first, apitest.StartServer(tb, shareStores, raiseLimits)}
+	return [2]*apitest.Server{first, apitest.StartServer(tb, shareStores)}
 }
 
 func TestRoomOperations(t *testing.T) {
