@@ -38,7 +38,7 @@ test('importing a BG Stats export', async ({ page, captureScreen }) => {
   await getButton(page, 'Import').click();
   await getText(page, 'Import complete').waitFor();
   await captureScreen('transfer-done');
-  await getButton(page, 'See why').click();
+  await getButton(page, /See why/).click();
   await getText(page, /isn’t a real day/).click({ trial: true });
   await captureScreen('transfer-skipped');
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { AccountCard } from '../../src/components/account/AccountCard.jsx';
-import { BackupCard } from '../../src/components/backup/BackupCard.jsx';
+import { BackupRow } from '../../src/components/backup/BackupRow.jsx';
 import { CommunityRow } from '../../src/components/community/CommunityRow.jsx';
 import { PlayTotalsCard } from '../../src/components/plays/PlayTotalsCard.jsx';
 import { AppIconCard } from '../../src/components/pro/AppIconCard.jsx';
@@ -31,8 +31,8 @@ export default function ProfileScreen() {
         <PlayTotalsCard />
         <CollectionCard />
         <WishlistCard />
-        <BackupCard />
         <RowCard>
+          <BackupRow />
           <CommunityRow />
           <ListRow
             icon="time-outline"

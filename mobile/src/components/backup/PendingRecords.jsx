@@ -44,6 +44,6 @@ export function PendingRecords({ records, totalCount }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginTop: spacing.sm },
+  section: { gap: spacing.md, marginTop: spacing.sm },
   row: { padding: spacing.md },
 });

@@ -4,8 +4,8 @@ import { useFormatters } from '../../i18n/useFormatters.js';
 import { useLifeSession } from '../../state/table/counter.js';
 import { PlayerSwatch } from '../table/PlayerSwatch.jsx';
 import { EmptyState } from '../ui/EmptyState.jsx';
-import { List } from '../ui/List.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
+import { ListSheet } from '../ui/ListSheet.jsx';
 import { Text } from '../ui/Text.jsx';
 
 function ChangeRow({ session, change }) {
@@ -31,25 +31,26 @@ function ChangeRow({ session, change }) {
   );
 }
 
-/** The changes of a Counter, newest first. */
-export function LifeHistory({ counter, onClose }) {
+/** A sheet with the changes of a Counter, newest first. */
+export function LifeHistory({ counter, ...sheetProps }) {
   const { t } = useTranslation();
-  const session = useLifeSession(counter);
-  if (!session?.changes.length) {
-    return (
-      <EmptyState
-        icon="heart-outline"
-        title={t('table.history.emptyTitle')}
-        message={t('table.history.emptyMessage')}
-        action={{ label: t('table.history.backToGame'), onPress: onClose }}
-      />
-    );
-  }
+  // A tap on a panel does not render the closed sheet.
+  const session = useLifeSession(counter, (current) => (sheetProps.isOpen ? current : null));
+
   return (
-    <List
-      data={[...session.changes].reverse()}
-      keyExtractor={({ seat, changedAt }) => `${seat}-${changedAt}`}
+    <ListSheet
+      title={t('table.history.title')}
+      data={[...(session?.changes ?? [])].reverse()}
       renderItem={({ item }) => <ChangeRow session={session} change={item} />}
+      emptyState={
+        <EmptyState
+          icon="heart-outline"
+          title={t('table.history.emptyTitle')}
+          message={t('table.history.emptyMessage')}
+          action={{ label: t('table.history.backToGame'), onPress: sheetProps.onClose }}
+        />
+      }
+      {...sheetProps}
     />
   );
 }

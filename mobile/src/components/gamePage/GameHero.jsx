@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { joinDetails } from '../../lib/text.js';
 import { radii, shadows, spacing, useTheme } from '../../theme/index.js';
@@ -16,6 +16,7 @@ const MAX_LARGE_NAME_LENGTH = 36;
 export function GameHero({ game }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const coverSize = Math.min(HERO_COVER_SIZE, useWindowDimensions().width / 2);
   const { kind, year, playerCount, playingTime, minAge } = useGameFacts(game);
   const details = joinDetails([kind, year, playerCount, playingTime, minAge]);
   return (
@@ -23,7 +24,7 @@ export function GameHero({ game }) {
       colors={[colors.tint, colors.background]}
       style={[styles.hero, { paddingTop: insets.top + spacing.xxl }]}
     >
-      <GameCover game={game} size={HERO_COVER_SIZE} radius={radii.card} style={styles.cover} />
+      <GameCover game={game} size={coverSize} radius={radii.card} style={styles.cover} />
       <View>
         <Text
           role="heading"

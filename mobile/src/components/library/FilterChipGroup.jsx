@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme/index.js';
+import { sizes, spacing } from '../../theme/index.js';
 import { Chip } from '../ui/Chip.jsx';
 import { Text } from '../ui/Text.jsx';
 
@@ -21,6 +21,7 @@ export function FilterChipGroup({ label, options, value, onChange }) {
           aria-label={option.accessibleLabel}
           isSelected={option.value === value}
           onPress={() => onChange(option.value === value ? null : option.value)}
+          style={styles.chip}
         />
       ))}
     </View>
@@ -28,6 +29,8 @@ export function FilterChipGroup({ label, options, value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  group: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // With its hit slop, a round chip is a full touch target. Five of them fit on a 320 pt screen.
+  chip: { minWidth: sizes.touchTarget - spacing.sm, paddingHorizontal: spacing.md },
   label: { minWidth: spacing.xxxl },
 });

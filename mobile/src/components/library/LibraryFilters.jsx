@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import {
   COMPLEXITY_BANDS,
@@ -6,6 +7,7 @@ import {
   PLAYER_COUNT_OPTIONS,
 } from '../../lib/gameFilters.js';
 import { usePlayHaptic } from '../../state/settings.js';
+import { createThemedStyles, spacing } from '../../theme/index.js';
 import { Chip } from '../ui/Chip.jsx';
 import { ChipRow } from '../ui/ChipRow.jsx';
 import { OptionSheet } from '../ui/OptionSheet.jsx';
@@ -15,6 +17,7 @@ import { FilterChipGroup } from './FilterChipGroup.jsx';
 /** The player count and the length are chips rather than menus, so each takes one tap. */
 export function LibraryFilters({ filters, onChange }) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatDuration } = useFormatters();
   const playHaptic = usePlayHaptic();
   const complexitySheet = useSheet();
@@ -60,6 +63,7 @@ export function LibraryFilters({ filters, onChange }) {
           value={filters.maxDurationMin}
           onChange={(maxDurationMin) => changeFilters({ maxDurationMin })}
         />
+        <View style={styles.divider} />
         <Chip
           role="checkbox"
           label={t('collection.unplayed')}
@@ -83,3 +87,7 @@ export function LibraryFilters({ filters, onChange }) {
     </>
   );
 }
+
+const useStyles = createThemedStyles((colors) => ({
+  divider: { width: 1, marginVertical: spacing.sm, backgroundColor: colors.border },
+}));

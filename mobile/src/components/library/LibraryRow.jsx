@@ -73,7 +73,7 @@ export function LibraryRow({ recordType, game, status, note, trailing, onRemove 
 }
 
 const styles = StyleSheet.create({
-  row: { paddingBottom: spacing.sm },
+  row: { paddingBottom: spacing.md },
   card: { flexDirection: 'row', alignItems: 'center', padding: 0 },
   button: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   details: { flex: 1, justifyContent: 'center', gap: 1 },

@@ -8,7 +8,7 @@ import {
   useWishlistItem,
 } from '../../state/library/wishlist.js';
 import { Button } from '../ui/Button.jsx';
-import { ConfirmSheet } from '../ui/ConfirmSheet.jsx';
+import { DiscardSheet } from '../ui/DiscardSheet.jsx';
 import { Sheet } from '../ui/Sheet.jsx';
 import { useSheet } from '../ui/useSheet.js';
 import { WishlistFields } from './WishlistFields.jsx';
@@ -57,15 +57,7 @@ export function WishlistSheet({ game, onClose }) {
           />
         )}
       </Sheet>
-      <ConfirmSheet
-        {...discardSheet.props}
-        isDestructive
-        title={t('collection.wishlist.discard.title')}
-        message={t('collection.wishlist.discard.message')}
-        confirmLabel={t('collection.wishlist.discard.confirm')}
-        cancelLabel={t('collection.wishlist.discard.cancel')}
-        onConfirm={onClose}
-      />
+      <DiscardSheet {...discardSheet.props} onConfirm={onClose} />
     </>
   );
 }

@@ -31,7 +31,7 @@ export function GameField({ control, onSelect }) {
         {game ? (
           <GameRow
             game={game}
-            aria-label={t('plays.form.changeGame', { name: game.name })}
+            accessibilityHint={t('table.setup.changeGame')}
             onPress={picker.open}
           />
         ) : (

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { setLowestScoreBest, setMode } from '../../lib/plays/lineup.js';
 import { createPlayFormSchema } from '../../lib/plays/playForm.js';
@@ -38,6 +39,7 @@ export function PlayForm({ playId, initialValues, origin, onSaved }) {
   const playHaptic = usePlayHaptic();
   const readGameDefaults = useReadGameDefaults();
   const savePlay = useSavePlay(playId);
+  const isMotionReduced = useReducedMotion();
   const scrollRef = useRef(null);
   const storedValues = origin === 'stored' ? initialValues : undefined;
   const form = useForm({
@@ -75,8 +77,11 @@ export function PlayForm({ playId, initialValues, origin, onSaved }) {
 
   function revealErrors(errors) {
     playHaptic('warning');
-    if (errors.game || errors.lineup) scrollRef.current.scrollTo({ y: 0 });
-    else if (errors.duration) form.setFocus('duration');
+    if (errors.game || errors.lineup) {
+      scrollRef.current.scrollTo({ y: 0, animated: !isMotionReduced });
+    } else if (errors.duration) {
+      form.setFocus('duration');
+    }
   }
 
   const submitForm = () => handleSubmit((fields) => savePlay.mutate(fields), revealErrors)();

@@ -74,5 +74,5 @@ export function PlayerList({ players }) {
 
 const styles = StyleSheet.create({
   inset: { marginHorizontal: spacing.screen, marginBottom: spacing.md },
-  card: { marginBottom: spacing.sm, paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
+  card: { marginBottom: spacing.md, paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
 });

@@ -80,6 +80,7 @@ export function DurationFilter({ range, onChange }) {
               label={describeRange(preset)}
               isSelected={describeRange(preset) === selectedLabel}
               onPress={() => selectRange(preset)}
+              style={styles.preset}
             />
           ))}
         </View>
@@ -98,5 +99,6 @@ export function DurationFilter({ range, onChange }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  preset: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
   bound: { flexGrow: 1, flexBasis: 130 },
 });

@@ -15,17 +15,13 @@ import { Text } from '../ui/Text.jsx';
 import { PlayOutcome } from './PlayOutcome.jsx';
 import { usePlayText } from './usePlayText.js';
 
-function PlayIndicators({ play }) {
+function PhotoCount({ count }) {
   return (
-    <View style={styles.indicators}>
-      {play.photoIds.length > 0 && (
-        <View style={styles.photoCount}>
-          <Icon name="images-outline" size={16} color="textSecondary" />
-          <Text variant="caption" color="textSecondary">
-            {play.photoIds.length}
-          </Text>
-        </View>
-      )}
+    <View style={styles.photoCount}>
+      <Icon name="images-outline" size={16} color="textSecondary" />
+      <Text variant="caption" color="textSecondary">
+        {count}
+      </Text>
     </View>
   );
 }
@@ -72,7 +68,7 @@ export function PlayRow({ play, context, style }) {
         )}
         <SyncLabel label={syncLabel} />
       </View>
-      <PlayIndicators play={play} />
+      {photoIds.length > 0 && <PhotoCount count={photoIds.length} />}
     </Card>
   );
 }
@@ -81,6 +77,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   rowWithoutCover: { paddingHorizontal: spacing.lg },
   content: { flex: 1 },
-  indicators: { alignItems: 'flex-end', gap: spacing.xs },
   photoCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { roomCodeSchema } from '../../lib/table/room.js';
 import { useCheckRoomCode } from '../../state/rooms/roomActions.js';
 import { fonts } from '../../theme/index.js';
+import { Intro } from '../ui/Intro.jsx';
 import { ScrollBody } from '../ui/ScrollBody.jsx';
 import { SingleFieldForm } from '../ui/SingleFieldForm.jsx';
-import { RoomIntro } from './RoomIntro.jsx';
 
 /** Calls `onFound(roomCode)` once the typed code has led to a room with a seat. */
 export function RoomCodeForm({ onFound }) {
@@ -19,7 +19,7 @@ export function RoomCodeForm({ onFound }) {
 
   return (
     <ScrollBody>
-      <RoomIntro title={t('rooms.join.prompt')} message={t('rooms.join.hint')} />
+      <Intro title={t('rooms.join.prompt')} message={t('rooms.join.hint')} />
       <SingleFieldForm
         label={t('rooms.code')}
         schema={roomCodeSchema}

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { isRoomOpen } from '../../lib/table/room.js';
 import { useRoomState } from '../../state/rooms/roomStore.js';
 import { PlayerTiles } from '../table/PlayerTiles.jsx';
+import { Intro } from '../ui/Intro.jsx';
 import { Notice } from '../ui/Notice.jsx';
 import { ScrollBody } from '../ui/ScrollBody.jsx';
-import { RoomIntro } from './RoomIntro.jsx';
 
 /** Asks which of `players` the user is. `roomCode` is absent for a room that is not open yet. */
 export function SeatChooser({ players, roomCode, message, isPending, onSelect }) {
@@ -12,7 +12,7 @@ export function SeatChooser({ players, roomCode, message, isPending, onSelect })
   const currentCode = useRoomState((state) => isRoomOpen(state) && state.room.roomCode);
   return (
     <ScrollBody>
-      <RoomIntro icon="people-outline" title={t('rooms.chooseSeat')} message={message} />
+      <Intro icon="people-outline" title={t('rooms.chooseSeat')} message={message} />
       {currentCode && currentCode !== roomCode && !isPending && (
         <Notice
           icon="swap-horizontal"

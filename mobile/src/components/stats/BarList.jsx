@@ -51,12 +51,14 @@ function BarRow({ name, leading, value, detail, ratio, color, onPress }) {
 export function BarList({ items, getRowProps }) {
   const { t } = useTranslation();
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
+  // The last row takes no more space than the button that would reveal it.
+  const hasMoreRows = items.length > rowCount + 1;
   return (
     <View>
-      {items.slice(0, rowCount).map((item) => (
+      {(hasMoreRows ? items.slice(0, rowCount) : items).map((item) => (
         <BarRow key={item.id} name={item.name} {...getRowProps(item)} />
       ))}
-      {items.length > rowCount && (
+      {hasMoreRows && (
         <Button
           variant="plain"
           isCompact

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
 import { fonts, useTheme } from '../../theme/index.js';
 
@@ -10,9 +10,7 @@ const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_WIDTH = 28;
 const FONT_SIZE = 11;
 const CHARACTER_WIDTH = 7;
-
-const measureLongestText = (texts) =>
-  Math.max(...texts.map((text) => String(text).length)) * CHARACTER_WIDTH;
+const MAX_LABEL_SCALE = 1.5;
 
 /**
  * Labels that would collide are thinned out; the highest value always shows.
@@ -23,6 +21,10 @@ const measureLongestText = (texts) =>
 export function ColumnChart({ columns, threshold }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
+  // SVG text ignores the system text size.
+  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+  const measureLongestText = (texts) =>
+    Math.max(...texts.map((text) => String(text).length)) * CHARACTER_WIDTH * labelScale;
   const values = columns.map((column) => column.value);
   const maxValue = Math.max(1, ...values);
   const slotWidth = width / columns.length;
@@ -40,7 +42,7 @@ export function ColumnChart({ columns, threshold }) {
       <SvgText
         {...{ x, y, fill }}
         fontFamily={fonts.medium}
-        fontSize={FONT_SIZE}
+        fontSize={FONT_SIZE * labelScale}
         textAnchor="middle"
       >
         {text}

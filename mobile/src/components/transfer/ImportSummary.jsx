@@ -1,18 +1,16 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { joinDetails } from '../../lib/text.js';
 import { countRecords } from '../../lib/transfer/importPlan.js';
 import { useCommitImport } from '../../state/transfer/transferMutations.js';
-import { spacing } from '../../theme/index.js';
 import { useOpenLog } from '../plays/useOpenLog.js';
 import { Button } from '../ui/Button.jsx';
-import { Illustration } from '../ui/Illustration.jsx';
+import { Intro } from '../ui/Intro.jsx';
 import { Notice } from '../ui/Notice.jsx';
 import { ScrollBody } from '../ui/ScrollBody.jsx';
 import { StatCard } from '../ui/StatCard.jsx';
-import { Text } from '../ui/Text.jsx';
+import { useAnnouncement } from '../ui/useAnnouncement.js';
 import { ImportErrorNotice } from './ImportErrorNotice.jsx';
 import { SkippedRecords } from './SkippedRecords.jsx';
 import { TransferProgress } from './TransferProgress.jsx';
@@ -40,6 +38,8 @@ export function ImportSummary({ preview, onClose }) {
   const newCount = countRecords(plan);
   const duplicateCount = countRecords(dataset) - newCount;
   const previewTitle = newCount > 0 ? t('transfer.import.ready') : t('transfer.import.nothingNew');
+  const title = commitImport.isSuccess ? t('transfer.import.finished') : previewTitle;
+  useAnnouncement(title);
 
   function renderActions() {
     if (commitImport.isPending) {
@@ -61,18 +61,14 @@ export function ImportSummary({ preview, onClose }) {
   return (
     <ScrollBody footer={renderActions()}>
       <ImportErrorNotice error={commitImport.error} />
-      <View style={styles.heading}>
-        <Illustration icon={commitImport.isSuccess ? 'checkmark-circle' : 'document-text'} />
-        <Text role="heading" aria-live="polite" variant="sectionTitle" align="center">
-          {commitImport.isSuccess ? t('transfer.import.finished') : previewTitle}
-        </Text>
-        <Text variant="detail" color="textSecondary" align="center">
-          {joinDetails([
-            isBackup ? t('transfer.source.backup') : t('transfer.source.bgStats'),
-            fileName,
-          ])}
-        </Text>
-      </View>
+      <Intro
+        icon={commitImport.isSuccess ? 'checkmark-circle' : 'document-text'}
+        title={title}
+        message={joinDetails([
+          isBackup ? t('transfer.source.backup') : t('transfer.source.bgStats'),
+          fileName,
+        ])}
+      />
       <PlanCounts plan={plan} />
       {duplicateCount > 0 && (
         <Notice
@@ -86,7 +82,3 @@ export function ImportSummary({ preview, onClose }) {
     </ScrollBody>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm },
-});

@@ -3,12 +3,11 @@ import { StyleSheet } from 'react-native';
 import { exportBackup, exportPlaysCsv } from '../../state/transfer/exportFiles.js';
 import { useExport } from '../../state/transfer/transferMutations.js';
 import { spacing } from '../../theme/index.js';
+import { RowCard } from '../profile/RowCard.jsx';
 import { Button } from '../ui/Button.jsx';
-import { Card } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
 import { ScrollBody } from '../ui/ScrollBody.jsx';
-import { Text } from '../ui/Text.jsx';
 import { ImportErrorNotice } from './ImportErrorNotice.jsx';
 import { TransferProgress } from './TransferProgress.jsx';
 
@@ -21,11 +20,8 @@ export function TransferOptions({ importPreview }) {
 
   return (
     <ScrollBody>
-      <Text role="heading" variant="label" color="textSecondary">
-        {t('transfer.import.title')}
-      </Text>
       <ImportErrorNotice error={importPreview.error} />
-      <Card style={styles.importCard}>
+      <RowCard title={t('transfer.import.title')}>
         <ListRow
           icon="stats-chart-outline"
           title={t('transfer.source.bgStats')}
@@ -47,15 +43,12 @@ export function TransferOptions({ importPreview }) {
             label={t('transfer.import.chooseFile')}
             disabled={isBusy}
             onPress={() => importPreview.mutate()}
-            style={styles.spaced}
+            style={styles.chooseFile}
           />
         )}
-      </Card>
+      </RowCard>
 
-      <Text role="heading" variant="label" color="textSecondary" style={styles.spaced}>
-        {t('transfer.export.title')}
-      </Text>
-      <Card style={styles.exportCard}>
+      <RowCard title={t('transfer.export.title')}>
         <ListRow
           icon="archive-outline"
           title={t('transfer.export.backup')}
@@ -78,13 +71,11 @@ export function TransferOptions({ importPreview }) {
             progress={exportMutation.progress}
           />
         )}
-      </Card>
+      </RowCard>
     </ScrollBody>
   );
 }
 
 const styles = StyleSheet.create({
-  importCard: { gap: spacing.xs, paddingTop: spacing.sm },
-  exportCard: { gap: spacing.xs, paddingVertical: spacing.sm },
-  spaced: { marginTop: spacing.sm },
+  chooseFile: { marginTop: spacing.sm, marginBottom: spacing.md },
 });

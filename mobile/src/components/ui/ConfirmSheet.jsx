@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme/index.js';
 import { Button } from './Button.jsx';
 import { Sheet } from './Sheet.jsx';
 import { Text } from './Text.jsx';
@@ -25,8 +27,13 @@ export function ConfirmSheet({
         variant={isDestructive ? 'danger' : 'primary'}
         isLoading={isLoading}
         onPress={() => onConfirm()}
+        style={styles.confirm}
       />
       <Button label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={() => onClose()} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  confirm: { marginTop: spacing.sm, marginBottom: -spacing.xs },
+});

@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/index.js';
 import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
+import { useAnnouncement } from './useAnnouncement.js';
 
-/** Shows `message` under a field, or nothing when it is empty. */
+/** Shows and announces `message` under a field, or nothing when it is empty. */
 export function FieldError({ message }) {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <View accessible role="alert" style={styles.error}>

@@ -11,11 +11,11 @@ const MEEPLE_PATH =
   'M20 0c5 0 8 4 7 10 6 2 13 5 13 9 0 3-5 4-9 3 3 6 7 11 7 15 0 3-8 3-12 2l-6-9-6 9c-4 1-12 1-12-2 0-4 4-9 7-15-4 1-9 0-9-3 0-4 7-7 13-9-1-6 2-10 7-10z';
 
 /** A hand of cards between a meeple and a die. The top card shows `icon`. */
-export function Illustration({ icon }) {
+export function Illustration({ icon, style }) {
   const { colors } = useTheme();
   const card = { x: 54, y: 22, width: 68, height: 92, rx: 12 };
   return (
-    <View aria-hidden style={styles.frame}>
+    <View aria-hidden style={[styles.frame, style]}>
       <Svg width={WIDTH} height={HEIGHT} style={StyleSheet.absoluteFill}>
         <Circle cx={88} cy={70} r={68} fill={colors.primarySubtle} />
         <Rect {...card} fill={CARD_BACK_COLOR} transform="rotate(-15 88 124)" />

@@ -10,7 +10,7 @@ export function PressableScale({ style, disabled, ...pressableProps }) {
       disabled={disabled}
       style={({ pressed }) => [
         style,
-        disabled && styles.disabled,
+        disabled && !pressableProps['aria-busy'] && styles.disabled,
         pressed && styles.dimmed,
         pressed && !isMotionReduced && styles.scaled,
       ]}

@@ -20,5 +20,5 @@ export function Skeleton({ width = '100%', height = 14, radius = 7, style }) {
   }, [opacity]);
 
   const shape = { width, height, borderRadius: radius, backgroundColor: colors.border };
-  return <Animated.View style={[shape, pulseStyle, style]} />;
+  return <Animated.View testID="skeleton" style={[shape, pulseStyle, style]} />;
 }

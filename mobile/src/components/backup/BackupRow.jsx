@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useBackupSummary } from '../../state/sync/status.js';
-import { RowCard } from '../profile/RowCard.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
 import { useBackupStatus } from './useBackupStatus.js';
@@ -18,12 +17,7 @@ function StatusRow({ summary }) {
 }
 
 /** The backup's state on Profile. It is absent until an account owns this phone's records. */
-export function BackupCard() {
+export function BackupRow() {
   const { data: summary } = useBackupSummary();
-  if (!summary?.ownerId) return null;
-  return (
-    <RowCard>
-      <StatusRow summary={summary} />
-    </RowCard>
-  );
+  return summary?.ownerId ? <StatusRow summary={summary} /> : null;
 }
