@@ -14,7 +14,7 @@ export function AccountCard() {
   return (
     <RowCard>
       <ListRow
-        leading={<AccountAvatar email={email} size={44} />}
+        leading={<AccountAvatar name={email} size={44} />}
         title={isSignedIn ? t('account.title') : t('account.signIn.title')}
         subtitle={isSignedIn ? (email ?? t('account.appleAccount')) : t('account.signIn.hint')}
         onPress={() => router.navigate(isSignedIn ? '/account' : '/sign-in')}

@@ -8,7 +8,7 @@ export function AccountSummary({ email }) {
   const { t } = useTranslation();
   return (
     <View style={styles.summary}>
-      <AccountAvatar email={email} size={88} />
+      <AccountAvatar name={email} size={88} />
       <Text variant="sectionTitle" align="center" style={styles.email}>
         {email ?? t('account.appleAccount')}
       </Text>

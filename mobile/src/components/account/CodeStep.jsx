@@ -6,11 +6,11 @@ import { useSendCode, useVerifyCode } from '../../state/account/signIn.js';
 import { useServices } from '../../state/runtime.js';
 import { Button } from '../ui/Button.jsx';
 import { FieldError } from '../ui/FieldError.jsx';
+import { Intro } from '../ui/Intro.jsx';
 import { ScrollBody } from '../ui/ScrollBody.jsx';
 import { Text } from '../ui/Text.jsx';
 import { CodeInput } from './CodeInput.jsx';
 import { ResendButton } from './ResendButton.jsx';
-import { StepIntro } from './StepIntro.jsx';
 
 /** The second step of signing in by email. The last digit submits the code. */
 export function CodeStep({ email, onSession, onChangeEmail }) {
@@ -52,11 +52,11 @@ export function CodeStep({ email, onSession, onChangeEmail }) {
         />
       }
     >
-      <StepIntro title={t('account.code.title')} message={t('account.code.sentTo')}>
+      <Intro title={t('account.code.title')} message={t('account.code.sentTo')}>
         <Text variant="bodyStrong" align="center">
           {email}
         </Text>
-      </StepIntro>
+      </Intro>
       <CodeInput
         label={t('account.code.label')}
         code={code}

@@ -1,17 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { emailFormSchema } from '../../lib/signIn.js';
 import { useSendCode, useSignInMethods } from '../../state/account/signIn.js';
 import { useIsOnline } from '../../state/queries.js';
 import { Button } from '../ui/Button.jsx';
-import { Illustration } from '../ui/Illustration.jsx';
+import { Intro } from '../ui/Intro.jsx';
 import { Notice } from '../ui/Notice.jsx';
 import { ScrollBody } from '../ui/ScrollBody.jsx';
 import { TextField } from '../ui/TextField.jsx';
 import { AppleSignInButton } from './AppleSignInButton.jsx';
-import { StepIntro } from './StepIntro.jsx';
 
 const REASON_ICONS = { general: 'cloud-done-outline', pro: 'sparkles', signedOut: 'key-outline' };
 
@@ -41,10 +39,8 @@ export function EmailStep({ reason, defaultEmail, onCodeSent, onSession }) {
         )
       }
     >
-      <View style={styles.illustration}>
-        <Illustration icon={REASON_ICONS[knownReason]} />
-      </View>
-      <StepIntro
+      <Intro
+        icon={REASON_ICONS[knownReason]}
         title={t(`account.reasons.${knownReason}.title`)}
         message={t(`account.reasons.${knownReason}.message`)}
       />
@@ -81,7 +77,3 @@ export function EmailStep({ reason, defaultEmail, onCodeSent, onSession }) {
     </ScrollBody>
   );
 }
-
-const styles = StyleSheet.create({
-  illustration: { alignItems: 'center' },
-});

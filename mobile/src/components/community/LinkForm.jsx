@@ -1,18 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../i18n/describeError.js';
 import { linkFormSchema, MAX_USERNAME_LENGTH } from '../../lib/community.js';
 import { useLinkAccount } from '../../state/community.js';
-import { spacing } from '../../theme/index.js';
 import { FormTextField } from '../playForm/FormTextField.jsx';
 import { Button } from '../ui/Button.jsx';
 import { FieldError } from '../ui/FieldError.jsx';
-import { Illustration } from '../ui/Illustration.jsx';
+import { Intro } from '../ui/Intro.jsx';
 import { Notice } from '../ui/Notice.jsx';
 import { ScrollBody } from '../ui/ScrollBody.jsx';
-import { Text } from '../ui/Text.jsx';
 import { PASSWORD_INPUT_PROPS } from './passwordInputProps.js';
 
 const FIELD_NAMES_BY_ERROR_CODE = { unknownUsername: 'username', authFailed: 'password' };
@@ -48,15 +45,7 @@ export function LinkForm() {
         </>
       }
     >
-      <View style={styles.heading}>
-        <Illustration icon="link" />
-        <Text role="heading" variant="sectionTitle" align="center">
-          {t('community.form.title')}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {t('community.form.message')}
-        </Text>
-      </View>
+      <Intro icon="link" title={t('community.form.title')} message={t('community.form.message')} />
       <FormTextField
         control={control}
         name="username"
@@ -85,7 +74,3 @@ export function LinkForm() {
     </ScrollBody>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.xs, marginBottom: spacing.sm },
-});

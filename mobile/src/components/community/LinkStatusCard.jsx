@@ -1,15 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters.js';
-import { getInitials, joinDetails } from '../../lib/text.js';
-import { createThemedStyles, radii, spacing } from '../../theme/index.js';
+import { joinDetails } from '../../lib/text.js';
+import { createThemedStyles, spacing } from '../../theme/index.js';
+import { AccountAvatar } from '../account/AccountAvatar.jsx';
 import { Card } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { ProgressBar } from '../ui/ProgressBar.jsx';
 import { Text } from '../ui/Text.jsx';
 import { useLinkStatus } from './useLinkStatus.js';
-
-const AVATAR_SIZE = 52;
 
 /** Who is linked, the state of the sync, and its progress or else the time of the last one. */
 export function LinkStatusCard({ account }) {
@@ -31,11 +30,7 @@ export function LinkStatusCard({ account }) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <View aria-hidden style={styles.avatar}>
-          <Text variant="numeral" color="primary" maxFontSizeMultiplier={1}>
-            {getInitials(username)}
-          </Text>
-        </View>
+        <AccountAvatar name={username} size={52} />
         <View style={styles.content}>
           <Text variant="sectionTitle">{username}</Text>
           <Text variant="caption" color="textSecondary">
@@ -68,13 +63,5 @@ const useStyles = createThemedStyles((colors) => ({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   status: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
-  avatar: {
-    width: AVATAR_SIZE,
-    height: AVATAR_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.primarySubtle,
-  },
   content: { flex: 1 },
 }));

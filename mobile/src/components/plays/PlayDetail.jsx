@@ -76,9 +76,7 @@ export function PlayDetail({ play }) {
       >
         <GameCover game={game} size={96} radius={radii.card} />
         <View style={styles.heroText}>
-          <Text variant="screenTitle" maxFontSizeMultiplier={1.3}>
-            {game.name}
-          </Text>
+          <Text variant="screenTitle">{game.name}</Text>
           <PlayOutcome play={play} />
           <Text variant="detail" color="textSecondary">
             {playedAt ? formatDate(playedAt, 'full') : t('plays.day.unknown')}

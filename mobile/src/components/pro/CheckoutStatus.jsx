@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../i18n/describeError.js';
-import { useServices } from '../../state/runtime.js';
 import { useIsSignedIn } from '../../state/session.js';
 import { spacing } from '../../theme/index.js';
 import { Button } from '../ui/Button.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
+import { useAnnouncement } from '../ui/useAnnouncement.js';
 
 const STATUS_ICONS = {
   paid: { name: 'hourglass-outline', color: 'primary' },
@@ -26,14 +25,11 @@ function getStatus({ error, outcome }, isSignedIn) {
 /** Says why the latest purchase or restore has not made the user Pro. */
 export function CheckoutStatus({ checkout }) {
   const { t } = useTranslation();
-  const { accessibility } = useServices();
   const status = getStatus(checkout, useIsSignedIn());
   const cause = checkout.error && describeError(t, checkout.error);
   const message = status in STATUS_ICONS ? t(`pro.status.${status}`, { cause }) : null;
 
-  useEffect(() => {
-    if (message) accessibility.announceText(message);
-  }, [accessibility, message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -12,7 +12,7 @@ export function ProHero({ icon, title, message }) {
       <Text variant="label" color="highlight" align="center" style={styles.productName}>
         {t('pro.title')}
       </Text>
-      <Text role="heading" variant="screenTitle" align="center" maxFontSizeMultiplier={1.5}>
+      <Text role="heading" variant="screenTitle" align="center">
         {title}
       </Text>
       <Text color="textSecondary" align="center">

@@ -1,15 +1,13 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../theme/index.js';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
+import { useIsLargeText } from '../ui/useIsLargeText.js';
 import { PlayerSurface } from './PlayerSurface.jsx';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.4;
 
 /** A grid with a button for each player. `onSelect` and `getLabel` receive the player and index. */
 export function PlayerTiles({ players, icon, getLabel, disabled, onSelect }) {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '40%';
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
   return (
     <View style={styles.grid}>
       {players.map((player, index) => (

@@ -16,7 +16,7 @@ export function Intro({ icon, title, message, children }) {
       <Text color="textSecondary" align="center" style={styles.message}>
         {message}
       </Text>
-      {children}
+      <View style={styles.message}>{children}</View>
     </View>
   );
 }

@@ -1,6 +1,9 @@
 import { Text as NativeText } from 'react-native';
 import { MAX_FONT_SCALE, typography, useTheme } from '../../theme/index.js';
 
+// Body text doubles, and headings grow less, as they do in the systems' own text styles.
+const MAX_SCALED_SIZE = 34;
+
 /**
  * @param {object} props
  * @param {keyof typeof typography} [props.variant]
@@ -10,7 +13,10 @@ export function Text({ variant = 'body', color = 'textPrimary', align, style, ..
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={Math.min(
+        MAX_FONT_SCALE,
+        MAX_SCALED_SIZE / typography[variant].fontSize,
+      )}
       style={[typography[variant], { color: colors[color] ?? color, textAlign: align }, style]}
       {...textProps}
     />
