@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useIsSignedIn, useUser } from '../../state/session.js';
-import { RowCard } from '../profile/RowCard.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
+import { RowCard } from '../ui/RowCard.jsx';
 import { AccountAvatar } from './AccountAvatar.jsx';
 
 /** The Profile card that opens the account, or Sign In. */

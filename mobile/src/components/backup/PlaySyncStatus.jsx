@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useRecordStatus } from '../../state/sync/status.js';
-import { RowCard } from '../profile/RowCard.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
+import { RowCard } from '../ui/RowCard.jsx';
 import { SyncLabel } from './SyncLabel.jsx';
 import { isUnsynced, useSyncLabel } from './useSyncLabel.js';
 

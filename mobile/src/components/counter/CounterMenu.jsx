@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { formatLifeDelta, getElapsedMin } from '../../lib/table/lifeSession.js';
@@ -13,8 +13,9 @@ import { MusicSheet } from '../music/MusicSheet.jsx';
 import { useMusicSheet } from '../music/useMusicSheet.js';
 import { ActionTile, ActionTiles } from '../table/ActionTiles.jsx';
 import { UprightSwitch } from '../table/UprightSwitch.jsx';
+import { Button } from '../ui/Button.jsx';
+import { ButtonRow } from '../ui/ButtonRow.jsx';
 import { ConfirmSheet } from '../ui/ConfirmSheet.jsx';
-import { ListRow } from '../ui/ListRow.jsx';
 import { Sheet } from '../ui/Sheet.jsx';
 import { useSheet } from '../ui/useSheet.js';
 import { LifeHistory } from './LifeHistory.jsx';
@@ -28,17 +29,18 @@ const selectSummary = ({ gameId, startedAt, startingLife, players }) => ({
   playerCount: players.length,
 });
 
-function UndoRow({ counter, editableSeats }) {
+function UndoButton({ counter, editableSeats }) {
   const { t } = useTranslation();
   const session = useLifeSession(counter);
   const change = session?.changes.findLast(({ seat }) => editableSeats?.includes(seat) ?? true);
+  if (!change) return null;
+
+  const { name } = session.players[change.seat];
   return (
-    <ListRow
-      icon="arrow-undo-outline"
-      title={t('common.undo')}
-      value={change && `${session.players[change.seat].name} ${formatLifeDelta(change.delta)}`}
-      trailing={null}
-      disabled={!change}
+    <Button
+      variant="secondary"
+      icon="arrow-undo"
+      label={joinDetails([t('common.undo'), `${name} ${formatLifeDelta(change.delta)}`])}
       onPress={() => counter.undoChange(change)}
     />
   );
@@ -50,13 +52,14 @@ function UndoRow({ counter, editableSeats }) {
  * @param {number[]} [props.editableSeats] As in CounterBoard. Undo applies to these seats.
  * @param {{ icon: string, label: string, onPress: () => void }[]} [props.extraActions]
  * @param {() => void} [props.onRestart] Absent for a player who may not restart the game.
- * @param {React.ReactNode} props.footer The button that ends or leaves the game.
+ * @param {object} props.exitAction The props of the Button that ends or leaves the game.
  */
 export function CounterMenu({
   counter,
   editableSeats,
   extraActions = [],
   onRestart,
+  exitAction,
   ...sheetProps
 }) {
   const { t } = useTranslation();
@@ -89,7 +92,6 @@ export function CounterMenu({
     },
     ...extraActions,
     onRestart && { icon: 'refresh', label: t('table.restart.action'), onPress: restartSheet.open },
-    { icon: 'contract-outline', label: t('table.menu.hide'), onPress: returnToTable },
   ].filter(Boolean);
 
   function runAction(action) {
@@ -110,17 +112,31 @@ export function CounterMenu({
           t('common.playerCount', { count: summary.playerCount }),
           formatDuration(getElapsedMin(summary, clock.now().getTime())),
         ])}
+        footer={
+          <ButtonRow>
+            <Button
+              variant="outline"
+              label={t('table.menu.hide')}
+              onPress={() => runAction({ onPress: returnToTable })}
+            />
+            <Button {...exitAction} />
+          </ButtonRow>
+        }
         {...sheetProps}
       >
+        <UndoButton counter={counter} editableSeats={editableSeats} />
         <ActionTiles>
           {actions.map((action) => (
-            <ActionTile key={action.label} isInset {...action} onPress={() => runAction(action)} />
+            <ActionTile
+              key={action.label}
+              isInset
+              style={actions.length === 4 && styles.halfTile}
+              {...action}
+              onPress={() => runAction(action)}
+            />
           ))}
         </ActionTiles>
-        <View>
-          <UndoRow counter={counter} editableSeats={editableSeats} />
-          {(editableSeats?.length ?? summary.playerCount) > 1 && <UprightSwitch />}
-        </View>
+        {(editableSeats?.length ?? summary.playerCount) > 1 && <UprightSwitch />}
       </Sheet>
       <Sheet title={t('table.history.title')} isFullHeight {...historySheet.props}>
         <LifeHistory counter={counter} onClose={historySheet.close} />
@@ -137,3 +153,7 @@ export function CounterMenu({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  halfTile: { minWidth: '45%' },
+});

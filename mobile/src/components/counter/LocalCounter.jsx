@@ -53,7 +53,7 @@ export function LocalCounter({ counter }) {
           },
         ]}
         onRestart={counter.restartGame}
-        footer={<Button label={t('table.menu.endGame')} icon="flag" onPress={endGame} />}
+        exitAction={{ label: t('table.menu.endGame'), icon: 'flag', onPress: endGame }}
         {...menu.props}
       />
     </CounterFrame>

@@ -7,6 +7,7 @@ import { useRuntime } from '../../state/runtime.js';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme/index.js';
 import { PlayPhoto } from '../plays/PlayPhoto.jsx';
 import { Button } from '../ui/Button.jsx';
+import { ButtonRow } from '../ui/ButtonRow.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Notice } from '../ui/Notice.jsx';
 import { PressableScale } from '../ui/PressableScale.jsx';
@@ -48,7 +49,6 @@ export function PhotosField({ control, storePhotos }) {
     isCompact: true,
     isLoading: storePhotos.isPending,
     disabled: freeSlotCount === 0,
-    style: styles.source,
   };
 
   async function openCamera() {
@@ -73,7 +73,7 @@ export function PhotosField({ control, storePhotos }) {
           ))}
         </View>
       )}
-      <View style={styles.sources}>
+      <ButtonRow>
         {hasCamera && (
           <Button
             {...buttonProps}
@@ -90,7 +90,7 @@ export function PhotosField({ control, storePhotos }) {
             onPress={() => storePhotos.mutate(() => services.photos.pickFromLibrary(freeSlotCount))}
           />
         )}
-      </View>
+      </ButtonRow>
       {!hasCamera && !hasLibrary && (
         <Notice
           icon="images-outline"
@@ -116,6 +116,4 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.xs,
   },
   removeBadge: { padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.surface },
-  sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  source: { flexGrow: 1 },
 }));

@@ -7,6 +7,7 @@ import { useLatestPlays } from '../../state/plays/plays.js';
 import { usePlayTotals } from '../../state/plays/stats.js';
 import { spacing } from '../../theme/index.js';
 import { Button } from '../ui/Button.jsx';
+import { ButtonRow } from '../ui/ButtonRow.jsx';
 import { SectionHeader } from '../ui/SectionHeader.jsx';
 import { PlayRow } from './PlayRow.jsx';
 import { useOpenLog } from './useOpenLog.js';
@@ -22,7 +23,7 @@ export function GamePlaysSection({ gameId }) {
   const openLog = useOpenLog();
   if (plays.length === 0 || !totals) return null;
 
-  const buttonProps = { variant: 'outline', isCompact: true, style: styles.action };
+  const buttonProps = { variant: 'outline', isCompact: true };
   return (
     <View style={styles.section}>
       <SectionHeader
@@ -35,7 +36,7 @@ export function GamePlaysSection({ gameId }) {
       {plays.map((play) => (
         <PlayRow key={play.id} play={play} context="game" />
       ))}
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           {...buttonProps}
           icon="journal-outline"
@@ -48,13 +49,11 @@ export function GamePlaysSection({ gameId }) {
           label={t('stats.title')}
           onPress={() => router.push({ pathname: '/stats', params: { gameId } })}
         />
-      </View>
+      </ButtonRow>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   section: { gap: spacing.md },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
 });

@@ -6,6 +6,7 @@ import { radii, spacing } from '../../theme/index.js';
 import { PlaySyncStatus } from '../backup/PlaySyncStatus.jsx';
 import { GameCover } from '../games/GameCover.jsx';
 import { Button } from '../ui/Button.jsx';
+import { ButtonRow } from '../ui/ButtonRow.jsx';
 import { Card } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { PressableScale } from '../ui/PressableScale.jsx';
@@ -53,21 +54,19 @@ export function PlayDetail({ play }) {
   return (
     <ScrollBody
       footer={
-        <View style={styles.actions}>
+        <ButtonRow>
           <Button
             variant="outline"
             icon="create-outline"
             label={t('plays.detail.edit')}
             onPress={() => router.push(`/play/${play.id}/edit`)}
-            style={styles.action}
           />
           <Button
             icon="repeat"
             label={t('plays.detail.playAgain')}
             onPress={() => router.push({ pathname: '/play/new', params: { rematchId: play.id } })}
-            style={styles.primaryAction}
           />
-        </View>
+        </ButtonRow>
       }
     >
       <PressableScale
@@ -97,7 +96,4 @@ const styles = StyleSheet.create({
   facts: { gap: spacing.md },
   fact: { flexDirection: 'row', gap: spacing.md },
   fill: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
-  primaryAction: { flexGrow: 3 },
 });

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { useEarlyAccessFeatures } from '../../state/pro/offer.js';
 import { useIsPro } from '../../state/session.js';
-import { RowCard } from '../profile/RowCard.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
+import { RowCard } from '../ui/RowCard.jsx';
 
 const FEATURE_LINKS = { teamSplit: { icon: 'people-outline', path: '/first-player' } };
 

@@ -4,7 +4,7 @@ import { BOARD_GAME_GEEK_URL } from '../../lib/games.js';
 import { useServices } from '../../state/runtime.js';
 import { Icon } from '../ui/Icon.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
-import { RowCard } from './RowCard.jsx';
+import { RowCard } from '../ui/RowCard.jsx';
 
 export function AboutCard() {
   const { t } = useTranslation();

@@ -5,10 +5,10 @@ import { useSetting } from '../../state/settings.js';
 import { spacing } from '../../theme/index.js';
 import { ListRow } from '../ui/ListRow.jsx';
 import { OptionSheet } from '../ui/OptionSheet.jsx';
+import { RowCard } from '../ui/RowCard.jsx';
 import { SegmentedControl } from '../ui/SegmentedControl.jsx';
 import { SwitchRow } from '../ui/SwitchRow.jsx';
 import { useSheet } from '../ui/useSheet.js';
-import { RowCard } from './RowCard.jsx';
 
 const THEME_SETTINGS = ['system', 'light', 'dark'];
 

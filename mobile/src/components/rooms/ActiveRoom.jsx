@@ -6,7 +6,6 @@ import { useRoomState } from '../../state/rooms/roomStore.js';
 import { CounterBoard } from '../counter/CounterBoard.jsx';
 import { CounterFrame } from '../counter/CounterFrame.jsx';
 import { CounterMenu } from '../counter/CounterMenu.jsx';
-import { Button } from '../ui/Button.jsx';
 import { ConfirmSheet } from '../ui/ConfirmSheet.jsx';
 import { useSheet } from '../ui/useSheet.js';
 import { logRoomPlay } from './logRoomPlay.js';
@@ -52,7 +51,7 @@ export function ActiveRoom({ showsInvitation }) {
         counter={counter}
         editableSeats={editableSeats}
         onRestart={isHost ? restart.mutate : undefined}
-        footer={<Button {...exit.button} onPress={confirmExit} />}
+        exitAction={{ ...exit.button, onPress: confirmExit }}
         {...menu.props}
       />
       <ConfirmSheet

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { joinDetails } from '../../lib/text.js';
-import { RowCard } from '../profile/RowCard.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
 import { ListSheet } from '../ui/ListSheet.jsx';
+import { RowCard } from '../ui/RowCard.jsx';
 import { useSheet } from '../ui/useSheet.js';
 
 /** Counts the records that an import leaves out, and lists each with its reason on request. */

@@ -2,8 +2,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../theme/index.js';
 import { useIsPaneWide } from '../panes/paneContexts.js';
 import { Button } from './Button.jsx';
-import { Illustration } from './Illustration.jsx';
-import { Text } from './Text.jsx';
+import { Intro } from './Intro.jsx';
 
 /**
  * Fills the space of missing content and names the next step.
@@ -14,14 +13,8 @@ export function EmptyState({ icon, title, message, action, children }) {
   const hasIllustration = !useIsPaneWide() || !action;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {hasIllustration && <Illustration icon={icon} />}
-      <Text role="heading" variant="sectionTitle" align="center" style={styles.spaced}>
-        {title}
-      </Text>
-      <Text color="textSecondary" align="center" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button style={styles.spaced} {...action} />}
+      <Intro icon={hasIllustration && icon} title={title} message={message} />
+      {action && <Button style={styles.action} {...action} />}
       {children}
     </ScrollView>
   );
@@ -35,6 +28,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.screen,
   },
-  spaced: { maxWidth: '100%', marginTop: spacing.md },
-  message: { width: '100%', maxWidth: 320 },
+  action: { minWidth: 168 },
 });

@@ -4,6 +4,7 @@ import { useServices } from '../../state/runtime.js';
 import { useVoice, useVoiceMode } from '../../state/voice/voiceMode.js';
 import { createThemedStyles, radii, shadows, spacing, useTheme } from '../../theme/index.js';
 import { Button } from '../ui/Button.jsx';
+import { ButtonRow } from '../ui/ButtonRow.jsx';
 import { Card } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
@@ -34,14 +35,13 @@ export function VoicePanel({ phase, onAskAgain }) {
       <ScrollView>
         <Caption placeholder={t('voice.prompt')} />
       </ScrollView>
-      <View style={styles.actions}>
+      <ButtonRow>
         <Button
           variant="outline"
           isCompact
           icon={isListening ? 'close' : 'stop'}
           label={isListening ? t('common.cancel') : t('voice.stop')}
           onPress={cancelExchange}
-          style={styles.action}
         />
         <Button
           isCompact
@@ -49,9 +49,8 @@ export function VoicePanel({ phase, onAskAgain }) {
           label={isListening ? t('ask.send') : t('voice.askAnother')}
           disabled={!hasText}
           onPress={isListening ? speechRecognition.finishRecognition : onAskAgain}
-          style={styles.action}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
@@ -68,6 +67,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   status: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   statusText: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
 }));

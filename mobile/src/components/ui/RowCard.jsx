@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/index.js';
-import { Card } from '../ui/Card.jsx';
-import { Text } from '../ui/Text.jsx';
+import { Card } from './Card.jsx';
+import { Text } from './Text.jsx';
 
 /** A card of ListRow children, under an optional `title`. */
 export function RowCard({ title, children }) {
