@@ -27,12 +27,18 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
-    ...['dark', 'light'].map((colorScheme) => ({
-      name: colorScheme,
+    {
+      name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.screens.js',
-      use: { colorScheme, deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
-    })),
+      // One test captures up to a dozen states in five variants.
+      timeout: 10 * 60_000,
+      use: {
+        colorScheme: 'dark',
+        deviceScaleFactor: 2,
+        contextOptions: { reducedMotion: 'reduce' },
+      },
+    },
   ],
   webServer: [
     {

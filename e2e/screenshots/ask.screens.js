@@ -1,5 +1,6 @@
 import { getButton, getText } from '../support/app.js';
 import { getSourceChip, openAskForGame, submitQuestion } from '../support/ask.js';
+import { pickFiles } from '../support/plays.js';
 import { test } from '../support/screenshots.js';
 
 function buildSource(rulebookTitle, page) {
@@ -28,9 +29,10 @@ test('asking', async ({ page, captureScreen }) => {
   await captureScreen('ask-suggestions');
   await submitQuestion(page, 'Can I stack more than five on a point?');
   await getSourceChip(page).waitFor();
+  await captureScreen('ask-answer');
   await submitQuestion(page, 'is there a time limit per move');
   await getText(page, 'No rule found for this').waitFor();
-  await captureScreen('ask-answer');
+  await captureScreen('ask-not-found');
 
   await getSourceChip(page).click();
   await page.getByTestId('highlight').first().click({ trial: true });
@@ -89,6 +91,10 @@ test('rulebooks', async ({ page, captureScreen }) => {
   await getButton(page, /\d rulebooks?$/).click();
   await getButton(page, 'Add a rulebook').waitFor();
   await captureScreen('rulebooks-list');
+  await getButton(page, /^Chess rules/).click();
+  await page.getByRole('img', { name: /^Page 1 of/ }).waitFor();
+  await captureScreen('rulebooks-reader');
+  await getButton(page, 'Close').click();
   await getButton(page, /^Options for/)
     .first()
     .click();
@@ -104,6 +110,10 @@ test('a game without a rulebook', async ({ page, captureScreen }) => {
   await getButton(page, 'Add from link').click();
   await page.getByRole('alert').waitFor();
   await captureScreen('rulebooks-add');
+  const file = { name: 'Azul rules.pdf', mimeType: 'application/pdf', buffer: Buffer.from('text') };
+  await pickFiles(page, 'Choose a PDF', file);
+  await getText(page, /couldn’t be added/).waitFor();
+  await captureScreen('rulebooks-upload-failed');
   await page.goto('/history');
   await getText(page, 'No questions yet').waitFor();
   await captureScreen('history-empty');

@@ -25,7 +25,7 @@ test('free music', async ({ page, captureScreen }) => {
   const releaseTrack = await holdRequests(page, '**/music/tracks/**');
   await startGameMusic(page, 'Backgammon');
   await getButton(page, 'Pause music').click({ trial: true });
-  await captureScreen('music-loading');
+  await captureScreen('music-loading', { isLoading: true });
   releaseSoundtrack();
   await waitForStatus(page, 'Composing ·');
   await captureScreen('music-composing');
@@ -65,10 +65,9 @@ test('Pro music', async ({ page, context, captureScreen }) => {
   await pickGame(page, 'Mancala');
   await page.getByRole('dialog', { name: 'Mancala' }).waitFor();
   await context.setOffline(true);
-  await page.setViewportSize({ width: 320, height: 693 });
   await getButton(page, 'Retry').click();
   await waitForStatus(page, 'You’re offline');
-  await captureScreen('music-offline-narrow');
+  await captureScreen('music-offline');
 });
 
 test('voice mode', async ({ page, captureScreen }) => {
@@ -86,7 +85,7 @@ test('voice mode', async ({ page, captureScreen }) => {
   await captureScreen('voice-transcript');
   await getButton(page, 'Send').click();
   await getText(page, 'Finding the rule').waitFor();
-  await captureScreen('voice-answering');
+  await captureScreen('voice-answering', { isLoading: true });
   releaseAnswer();
   await getText(page, 'Reading aloud').waitFor();
   await page

@@ -8,7 +8,6 @@ test('backup', async ({ page, secondPage, captureScreen }) => {
     await getText(page, text).first().waitFor();
     await captureScreen(`backup-${name}`);
   }
-  test.slow();
   const email = createEmail();
   await page.goto('/backup');
   await captureWithText('no-account', 'Only on this phone');

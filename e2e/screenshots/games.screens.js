@@ -49,7 +49,7 @@ for (const [name, url, path] of [
     const failRequests = await holdRequests(page, path);
     await page.goto(url);
     await page.getByRole('progressbar').waitFor();
-    await captureScreen(`${name}-loading`);
+    await captureScreen(`${name}-loading`, { isLoading: true });
     failRequests();
     await getButton(page, 'Retry').waitFor();
     await captureScreen(`${name}-error`);
@@ -79,9 +79,8 @@ test('Game Page', async ({ page, captureScreen }) => {
   await getButton(page, 'Close').click();
   await getButton(page, 'Back').click();
 
-  await page.setViewportSize({ width: 320, height: 693 });
   await openGamePage(page, LONG_NAME);
-  await captureScreen('game-narrow');
+  await captureScreen('game-long-name');
 });
 
 test('a game outside the catalogue', async ({ page, captureScreen }) => {

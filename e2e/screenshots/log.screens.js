@@ -11,7 +11,28 @@ test('an empty log', async ({ page, captureScreen }) => {
   await getButton(page, 'Save play').click();
   await getText(page, 'Add at least one player.').waitFor();
   await captureScreen('play-form-errors');
+  await getButton(page, '45 min').click();
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Keep editing').hover();
+  await captureScreen('play-form-discard');
+  await getButton(page, 'Discard').click();
+
+  await getButton(page, 'Stats').click();
+  await getText(page, 'Your charts start with your first play.').waitFor();
+  await captureScreen('stats-empty');
 });
+
+for (const [name, url, text] of [
+  ['players-empty', '/players', 'No players yet'],
+  ['play-missing', '/play/unknown', 'This play isn’t in your log'],
+  ['unknown-link', '/unknown', 'This link leads nowhere'],
+]) {
+  test(`nothing to show at ${url}`, async ({ page, captureScreen }) => {
+    await page.goto(url);
+    await getText(page, text).waitFor();
+    await captureScreen(name);
+  });
+}
 
 test('the log and a play', async ({ page, captureScreen }) => {
   await page.goto('/log?demo');
@@ -70,4 +91,8 @@ test('stats and players', async ({ page, captureScreen }) => {
   await getButton(page, /^Cleo/).click();
   await getButton(page, 'Rename').click({ trial: true });
   await captureScreen('players-actions');
+  await getButton(page, 'Merge with another player').click();
+  await getButton(page.getByRole('dialog'), /^Ben/).click();
+  await getButton(page, 'Merge').hover();
+  await captureScreen('players-merge');
 });

@@ -8,7 +8,7 @@ test('room', async ({ page: guest, secondPage: host, captureScreen }) => {
   await signIn(host, createEmail('ada'));
   const roomCode = await openRoom(host, ['Ada', 'Ben', 'Cleo', 'Dev']);
   await getButton(host, 'Share link').click({ trial: true });
-  await captureScreen('room-invitation', host);
+  await captureScreen('room-invitation', { page: host });
   await getButton(host, 'Close').click();
 
   await guest.goto('/room/join');
@@ -26,7 +26,7 @@ test('room', async ({ page: guest, secondPage: host, captureScreen }) => {
   await tapLife(host, 2, 4);
   await tapLife(guest, 1, -3);
   await captureScreen('room-guest');
-  await captureScreen('room-host', host);
+  await captureScreen('room-host', { page: host });
 
   await guest.context().setOffline(true);
   await getText(guest, 'You’re offline').waitFor();

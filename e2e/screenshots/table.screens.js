@@ -35,6 +35,20 @@ test('counter', async ({ page, captureScreen }) => {
   await chooseMenuAction(page, 'Minimise');
   await getButton(page, /Resume/).click({ trial: true });
   await captureScreen('table-resume');
+  await getButton(page, 'Start game').click();
+  await getButton(page, 'Start new game').hover();
+  await captureScreen('table-replace');
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, /Resume/).click();
+  await chooseMenuAction(page, 'Ask a rule');
+  await getButton(page, 'Who goes first?').waitFor();
+  await captureScreen('table-ask');
+  await getButton(page, 'Back').click();
+  await chooseMenuAction(page, 'End game');
+  await getButton(page, 'Save play').click();
+  await getButton(page, 'Rematch').waitFor();
+  await captureScreen('table-logged');
 });
 
 test('seat layouts', async ({ page, captureScreen }) => {
@@ -50,6 +64,7 @@ test('seat layouts', async ({ page, captureScreen }) => {
   await page.getByRole('switch', { name: 'All numbers upright' }).click();
   await page.getByRole('radio', { name: 'Other' }).click();
   await page.getByRole('textbox').fill('999');
+  await captureScreen('table-custom-life');
   await getButton(page, 'Save').click();
   await getButton(page, 'Start game').click();
   await tapLife(page, 4, 2);
