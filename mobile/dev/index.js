@@ -8,6 +8,7 @@ import { createRuntime } from '../src/state/createRuntime.js';
 import { getBilling } from '../src/state/pro/entitlement.js';
 import { refreshUser } from '../src/state/session.js';
 import { createBrowserServices } from './browser/createBrowserServices.js';
+import { exposeSystemSettings } from './browser/exposeSystemSettings.js';
 import { loadDemoData } from './demo/loadDemoData.js';
 import { createFakeBilling } from './fakeBilling.js';
 
@@ -42,6 +43,7 @@ async function createDevRuntime(services) {
       { name: 'Switch Pro off', callback: () => setPro(false), shouldCollapse: true },
     ]);
   } else {
+    exposeSystemSettings(runtime);
     const parameters = new URLSearchParams(location.search);
     if (parameters.has('demo')) await loadDemoData(runtime);
     if (parameters.has('pro')) await setPro(parameters.get('pro') !== 'off');

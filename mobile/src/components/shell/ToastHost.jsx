@@ -1,7 +1,17 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { createThemedStyles, radii, shadows, sizes, spacing } from '../../theme/index.js';
+import {
+  createThemedStyles,
+  darkTheme,
+  lightTheme,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  ThemeContext,
+  useTheme,
+} from '../../theme/index.js';
 import { usePane } from '../panes/paneContexts.js';
 import { Button } from '../ui/Button.jsx';
 import { Icon } from '../ui/Icon.jsx';
@@ -37,18 +47,21 @@ const TOAST_CONFIG = {
   message: ({ isVisible, props }) => isVisible && <ToastMessage {...props} />,
 };
 
-/** Draws the messages of the `toast` service. */
+/** Draws the messages of the `toast` service, in the opposite theme so that they stand out. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
   const { isAboveHinge, isWide } = usePane();
+  const { isDark } = useTheme();
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      type="message"
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET - (isWide ? sizes.tabBar : 0)}
-      avoidKeyboard={!isAboveHinge}
-    />
+    <ThemeContext value={isDark ? lightTheme : darkTheme}>
+      <Toast
+        config={TOAST_CONFIG}
+        type="message"
+        position="bottom"
+        bottomOffset={insets.bottom + BOTTOM_OFFSET - (isWide ? sizes.tabBar : 0)}
+        avoidKeyboard={!isAboveHinge}
+      />
+    </ThemeContext>
   );
 }
 
