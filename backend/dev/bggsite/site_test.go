@@ -11,7 +11,7 @@ import (
 	"quibble/backend/internal/media"
 )
 
-func TestALoadedListingIsServedAndItsGamesBecomeKnown(t *testing.T) {
+func TestLoadedListingIsServedAndItsGamesBecomeKnown(t *testing.T) {
 	const listing = `<items><item objectid="5" collid="50" subtype="boardgameexpansion"><name>More Tiles</name><status own="1"/></item></items>`
 	site := bggsite.Start(t, bggsite.Options{})
 	account := bggsite.Account{Username: "member"}
@@ -27,7 +27,7 @@ func TestALoadedListingIsServedAndItsGamesBecomeKnown(t *testing.T) {
 	assert.Contains(t, site.ListGameIDs(), "5")
 }
 
-func TestAStaleListingPredatesTheLatestChange(t *testing.T) {
+func TestStaleListingPredatesTheLatestChange(t *testing.T) {
 	site := bggsite.Start(t, bggsite.Options{})
 	previous := site.GetAccount(bggsite.DevUsername)
 	site.SetAccount(bggsite.Account{Username: bggsite.DevUsername})

@@ -23,6 +23,7 @@ const LiveRetryDelay = 2 * time.Second
 const (
 	requestTimeout = 30 * time.Second
 	maxRetryCount  = 4
+	maxRetryAfter  = time.Minute
 	userAgent      = "Quibble/1.0"
 )
 
@@ -87,10 +88,14 @@ func NewClient(options Options) *Client {
 }
 
 // shouldRetryRead adds 202, which the site sends while it prepares a collection, to the statuses
-// that the default policy retries.
+// that the default policy retries. It refuses to occupy a worker for a Retry-After above maxRetryAfter.
 func shouldRetryRead(ctx context.Context, response *http.Response, err error) (bool, error) {
 	if err == nil && response.StatusCode == http.StatusAccepted {
 		return true, nil
+	}
+	// With limits of 0, DefaultBackoff returns the response's Retry-After, or 0 without one.
+	if retryablehttp.DefaultBackoff(0, 0, 0, response) > maxRetryAfter {
+		return false, nil
 	}
 	return retryablehttp.DefaultRetryPolicy(ctx, response, err)
 }

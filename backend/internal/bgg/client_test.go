@@ -6,6 +6,7 @@ import (
 	"net/http"
 	"net/http/httptest"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -30,14 +31,17 @@ func startSite(t *testing.T) (*bggsite.Site, *bgg.Client) {
 // newFixtureClient returns a client whose every request is answered with status 200 and body.
 func newFixtureClient(t *testing.T, body string) *bgg.Client {
 	t.Helper()
-	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
-		_, _ = io.WriteString(writer, body)
-	}))
+	return newHandlerClient(t, func(writer http.ResponseWriter, _ *http.Request) { _, _ = io.WriteString(writer, body) })
+}
+
+func newHandlerClient(t *testing.T, handler http.HandlerFunc) *bgg.Client {
+	t.Helper()
+	server := httptest.NewServer(handler)
 	t.Cleanup(server.Close)
 	return bgg.NewClient(bgg.Options{SiteURL: server.URL, JSONAPIURL: server.URL, Limiter: &countingLimiter{}})
 }
 
-func TestAReadIsRetriedAndEachAttemptWaitsForTheLimiter(t *testing.T) {
+func TestReadIsRetriedAndEachAttemptWaitsForTheLimiter(t *testing.T) {
 	site, _ := startSite(t)
 	site.InjectFaults(bggsite.EndpointHot, bggsite.FaultRateLimited, bggsite.FaultServerError)
 	options, limiter := site.BuildClientOptions(), &countingLimiter{}
@@ -49,7 +53,7 @@ func TestAReadIsRetriedAndEachAttemptWaitsForTheLimiter(t *testing.T) {
 	assert.Equal(t, 3, limiter.waitCount)
 }
 
-func TestAReadGivesUpAfterFiveAttempts(t *testing.T) {
+func TestReadGivesUpAfterFiveAttempts(t *testing.T) {
 	site, client := startSite(t)
 	site.InjectPersistentFault(bggsite.EndpointHot, bggsite.FaultRateLimited)
 
@@ -59,7 +63,7 @@ func TestAReadGivesUpAfterFiveAttempts(t *testing.T) {
 	assert.Equal(t, 5, site.CountRequests(bggsite.EndpointHot))
 }
 
-func TestAChallengePageIsNotRetried(t *testing.T) {
+func TestChallengePageIsNotRetried(t *testing.T) {
 	site, client := startSite(t)
 	site.InjectFaults(bggsite.EndpointWebLinks, bggsite.FaultChallenge)
 
@@ -68,7 +72,7 @@ func TestAChallengePageIsNotRetried(t *testing.T) {
 	assert.ErrorIs(t, err, bgg.ErrUnreachable)
 }
 
-func TestAWrongApplicationTokenIsNamedAndNotBlamedOnTheMember(t *testing.T) {
+func TestWrongApplicationTokenIsNamedAndNotBlamedOnTheMember(t *testing.T) {
 	site, _ := startSite(t)
 	options := site.BuildClientOptions()
 	options.Token = "revoked"
@@ -79,7 +83,7 @@ func TestAWrongApplicationTokenIsNamedAndNotBlamedOnTheMember(t *testing.T) {
 	assert.ErrorContains(t, err, "application token")
 }
 
-func TestAMalformedResponseIsUnreachableRatherThanEmpty(t *testing.T) {
+func TestMalformedResponseIsUnreachableRatherThanEmpty(t *testing.T) {
 	for name, body := range map[string]string{
 		"no body":          "",
 		"maintenance page": "<html><body>Back soon</body></html>",
@@ -94,10 +98,24 @@ func TestAMalformedResponseIsUnreachableRatherThanEmpty(t *testing.T) {
 	}
 }
 
-func TestAnErrorWithStatus200CarriesTheMessageOfTheSite(t *testing.T) {
+func TestErrorWithStatus200CarriesTheMessageOfTheSite(t *testing.T) {
 	_, err := newFixtureClient(t, "<error message='No such type'/>").SearchGames(t.Context(), "go")
 
 	var rejection *bgg.RejectedError
 	require.ErrorAs(t, err, &rejection)
 	assert.Equal(t, "No such type", rejection.Message)
+}
+
+func TestReadDoesNotWaitForALongRetryAfter(t *testing.T) {
+	client := newHandlerClient(t, func(writer http.ResponseWriter, _ *http.Request) {
+		writer.Header().Set("Retry-After", "3600")
+		writer.WriteHeader(http.StatusServiceUnavailable)
+	})
+	ctx, cancel := context.WithTimeout(t.Context(), 10*time.Second)
+	defer cancel()
+
+	_, err := client.ListHotGames(ctx)
+
+	require.ErrorIs(t, err, bgg.ErrUnreachable)
+	assert.ErrorContains(t, err, "status 503")
 }

@@ -105,7 +105,7 @@ func TestDeletePlayCanBeRepeated(t *testing.T) {
 	assert.Equal(t, plays[1:], listPlays(t, client, allPlays))
 }
 
-func TestAFamilyIsNotABoardGameWhateverItsSubtype(t *testing.T) {
+func TestFamilyIsNotABoardGameWhateverItsSubtype(t *testing.T) {
 	item := bgg.PlayItem{ObjectType: "family", Subtypes: []bgg.Subtype{{Value: "boardgame"}}}
 
 	assert.False(t, item.IsBoardGame())

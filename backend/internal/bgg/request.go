@@ -44,7 +44,7 @@ func sendRequest(httpClient *http.Client, request *http.Request) (response, erro
 	if err != nil {
 		return response{}, err
 	}
-	defer func() { _ = httpResponse.Body.Close() }()
+	defer httpResponse.Body.Close()
 
 	body, err := io.ReadAll(http.MaxBytesReader(nil, httpResponse.Body, maxResponseBytes))
 	if err != nil {

@@ -72,7 +72,7 @@ func TestLogInKeepsTheCookiesThatTheSiteAlsoDeletes(t *testing.T) {
 	assert.Equal(t, "Ana+Mar%C3%ADa", session.Cookies["bggusername"])
 }
 
-func TestAFormattedSessionRevealsNoCookie(t *testing.T) {
+func TestFormattedSessionRevealsNoCookie(t *testing.T) {
 	session := bgg.Session{Cookies: map[string]string{"bggpassword": "secret"}}
 
 	assert.NotContains(t, fmt.Sprintf("%+v", session), "secret")

@@ -10,7 +10,7 @@ import (
 	"quibble/backend/internal/bgg"
 )
 
-func TestAWriteWhoseResponseIsLostIsNotRepeated(t *testing.T) {
+func TestWriteWhoseResponseIsLostIsNotRepeated(t *testing.T) {
 	site, client, session := startSession(t, bggsite.Account{})
 	site.InjectFaults(bggsite.EndpointPlayWrite, bggsite.FaultLostResponse)
 
@@ -20,7 +20,7 @@ func TestAWriteWhoseResponseIsLostIsNotRepeated(t *testing.T) {
 	assert.Len(t, site.GetAccount(username).Plays, 1)
 }
 
-func TestAThrottledOrChallengedWriteIsKnownNotToBeApplied(t *testing.T) {
+func TestThrottledOrChallengedWriteIsKnownNotToBeApplied(t *testing.T) {
 	site, client, session := startSession(t, bggsite.Account{})
 	for _, fault := range []bggsite.Fault{bggsite.FaultRateLimited, bggsite.FaultChallenge} {
 		site.InjectFaults(bggsite.EndpointPlayWrite, fault)
@@ -46,7 +46,7 @@ func TestEveryWriteReportsAnExpiredLogin(t *testing.T) {
 	}
 }
 
-func TestAWriteForAnUnknownGameIsRejected(t *testing.T) {
+func TestWriteForAnUnknownGameIsRejected(t *testing.T) {
 	_, client, session := startSession(t, bggsite.Account{})
 
 	_, saveErr := client.SavePlay(t.Context(), session, buildPlay("404", "2026-01-02"))
@@ -57,7 +57,7 @@ func TestAWriteForAnUnknownGameIsRejected(t *testing.T) {
 	}
 }
 
-func TestAWholePageDoesNotConfirmAWrite(t *testing.T) {
+func TestWholePageDoesNotConfirmAWrite(t *testing.T) {
 	client := newFixtureClient(t, "<!DOCTYPE html><html><body>Back soon</body></html>")
 
 	err := client.AddCollectionItem(t.Context(), bgg.Session{}, "171", bgg.CollectionStatus{Own: true})
@@ -65,7 +65,7 @@ func TestAWholePageDoesNotConfirmAWrite(t *testing.T) {
 	assert.ErrorIs(t, err, bgg.ErrOutcomeUnknown)
 }
 
-func TestAPromptDoesNotConfirmADeletion(t *testing.T) {
+func TestPromptDoesNotConfirmADeletion(t *testing.T) {
 	err := newFixtureClient(t, "<form>Delete?</form>").DeletePlay(t.Context(), bgg.Session{}, "1")
 
 	assert.ErrorIs(t, err, bgg.ErrOutcomeUnknown)
