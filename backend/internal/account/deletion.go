@@ -3,9 +3,13 @@ package account
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"gorm.io/gorm"
 )
+
+// fileDeletionTimeout is shorter than the 10 seconds for which the app waits for a response.
+const fileDeletionTimeout = 6 * time.Second
 
 // DeleteUser deletes user with every record and file. Records in other tables follow by ON DELETE CASCADE.
 func (s *Service) DeleteUser(ctx context.Context, user User) error {
@@ -19,10 +23,12 @@ func (s *Service) DeleteUser(ctx context.Context, user User) error {
 		return fmt.Errorf("delete user %s: %w", user.ID, err)
 	}
 
-	// The user cannot repeat the request now, so a failure is left to the hourly garbage collection.
+	// The user cannot repeat the request now, so the hourly garbage collection deletes any file that remains.
+	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), fileDeletionTimeout)
+	defer cancel()
 	for _, deleteFiles := range s.deps.DeleteFiles {
-		if err := deleteFiles(context.WithoutCancel(ctx), user.ID); err != nil {
-			s.deps.Logger.ErrorContext(ctx, "deleting the files of a deleted user failed", "error", err)
+		if err := deleteFiles(ctx, user.ID); err != nil {
+			s.deps.Logger.WarnContext(ctx, "files of a deleted user are left to garbage collection", "error", err)
 		}
 	}
 	return nil

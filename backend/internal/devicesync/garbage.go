@@ -25,9 +25,17 @@ type photoBlob struct {
 	CreatedAt time.Time
 }
 
-// DeleteUserFiles deletes the photo files of a user who has been deleted. CollectGarbage would do so later.
+// DeleteUserFiles deletes the photo files of a user who has been deleted. It lists them in the blob store, since a
+// restored database has no rows for the files that were uploaded after its backup.
 func (s *Service) DeleteUserFiles(ctx context.Context, userID uuid.UUID) error {
-	return s.deleteOrphanedBlobs(ctx, "starts_with(key, ?)", buildBlobPrefix(userID))
+	prefix := buildBlobPrefix(userID)
+	if err := blobstore.DeletePrefix(ctx, s.deps.Bucket, prefix); err != nil {
+		return err
+	}
+	if err := s.deps.DB.WithContext(ctx).Delete(&photoBlob{}, "starts_with(key, ?)", prefix).Error; err != nil {
+		return fmt.Errorf("unregister blobs of user %s: %w", userID, err)
+	}
+	return nil
 }
 
 // CollectGarbage deletes the blobs that belong to no photo, and expired receipts and epochs. It runs hourly.
@@ -35,15 +43,15 @@ func (s *Service) CollectGarbage(ctx context.Context) error {
 	db := s.deps.DB.WithContext(ctx)
 	now := s.deps.Now()
 	return errors.Join(
-		s.deleteOrphanedBlobs(ctx, "created_at < ?", now.Add(-orphanRetention)),
+		s.deleteOrphanedBlobs(ctx, now.Add(-orphanRetention)),
 		db.Delete(&syncReceipt{}, "created_at < ?", now.Add(-historyRetention)).Error,
 		db.Delete(&syncEpoch{}, "created_at < ?", now.Add(-historyRetention)).Error,
 	)
 }
 
-func (s *Service) deleteOrphanedBlobs(ctx context.Context, condition string, argument any) error {
+func (s *Service) deleteOrphanedBlobs(ctx context.Context, createdBefore time.Time) error {
 	var keys []string
-	err := s.deps.DB.WithContext(ctx).Model(&photoBlob{}).Where(condition, argument).
+	err := s.deps.DB.WithContext(ctx).Model(&photoBlob{}).Where("created_at < ?", createdBefore).
 		Where("NOT EXISTS (SELECT FROM play_photos WHERE remote_key = key)").Pluck("key", &keys).Error
 	if err != nil {
 		return fmt.Errorf("list orphaned photo blobs: %w", err)

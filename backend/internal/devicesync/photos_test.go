@@ -109,12 +109,25 @@ func TestDeletingAPlayDeletesItsPhoto(t *testing.T) {
 	assert.Zero(t, d.countBlobs())
 }
 
-func TestDeleteUserFilesDeletesThePhotosOfADeletedUser(t *testing.T) {
+func TestAccountDeletionDeletesThePhotoFilesOfThatUserOnly(t *testing.T) {
+	t.Parallel()
+	deleted, play := startWithPhoto(t)
+	kept := addAccount(t, deleted.server)
+	kept.pushPlay(play, 0)
+	kept.uploadFirstPhoto(play, kept.buildJPEG(16)).RequireStatus(http.StatusNoContent)
+
+	deleted.SendJSON(http.MethodDelete, "/me", nil).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, 1, kept.countBlobs())
+	assert.Equal(t, kept.buildJPEG(16), kept.Get("/photos/"+play.PhotoIDs[0]).Body)
+}
+
+func TestAccountDeletionDeletesAPhotoFileThatARestoredDatabaseDoesNotList(t *testing.T) {
 	t.Parallel()
 	d, _ := startWithPhoto(t)
-	d.execSQL("DELETE FROM users")
+	d.execSQL("DELETE FROM play_photos", "DELETE FROM photo_blobs")
 
-	require.NoError(t, d.server.Sync.DeleteUserFiles(t.Context(), d.User.ID))
+	d.SendJSON(http.MethodDelete, "/me", nil).RequireStatus(http.StatusNoContent)
 
 	assert.Zero(t, d.countBlobs())
 }
