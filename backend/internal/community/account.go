@@ -17,9 +17,9 @@ import (
 )
 
 var (
-	linkRateLimit = ratelimit.Rule{Name: "community-link", Count: 20, Period: time.Hour}
+	linkRateLimit = ratelimit.Rule{Name: "communityLinks", Count: 20, Period: time.Hour}
 	// loginRateLimit counts by member, so that more Quibble accounts give no more password guesses.
-	loginRateLimit = ratelimit.Rule{Name: "community-login", Count: 10, Period: time.Hour}
+	loginRateLimit = ratelimit.Rule{Name: "communityLogins", Count: 10, Period: time.Hour}
 )
 
 // Account is a Link with what the user is waiting for or has to decide.

@@ -17,6 +17,7 @@ import (
 )
 
 func TestLinkStoresNeitherThePasswordNorReadableCookies(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 
 	var row string
@@ -28,6 +29,7 @@ func TestLinkStoresNeitherThePasswordNorReadableCookies(t *testing.T) {
 }
 
 func TestExpiredLoginKeepsImportingAndKeepsWritesQueued(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 	saveValue(f, buildLocalPlay(goID, ""))
 	f.site.ExpireLogins()
@@ -44,6 +46,7 @@ func TestExpiredLoginKeepsImportingAndKeepsWritesQueued(t *testing.T) {
 }
 
 func TestNewServerSecretAsksForThePasswordAgain(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 	f.deps.Secret = "another secret"
 	f.restartService()
@@ -54,6 +57,7 @@ func TestNewServerSecretAsksForThePasswordAgain(t *testing.T) {
 }
 
 func TestLinkingOverHTTP(t *testing.T) {
+	t.Parallel()
 	site := bggsite.Start(t, bggsite.Options{})
 	site.SetAccount(bggsite.Account{Username: username, Password: password})
 	server := apitest.StartServer(t, func(deps *app.Dependencies) { deps.BGG = site.NewClient() })

@@ -24,6 +24,7 @@ func (f *fixture) listRows() []bgg.CollectionItem {
 }
 
 func TestRemovingAGameClearsOneFlagOfEachCopy(t *testing.T) {
+	t.Parallel()
 	rows := []bgg.CollectionItem{
 		{GameID: chessID, Status: bgg.CollectionStatus{Own: true, WantToPlay: true}, Comment: "Wooden"},
 		{GameID: chessID, Status: bgg.CollectionStatus{Own: true, Wishlist: true, WishlistPriority: 2}, WishlistComment: "Larger"},
@@ -38,6 +39,7 @@ func TestRemovingAGameClearsOneFlagOfEachCopy(t *testing.T) {
 }
 
 func TestOwnedAndWishedGameGetsOneRowDespiteLostReplies(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 	saveValue(f, buildOwnedGame(goID))
 	saveValue(f, buildWish(goID, 4, "A better board"))
@@ -50,6 +52,7 @@ func TestOwnedAndWishedGameGetsOneRowDespiteLostReplies(t *testing.T) {
 }
 
 func TestNewWishLeavesADoNotBuyRowUntouched(t *testing.T) {
+	t.Parallel()
 	doNotBuy := bgg.CollectionItem{GameID: goID, Status: buildWishStatus(bgg.PriorityDoNotBuy), WishlistComment: "Not this edition"}
 	f := newSyncedFixture(t, bggsite.Account{Collection: []bgg.CollectionItem{doNotBuy}})
 	saveValue(f, buildWish(goID, 1, "Birthday"))
@@ -60,6 +63,7 @@ func TestNewWishLeavesADoNotBuyRowUntouched(t *testing.T) {
 }
 
 func TestFlagsChangedOnTheSiteApplyAtOnce(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{Collection: []bgg.CollectionItem{{GameID: goID, Status: buildWishStatus(1)}}})
 	f.editMember(func(member *bggsite.Account) { member.Collection[0].Status = ownedStatus })
 
@@ -70,6 +74,7 @@ func TestFlagsChangedOnTheSiteApplyAtOnce(t *testing.T) {
 }
 
 func TestShortenedWishlistNoteIsNeverWrittenBack(t *testing.T) {
+	t.Parallel()
 	rows := []bgg.CollectionItem{{GameID: goID, Status: buildWishStatus(1), WishlistComment: strings.Repeat("é", 600)}}
 	f := newSyncedFixture(t, bggsite.Account{Collection: rows})
 	require.Equal(t, strings.Repeat("é", 500), listValues[devicesync.WishlistItem](f)[0].Note)
@@ -82,6 +87,7 @@ func TestShortenedWishlistNoteIsNeverWrittenBack(t *testing.T) {
 }
 
 func TestWriteKeepsAFlagThatAStaleListingLacks(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{Collection: []bgg.CollectionItem{{GameID: goID, Status: ownedStatus}}})
 	f.editMember(func(member *bggsite.Account) { member.Collection[0].Status.WantToPlay = true })
 	f.deleteRecord(buildOwnedGame(goID).Key())

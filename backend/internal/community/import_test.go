@@ -27,6 +27,7 @@ func buildHistory(rowCount, playCount int) bggsite.Account {
 }
 
 func TestHistoryIsImportedAndASecondSyncWritesNothing(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, buildHistory(464, 270))
 	revision := f.getAccount().Revision
 
@@ -41,6 +42,7 @@ func TestHistoryIsImportedAndASecondSyncWritesNothing(t *testing.T) {
 }
 
 func TestLinkWithoutPasswordOnlyImports(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, bggsite.Account{Plays: buildSitePlays(1)})
 	saveValue(f, buildLocalPlay(goID, ""))
 
@@ -53,6 +55,7 @@ func TestLinkWithoutPasswordOnlyImports(t *testing.T) {
 }
 
 func TestInterruptedImportResumesAtTheFailedPage(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, bggsite.Account{Plays: buildSitePlays(101)})
 	f.site.InjectFaults(bggsite.EndpointPlays, bggsite.FaultNone, bggsite.FaultChallenge)
 	f.linkAccount(username, "")
@@ -65,6 +68,7 @@ func TestInterruptedImportResumesAtTheFailedPage(t *testing.T) {
 }
 
 func TestPlayBeyondTheLimitsIsNamedAndBlocksNoOther(t *testing.T) {
+	t.Parallel()
 	plays := buildSitePlays(2)
 	plays[0].Location = strings.Repeat("x", 201)
 
@@ -84,6 +88,7 @@ func buildFilePlay(f *fixture) devicesync.Play {
 }
 
 func TestImportingAFileThenLinkingChangesNeitherSide(t *testing.T) {
+	t.Parallel()
 	f := newFixture(t, bggsite.Account{Plays: buildSitePlays(1)})
 	saveValue(f, buildFilePlay(f))
 	expectedPlays := f.listPlays()
@@ -96,6 +101,7 @@ func TestImportingAFileThenLinkingChangesNeitherSide(t *testing.T) {
 }
 
 func TestLinkingThenImportingAFileKeepsOnlyTheFilesPlay(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{Plays: buildSitePlays(1)})
 	filePlay := buildFilePlay(f)
 	saveValue(f, filePlay)
@@ -109,6 +115,7 @@ func TestLinkingThenImportingAFileKeepsOnlyTheFilesPlay(t *testing.T) {
 }
 
 func TestLinkingAgainOffersTheEditsMadeMeanwhileAndNoDeletion(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, buildHistory(4, 2))
 	f.unlinkAccount()
 	plays := f.listPlays()
@@ -123,6 +130,7 @@ func TestLinkingAgainOffersTheEditsMadeMeanwhileAndNoDeletion(t *testing.T) {
 }
 
 func TestLinkingAnotherMemberDeletesNothingAndSendsNoPlayOfTheFirst(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, buildHistory(4, 2))
 	firstMember := f.getMember()
 	f.site.SetAccount(bggsite.Account{Username: "other", Password: password, Plays: buildSitePlays(1)})

@@ -51,6 +51,9 @@ func (r *run) releaseLease(ctx context.Context, runErr error) error {
 	switch {
 	case runErr == nil:
 		link.Status, link.FailureCount, link.LastSyncAt = StatusOK, 0, &now
+	case errors.Is(runErr, context.Canceled):
+		// The server is shutting down, which says nothing about the site.
+		r.scheduleRun(now)
 	case errors.Is(runErr, bgg.ErrAuthenticationFailed):
 		link.Status, link.FailureCount, link.EncryptedSession = StatusAuthFailed, 0, nil
 	case errors.Is(runErr, bgg.ErrUserNotFound):

@@ -7,6 +7,7 @@ import (
 )
 
 func TestMergeSides(t *testing.T) {
+	t.Parallel()
 	original, moved, annotated := &content{Place: "Home"}, &content{Place: "Club"}, &content{Place: "Home", Note: "Close"}
 	movedAndAnnotated := &content{Place: "Club", Note: "Close"}
 	synced := sides{original, original}
@@ -38,6 +39,7 @@ func TestMergeSides(t *testing.T) {
 }
 
 func TestApplySeatChangesFindsASeatUnderAnotherNameAndOrder(t *testing.T) {
+	t.Parallel()
 	target := []seat{{Name: "Ada", Score: "9"}, {Name: "Anonymous", Score: "7"}, {Name: "Anonymous", Score: "5"}}
 	before := []seat{{Name: "Bo", Score: "5"}, {Name: "Cy", Score: "7"}, {Name: "Ada", Score: "9"}}
 	after := []seat{{Name: "Bo", Score: "6"}, {Name: "Cy", Score: "7"}, {Name: "Ada", Score: "9"}}
@@ -48,6 +50,7 @@ func TestApplySeatChangesFindsASeatUnderAnotherNameAndOrder(t *testing.T) {
 }
 
 func TestApplySeatChangesKeepsASeatThatOnlyTheTargetHas(t *testing.T) {
+	t.Parallel()
 	ada, bo, cy := seat{Name: "Ada"}, seat{Name: "Bo"}, seat{Name: "Cy"}
 
 	merged := applySeatChanges([]seat{ada, bo, cy}, []seat{ada, bo}, []seat{ada})

@@ -60,6 +60,11 @@ func (i *playerIndex) isReplacement(oldName, newName string) bool {
 	return exists && oldID != i.idsByName[normalizeName(newName)]
 }
 
+// hasName reports whether a player has exactly name, letter case included.
+func (i *playerIndex) hasName(name string) bool {
+	return i.namesByID[i.idsByName[normalizeName(name)]] == name
+}
+
 func (i *playerIndex) isOwnName(name string) bool {
 	return i.ownID != "" && i.namesByID[i.ownID] == name
 }

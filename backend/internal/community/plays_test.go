@@ -15,6 +15,7 @@ import (
 )
 
 func TestNewPlayIsUploadedAndGetsItsRemoteID(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 	saveValue(f, buildLocalPlay(goID, "Close"))
 
@@ -29,6 +30,7 @@ func TestNewPlayIsUploadedAndGetsItsRemoteID(t *testing.T) {
 }
 
 func TestEditChangesNothingElseOfTheSitesPlays(t *testing.T) {
+	t.Parallel()
 	plays := buildSitePlays(2)
 	plays[0].Quantity, plays[0].IsExcludedFromWinStats, plays[0].Players[1].Name = 6, true, ""
 	plays[1].Item.ID, plays[1].Quantity, plays[1].Date, plays[1].DurationMin = bggsite.ExpansionID, 0, "0000-00-00", 0
@@ -45,6 +47,7 @@ func TestEditChangesNothingElseOfTheSitesPlays(t *testing.T) {
 }
 
 func TestSiteEditKeepsWhatOnlyQuibbleHas(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{Plays: buildSitePlays(1)})
 	f.editPlay(f.listPlays()[0], func(play *devicesync.Play) { play.PhotoIDs, play.Players[1].Role = []string{uuid.NewString()}, "Host" })
 	expected := f.listPlays()[0]
@@ -57,17 +60,20 @@ func TestSiteEditKeepsWhatOnlyQuibbleHas(t *testing.T) {
 }
 
 func TestRenamedPlayerKeepsTheirUsername(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{Plays: buildSitePlays(1)})
 	expected := f.getMember()
 	f.renamePlayer("Hana", "Hana B")
+	f.syncNow()
 
-	f.syncUntilIdle()
+	f.decideReview(community.ReviewBulkUpload, true)
 
 	expected.Plays[0].Players[1].Name = "Hana B"
 	assert.Equal(t, expected, f.getMember())
 }
 
 func TestReplacedPlayerDoesNotInheritAUsername(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{Plays: buildSitePlays(1)})
 	f.editPlay(f.listPlays()[0], func(play *devicesync.Play) {
 		play.Players[1].PlayerID, play.Players[1].Name = uuid.NewString(), "Jonah"
@@ -80,6 +86,7 @@ func TestReplacedPlayerDoesNotInheritAUsername(t *testing.T) {
 }
 
 func TestEditsOnBothSidesWaitForTheUsersChoice(t *testing.T) {
+	t.Parallel()
 	for expectedPlace, keepsLocal := range map[string]bool{"Club": true, "Park": false} {
 		t.Run(expectedPlace, func(t *testing.T) {
 			f := newSyncedFixture(t, bggsite.Account{Plays: buildSitePlays(1)})
@@ -98,6 +105,7 @@ func TestEditsOnBothSidesWaitForTheUsersChoice(t *testing.T) {
 }
 
 func TestFailedCreationEndsAsOnePlay(t *testing.T) {
+	t.Parallel()
 	for name, fault := range map[string]bggsite.Fault{
 		"lost reply": bggsite.FaultLostResponse, "server error": bggsite.FaultServerError,
 		"challenge": bggsite.FaultChallenge, "rate limit": bggsite.FaultRateLimited,
@@ -120,6 +128,7 @@ func TestFailedCreationEndsAsOnePlay(t *testing.T) {
 }
 
 func TestCreationWithALostReplyIsFoundDespiteAStaleListingAndALaterEdit(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 	saveValue(f, buildLocalPlay(goID, "First words"))
 	f.site.InjectFaults(bggsite.EndpointPlayWrite, bggsite.FaultLostResponse)
@@ -136,6 +145,7 @@ func TestCreationWithALostReplyIsFoundDespiteAStaleListingAndALaterEdit(t *testi
 }
 
 func TestRefusedPlayIsNamedAndBlocksNoOther(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 	refusedPlay := buildLocalPlay("404", "")
 	saveValue(f, refusedPlay)
@@ -151,6 +161,7 @@ func TestRefusedPlayIsNamedAndBlocksNoOther(t *testing.T) {
 }
 
 func TestCustomGamesAreNeverUploaded(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 	saveValue(f, buildLocalPlay("custom-1", ""))
 	saveValue(f, buildOwnedGame("custom-1"))
@@ -162,6 +173,7 @@ func TestCustomGamesAreNeverUploaded(t *testing.T) {
 }
 
 func TestRefusedPlayIsSentOnceItIsCorrected(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 	saveValue(f, buildLocalPlay("404", ""))
 	f.syncUntilIdle()
@@ -174,6 +186,7 @@ func TestRefusedPlayIsSentOnceItIsCorrected(t *testing.T) {
 }
 
 func TestUsersOwnSeatIsUploadedWithTheirUsername(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 	play := buildLocalPlay(goID, "")
 	saveValue(f, devicesync.Player{ID: play.Players[0].PlayerID, Name: "Ada", IsMe: true, UpdatedAt: editTime})
@@ -185,6 +198,7 @@ func TestUsersOwnSeatIsUploadedWithTheirUsername(t *testing.T) {
 }
 
 func TestRolePlayingGameIsNotTakenForTheBoardGameWithItsID(t *testing.T) {
+	t.Parallel()
 	plays := buildSitePlays(1)
 	plays[0].Item = bgg.PlayItem{ID: chessID, Name: "Dungeons", ObjectType: "family", Subtypes: []bgg.Subtype{{Value: "rpg"}}}
 

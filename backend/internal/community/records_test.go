@@ -58,7 +58,7 @@ func buildWish(gameID string, level int, note string) devicesync.WishlistItem {
 
 func listEntries[V devicesync.Value](f *fixture) []devicesync.Entry[V] {
 	f.tb.Helper()
-	entries, err := devicesync.ListEntries[V](f.tb.Context(), f.deps.Records, f.user.ID, 0)
+	entries, err := devicesync.ListEntries[V](f.tb.Context(), f.deps.Records, f.user.ID)
 	require.NoError(f.tb, err)
 	return entries
 }
@@ -129,4 +129,19 @@ func (f *fixture) renamePlayer(oldName, newName string) {
 			saveValue(f, player)
 		}
 	}
+}
+
+// mergePlayer gives the seats of playerID to a new player named targetName, and deletes playerID.
+func (f *fixture) mergePlayer(playerID, targetName string) {
+	f.tb.Helper()
+	target := devicesync.Player{ID: uuid.NewString(), Name: targetName, UpdatedAt: editTime}
+	saveValue(f, target)
+	for _, play := range f.listPlays() {
+		for index, player := range play.Players {
+			if player.PlayerID == playerID {
+				f.editPlay(play, func(play *devicesync.Play) { play.Players[index].PlayerID = target.ID })
+			}
+		}
+	}
+	f.deleteRecord(devicesync.Key{Type: devicesync.TypePlayer, ID: playerID})
 }

@@ -11,12 +11,6 @@ import (
 	"quibble/backend/internal/devicesync"
 )
 
-// Uploads need the user's approval from either of these counts.
-const (
-	bulkPlayRewriteCount = 3
-	bulkUploadCount      = 20
-)
-
 // ReviewKind is the reason why changes wait for the user.
 type ReviewKind string
 
@@ -74,62 +68,6 @@ func (s *Service) DecideReview(ctx context.Context, userID uuid.UUID, decision D
 		return fmt.Errorf("decide review %s: %w", decision.Digest, err)
 	}
 	return s.markDue(ctx, userID, map[string]any{})
-}
-
-// reviewRemovals asks whether to delete the records of pairs, which the site no longer lists.
-func (r *run) reviewRemovals(ctx context.Context, pairs []*pair) error {
-	if len(pairs) == 0 {
-		return r.deleteReview(ctx, ReviewRemoval)
-	}
-	_, err := r.requestDecision(ctx, r.buildReview(ReviewRemoval, pairs), pairs, func(p *pair, isApproved bool) {
-		r.acceptListing(p)
-		if !isApproved {
-			p.markSynced(p.current)
-		}
-	})
-	return err
-}
-
-// reviewUploads returns the pairs that may be sent, and asks about the others.
-func (r *run) reviewUploads(ctx context.Context) ([]*pair, error) {
-	unsent := filterPairs(r.pairs, (*pair).hasUnsentChange)
-	uploads := filterPairs(unsent, (*pair).isMergeable)
-	unapproved := filterPairs(unsent, func(p *pair) bool { return !p.isApproved() })
-	kind := ReviewBulkUpload
-	if !r.link.IsUploadConfirmed {
-		kind = ReviewFirstUpload
-	}
-	review := r.buildReview(kind, unapproved)
-	plays := review.Counts[devicesync.TypePlay]
-	isBulk := plays.EditedCount+plays.RemovedCount >= bulkPlayRewriteCount || len(unapproved) >= bulkUploadCount
-	if r.link.IsUploadConfirmed && !isBulk {
-		return uploads, r.deleteReview(ctx, kind)
-	}
-
-	isDecided, err := r.requestDecision(ctx, review, unapproved, (*pair).applyUploadDecision)
-	if err == nil && isDecided {
-		r.link.IsUploadConfirmed = true
-		err = r.saveLinkColumns(ctx, "is_upload_confirmed")
-	}
-	return filterPairs(uploads, (*pair).isApproved), err
-}
-
-// hasUnsentChange includes an unverified pair, so that a short listing cannot make a bulk change look small.
-func (p *pair) hasUnsentChange() bool {
-	if p.isUnverified() {
-		return p.Write == nil && !isSameContent(p.Base.Local, p.current.Local)
-	}
-	return p.isMergeable() && p.getAction() == actionUpload
-}
-
-func (p *pair) isApproved() bool { return p.ApprovedDigest == computeDigest(p.current.Local) }
-
-func (p *pair) applyUploadDecision(isApproved bool) {
-	if isApproved {
-		p.ApprovedDigest = computeDigest(p.current.Local)
-	} else {
-		p.markSynced(sides{Local: p.current.Local, Remote: p.Base.Remote})
-	}
 }
 
 // requestDecision shows review to the user. Once it is decided, it calls applyDecision for each of pairs.

@@ -1,6 +1,7 @@
 package community_test
 
 import (
+	"strconv"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -22,6 +23,7 @@ func newUnconfirmedFixture(t *testing.T) *fixture {
 }
 
 func TestFirstUploadIsCountedAndWaits(t *testing.T) {
+	t.Parallel()
 	f := newUnconfirmedFixture(t)
 
 	f.syncUntilIdle()
@@ -34,6 +36,7 @@ func TestFirstUploadIsCountedAndWaits(t *testing.T) {
 }
 
 func TestDecliningTheFirstUploadSendsOnlyLaterRecords(t *testing.T) {
+	t.Parallel()
 	f := newUnconfirmedFixture(t)
 	f.decideReview(community.ReviewFirstUpload, false)
 	saveValue(f, buildLocalPlay(goID, "Later"))
@@ -45,6 +48,7 @@ func TestDecliningTheFirstUploadSendsOnlyLaterRecords(t *testing.T) {
 }
 
 func TestApprovalDoesNotCoverRecordsThatTheUserWasNotShown(t *testing.T) {
+	t.Parallel()
 	f := newUnconfirmedFixture(t)
 	saveValue(f, buildLocalPlay(goID, "Later"))
 
@@ -55,6 +59,7 @@ func TestApprovalDoesNotCoverRecordsThatTheUserWasNotShown(t *testing.T) {
 }
 
 func TestApprovalNeedsTheCredentialRef(t *testing.T) {
+	t.Parallel()
 	f := newUnconfirmedFixture(t)
 	decision := community.Decision{Digest: f.getReview(community.ReviewFirstUpload).Digest, IsApproved: true}
 
@@ -64,6 +69,7 @@ func TestApprovalNeedsTheCredentialRef(t *testing.T) {
 }
 
 func TestUserDecidesOnARenameThatRewritesSeveralPlays(t *testing.T) {
+	t.Parallel()
 	for expectedName, isApproved := range map[string]bool{"Hana B": true, "Hana": false} {
 		t.Run(expectedName, func(t *testing.T) {
 			f := newSyncedFixture(t, bggsite.Account{Plays: buildSitePlays(4)})
@@ -84,6 +90,7 @@ func TestUserDecidesOnARenameThatRewritesSeveralPlays(t *testing.T) {
 }
 
 func TestShortListingDoesNotLetPartOfABulkChangeThrough(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{Plays: buildSitePlays(4)})
 	f.renamePlayer("Hana", "Hana B")
 	f.site.InjectFaults(bggsite.EndpointPlays, bggsite.FaultUndeclaredPartialListing)
@@ -92,4 +99,32 @@ func TestShortListingDoesNotLetPartOfABulkChangeThrough(t *testing.T) {
 
 	assert.Equal(t, 4, f.getReview(community.ReviewBulkUpload).Counts[devicesync.TypePlay].EditedCount)
 	assert.Zero(t, f.countSiteWrites())
+}
+
+func TestMergeThatRewritesFewPlaysWaitsForTheUser(t *testing.T) {
+	t.Parallel()
+	for _, playCount := range []int{1, 2} {
+		t.Run(strconv.Itoa(playCount), func(t *testing.T) {
+			f := newSyncedFixture(t, bggsite.Account{Plays: buildSitePlays(playCount)})
+			f.mergePlayer(f.listPlays()[0].Players[1].PlayerID, "Johanna")
+
+			f.syncUntilIdle()
+
+			assert.Zero(t, f.countSiteWrites())
+			assert.Equal(t, playCount, f.getReview(community.ReviewBulkUpload).Counts[devicesync.TypePlay].EditedCount)
+		})
+	}
+}
+
+func TestEditsToThreePlaysWaitForTheUser(t *testing.T) {
+	t.Parallel()
+	f := newSyncedFixture(t, bggsite.Account{Plays: buildSitePlays(3)})
+	for _, play := range f.listPlays() {
+		f.editPlay(play, func(play *devicesync.Play) { play.Place = "Club" })
+	}
+
+	f.syncUntilIdle()
+
+	assert.Zero(t, f.countSiteWrites())
+	assert.Equal(t, 3, f.getReview(community.ReviewBulkUpload).Counts[devicesync.TypePlay].EditedCount)
 }

@@ -79,10 +79,10 @@ func (r *run) loadPairs(ctx context.Context) error {
 	}
 
 	records, userID := r.deps.Records, r.link.UserID
-	players, playersErr := devicesync.ListEntries[devicesync.Player](ctx, records, userID, 0)
-	plays, playsErr := devicesync.ListEntries[devicesync.Play](ctx, records, userID, 0)
-	ownedGames, ownedErr := devicesync.ListEntries[devicesync.CollectionItem](ctx, records, userID, 0)
-	wishes, wishesErr := devicesync.ListEntries[devicesync.WishlistItem](ctx, records, userID, 0)
+	players, playersErr := devicesync.ListEntries[devicesync.Player](ctx, records, userID)
+	plays, playsErr := devicesync.ListEntries[devicesync.Play](ctx, records, userID)
+	ownedGames, ownedErr := devicesync.ListEntries[devicesync.CollectionItem](ctx, records, userID)
+	wishes, wishesErr := devicesync.ListEntries[devicesync.WishlistItem](ctx, records, userID)
 	snapshots, snapshotsErr := r.loadSnapshots(ctx)
 	if err := errors.Join(playersErr, playsErr, ownedErr, wishesErr, snapshotsErr); err != nil {
 		return err

@@ -11,6 +11,7 @@ import (
 
 	"quibble/backend/dev/bggsite"
 	"quibble/backend/internal/bgg"
+	"quibble/backend/internal/community"
 	"quibble/backend/internal/devicesync"
 )
 
@@ -24,18 +25,8 @@ func (f *fixture) interruptNextRun(action func()) {
 	f.restartService()
 }
 
-func TestDeviceSyncSoonAfterARunSchedulesAnotherOnlyForEdits(t *testing.T) {
-	f := newSyncedFixture(t, bggsite.Account{})
-
-	f.service.ScheduleSync(t.Context(), f.user.ID, nil)
-	assert.Nil(t, f.getAccount().DueAt)
-
-	f.service.ScheduleSync(t.Context(), f.user.ID, []devicesync.Change{devicesync.NewUpsert(buildOwnedGame(goID), 0)})
-	require.NotNil(t, f.getAccount().DueAt)
-	assert.Equal(t, time.Minute, f.getAccount().DueAt.Sub(f.clock.Now()))
-}
-
 func TestRunOfADeadServerIsRepeatedOnceItsLeaseExpires(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 	saveValue(f, buildLocalPlay(goID, ""))
 	expiry := f.clock.Now().Add(time.Minute)
@@ -50,6 +41,7 @@ func TestRunOfADeadServerIsRepeatedOnceItsLeaseExpires(t *testing.T) {
 }
 
 func TestUnlinkingStopsARunBeforeItWrites(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 	saveValue(f, buildLocalPlay(goID, ""))
 	f.interruptNextRun(f.unlinkAccount)
@@ -60,6 +52,7 @@ func TestUnlinkingStopsARunBeforeItWrites(t *testing.T) {
 }
 
 func TestEditDuringARunBecomesAConflict(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{Collection: []bgg.CollectionItem{{GameID: goID, Status: buildWishStatus(3)}}})
 	f.editMember(func(member *bggsite.Account) { member.Collection[0].Status = buildWishStatus(4) })
 	f.interruptNextRun(func() { saveValue(f, buildWish(goID, 1, "")) })
@@ -69,4 +62,17 @@ func TestEditDuringARunBecomesAConflict(t *testing.T) {
 	entry := listEntries[devicesync.WishlistItem](f)[0]
 	assert.Equal(t, 1, entry.Value.Level)
 	assert.True(t, entry.HasConflict)
+}
+
+func TestRunCancelledByAShutdownKeepsTheStatusAndIsDueAtOnce(t *testing.T) {
+	t.Parallel()
+	f := newSyncedFixture(t, bggsite.Account{})
+	ctx, cancel := context.WithCancel(t.Context())
+	f.interruptNextRun(cancel)
+	require.NoError(t, f.service.StartSync(ctx, f.user.ID))
+
+	require.ErrorIs(t, f.service.RunDueSync(ctx, f.user.ID), context.Canceled)
+
+	assert.Equal(t, community.StatusOK, f.getAccount().Status)
+	assert.Equal(t, &community.Progress{Phase: community.PhaseQueued}, f.getAccount().ActiveProgress)
 }

@@ -24,15 +24,15 @@ const (
 var (
 	// syncJob has no retries of its own: Link.DueAt schedules them.
 	syncJob             = jobs.Type[uuid.UUID]{Name: "community:sync", Priority: jobs.Throttled, Timeout: 30 * time.Minute}
-	manualSyncRateLimit = ratelimit.Rule{Name: "community-sync", Count: 20, Period: time.Hour}
+	manualSyncRateLimit = ratelimit.Rule{Name: "communitySyncs", Count: 20, Period: time.Hour}
 
 	syncedTypes = []devicesync.RecordType{
 		devicesync.TypePlay, devicesync.TypePlayer, devicesync.TypeCollectionItem, devicesync.TypeWishlistItem,
 	}
 )
 
-// ScheduleSync follows a device's sync, which sent changes. It schedules a run for a linked user unless one is
-// recent, already scheduled or backing off. A failure is logged, since the device's sync has succeeded.
+// ScheduleSync is called with the changes of each device sync. It schedules a run for a linked user unless one is
+// recent, already scheduled or backing off. A failure is only logged, since the device's sync has succeeded.
 func (s *Service) ScheduleSync(ctx context.Context, userID uuid.UUID, changes []devicesync.Change) {
 	if !s.IsAvailable() {
 		return
@@ -75,8 +75,13 @@ func (s *Service) EnqueueDueSyncs(ctx context.Context) error {
 	if err := s.selectDueLinks(ctx).Model(&Link{}).Pluck("user_id", &userIDs).Error; err != nil {
 		return fmt.Errorf("list due links: %w", err)
 	}
+	// While the workers are behind, each call would otherwise add another job for every waiting link.
+	uniqueJob := syncJob
+	uniqueJob.UniqueFor = leaseDuration
 	for _, userID := range userIDs {
-		s.enqueueSync(ctx, userID)
+		if err := uniqueJob.Enqueue(ctx, s.deps.Queue, userID); err != nil {
+			return err
+		}
 	}
 	return nil
 }

@@ -43,6 +43,7 @@ type simulation struct {
 }
 
 func TestEditsOnBothSidesConvergeDespiteFailures(t *testing.T) {
+	t.Parallel()
 	for seed := range *seedCount {
 		t.Run(fmt.Sprintf("seed %d", seed), func(t *testing.T) {
 			s := newSimulation(t, seed)

@@ -14,7 +14,7 @@ import (
 
 const snapshotBatchSize = 1000
 
-// snapshot is what one run tells the next about a record. Its pointers and maps are replaced, never modified.
+// snapshot is the state of a record that is stored between runs. Its pointers and maps are replaced, never modified.
 type snapshot struct {
 	LinkID uuid.UUID
 	// RemoteID is the site's id of a play.

@@ -8,8 +8,8 @@ import (
 	"quibble/backend/internal/devicesync"
 )
 
-// A listing can be empty, short or stale under a total that agrees with its rows. A record whose listing lacks a
-// known row or a write is therefore left alone, until that has lasted and a second kind of request confirms it.
+// The site can return an empty, partial or stale listing whose total matches its rows. When a listing lacks a known
+// row or a write, the record stays unchanged until a delay has passed and a request for that record alone agrees.
 const (
 	// verificationDelay exceeds the 25 minutes by which a listing is known to have lagged.
 	verificationDelay = 30 * time.Minute
@@ -21,7 +21,7 @@ const (
 
 var pairedTypes = []devicesync.RecordType{devicesync.TypeCollectionItem, devicesync.TypeWishlistItem, devicesync.TypePlay}
 
-// verifyListing decides for each pair whether the listing can be believed.
+// verifyListing decides for each pair whether to accept the listing.
 func (r *run) verifyListing(ctx context.Context) error {
 	for _, p := range r.pairs {
 		if p.Failure != nil && p.Failure.Digest != r.computeAttemptDigest(p) {
@@ -100,7 +100,21 @@ func (r *run) verifyByRereading(ctx context.Context, pairs, listedPairs []*pair)
 	return nil
 }
 
-// acceptListing believes the listing of an unverified pair: its rows are gone, and its write was not applied.
+// reviewRemovals asks whether to delete the records of pairs, which the site no longer lists.
+func (r *run) reviewRemovals(ctx context.Context, pairs []*pair) error {
+	if len(pairs) == 0 {
+		return r.deleteReview(ctx, ReviewRemoval)
+	}
+	_, err := r.requestDecision(ctx, r.buildReview(ReviewRemoval, pairs), pairs, func(p *pair, isApproved bool) {
+		r.acceptListing(p)
+		if !isApproved {
+			p.markSynced(p.current)
+		}
+	})
+	return err
+}
+
+// acceptListing treats the listing of an unverified pair as correct: its rows are gone, and its write was not applied.
 func (r *run) acceptListing(p *pair) {
 	p.resolveWrite()
 	if p.Write != nil && p.Write.IsAcknowledged {
@@ -134,7 +148,7 @@ func (p *pair) resolveWrite() {
 	p.Write = nil
 }
 
-// isMissing reports whether believing the listing could delete the user's record.
+// isMissing reports whether accepting the listing could delete the user's record.
 func (p *pair) isMissing() bool {
 	return p.isUnverified() && p.current.Local != nil && p.current.Remote == nil && p.Base.Remote != nil
 }

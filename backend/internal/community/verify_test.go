@@ -15,6 +15,7 @@ import (
 )
 
 func TestDefectiveListingsChangeNothing(t *testing.T) {
+	t.Parallel()
 	for name, test := range map[string]struct {
 		fault    bggsite.Fault
 		duration time.Duration
@@ -42,6 +43,7 @@ func TestDefectiveListingsChangeNothing(t *testing.T) {
 }
 
 func TestStaleListingDoesNotUndoAnUpload(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{Collection: []bgg.CollectionItem{{GameID: goID}}})
 	saveValue(f, buildOwnedGame(goID))
 	f.syncUntilIdle()
@@ -54,6 +56,7 @@ func TestStaleListingDoesNotUndoAnUpload(t *testing.T) {
 }
 
 func TestDeletionOnTheSiteAppliesOnceItIsVerified(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, buildHistory(8, 2))
 	f.editMember(func(member *bggsite.Account) {
 		member.Collection, member.Plays = member.Collection[2:], member.Plays[1:]
@@ -68,6 +71,7 @@ func TestDeletionOnTheSiteAppliesOnceItIsVerified(t *testing.T) {
 }
 
 func TestUserDecidesOnABulkRemoval(t *testing.T) {
+	t.Parallel()
 	for name, test := range map[string]struct {
 		isApproved        bool
 		expectedPlayCount int
@@ -89,6 +93,7 @@ func TestUserDecidesOnABulkRemoval(t *testing.T) {
 }
 
 func TestUserDecidesOnTheRemovalOfAPlayWithPhotos(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{Plays: buildSitePlays(2)})
 	f.editPlay(f.listPlays()[0], func(play *devicesync.Play) { play.PhotoIDs = []string{uuid.NewString()} })
 	f.editMember(func(member *bggsite.Account) { member.Plays = member.Plays[1:] })
@@ -100,6 +105,7 @@ func TestUserDecidesOnTheRemovalOfAPlayWithPhotos(t *testing.T) {
 }
 
 func TestWriteThatTheSiteNeverListsIsNamedAndItsRecordKept(t *testing.T) {
+	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 	saveValue(f, buildOwnedGame(goID))
 	f.syncNow()

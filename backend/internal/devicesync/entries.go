@@ -19,13 +19,12 @@ type Entry[V Value] struct {
 	HasConflict bool
 }
 
-// ListEntries returns the records of type V, deleted ones included, whose version exceeds afterVersion, oldest first.
-func ListEntries[V Value](ctx context.Context, service *Service, userID uuid.UUID, afterVersion int) ([]Entry[V], error) {
+// ListEntries returns the records of type V, deleted ones included, oldest first.
+func ListEntries[V Value](ctx context.Context, service *Service, userID uuid.UUID) ([]Entry[V], error) {
 	var zero V
 	recordType := zero.Key().Type
 	var records []Record
-	err := service.deps.DB.WithContext(ctx).Order("version").
-		Find(&records, "user_id = ? AND type = ? AND version > ?", userID, recordType, afterVersion).Error
+	err := service.deps.DB.WithContext(ctx).Order("version").Find(&records, "user_id = ? AND type = ?", userID, recordType).Error
 	if err != nil {
 		return nil, fmt.Errorf("list %s records of user %s: %w", recordType, userID, err)
 	}

@@ -61,7 +61,7 @@ func (d device) applyOnServer(changes ...devicesync.Change) {
 
 func (d device) listPlays() []devicesync.Entry[devicesync.Play] {
 	d.tb.Helper()
-	entries, err := devicesync.ListEntries[devicesync.Play](d.tb.Context(), d.server.Sync, d.User.ID, 0)
+	entries, err := devicesync.ListEntries[devicesync.Play](d.tb.Context(), d.server.Sync, d.User.ID)
 	require.NoError(d.tb, err)
 	return entries
 }

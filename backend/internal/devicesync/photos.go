@@ -14,7 +14,6 @@ import (
 
 	"quibble/backend/internal/apperror"
 	"quibble/backend/internal/blobstore"
-	"quibble/backend/internal/media"
 	"quibble/backend/internal/ratelimit"
 )
 
@@ -125,7 +124,7 @@ func validateJPEG(data []byte) error {
 	if max(config.Width, config.Height) > MaxPhotoEdge {
 		return fmt.Errorf("%d x %d exceeds %d pixels a side", config.Width, config.Height, MaxPhotoEdge)
 	}
-	_, err = media.DecodeImage(data)
+	_, err = jpeg.Decode(bytes.NewReader(data))
 	return err
 }
 

@@ -10,7 +10,6 @@ import (
 	"gocloud.dev/blob"
 	"gorm.io/gorm"
 
-	"quibble/backend/internal/account"
 	"quibble/backend/internal/apperror"
 	"quibble/backend/internal/jobs"
 	"quibble/backend/internal/ratelimit"
@@ -18,7 +17,6 @@ import (
 
 // The errors that a client can act on.
 var (
-	ErrSignInRequired  = account.ErrSignInRequired
 	ErrAccountMismatch = apperror.NewWithCode(apperror.Conflict, "accountMismatch", "userId is not the caller")
 	ErrCursorExpired   = apperror.NewWithCode(apperror.Conflict, "cursorExpired", "the epoch of cursor is unknown")
 	ErrVersionConflict = apperror.New(apperror.Conflict, "baseVersion is not the version of the record")
