@@ -8,6 +8,7 @@ import (
 
 	"quibble/backend/api"
 	"quibble/backend/internal/account"
+	"quibble/backend/internal/optional"
 )
 
 func (h *handlers) GetCurrentUser(c *gin.Context) {
@@ -19,7 +20,7 @@ func (h *handlers) UpdateCurrentUser(c *gin.Context) {
 	if !ok {
 		return
 	}
-	preferences := account.Preferences{Language: fromOptional(body.Language), IconChoice: string(fromOptional(body.IconChoice))}
+	preferences := account.Preferences{Language: optional.GetValue(body.Language), IconChoice: string(optional.GetValue(body.IconChoice))}
 	user, err := h.Accounts.UpdatePreferences(c.Request.Context(), GetCaller(c), preferences)
 	if err != nil {
 		AbortWithError(c, err)

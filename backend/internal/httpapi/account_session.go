@@ -7,6 +7,7 @@ import (
 
 	"quibble/backend/api"
 	"quibble/backend/internal/account"
+	"quibble/backend/internal/optional"
 )
 
 func (h *handlers) CreateDeviceSession(c *gin.Context) {
@@ -24,7 +25,7 @@ func (h *handlers) SendSignInCode(c *gin.Context) {
 	if !ok {
 		return
 	}
-	if err := h.Accounts.SendCode(c.Request.Context(), getDevice(c), body.Email, fromOptional(body.Language)); err != nil {
+	if err := h.Accounts.SendCode(c.Request.Context(), getDevice(c), body.Email, optional.GetValue(body.Language)); err != nil {
 		AbortWithError(c, err)
 		return
 	}

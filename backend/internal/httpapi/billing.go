@@ -8,6 +8,7 @@ import (
 
 	"quibble/backend/api"
 	"quibble/backend/internal/billing"
+	"quibble/backend/internal/optional"
 )
 
 func (h *handlers) GetProOffer(c *gin.Context) {
@@ -45,7 +46,7 @@ func (h *handlers) ApplyEntitlementEvent(c *gin.Context) {
 
 func (h *handlers) ListAds(c *gin.Context, params api.ListAdsParams) {
 	caller := GetCaller(c)
-	ads, err := h.Billing.ListCurrentAds(c.Request.Context(), caller, cmp.Or(fromOptional(params.Language), caller.Language))
+	ads, err := h.Billing.ListCurrentAds(c.Request.Context(), caller, cmp.Or(optional.GetValue(params.Language), caller.Language))
 	if err != nil {
 		AbortWithError(c, err)
 		return

@@ -10,10 +10,11 @@ import (
 	"quibble/backend/api"
 	"quibble/backend/internal/community"
 	"quibble/backend/internal/devicesync"
+	"quibble/backend/internal/optional"
 )
 
 func (h *handlers) GetCommunityState(c *gin.Context) {
-	h.sendCommunityState(c, nil)
+	h.writeCommunityState(c, nil)
 }
 
 func (h *handlers) LinkCommunityAccount(c *gin.Context) {
@@ -21,12 +22,12 @@ func (h *handlers) LinkCommunityAccount(c *gin.Context) {
 	if !ok {
 		return
 	}
-	credentialRef, err := h.Community.LinkAccount(c.Request.Context(), GetCaller(c), body.Username, fromOptional(body.Password))
+	credentialRef, err := h.Community.LinkAccount(c.Request.Context(), GetCaller(c), body.Username, optional.GetValue(body.Password))
 	if err != nil {
 		AbortWithError(c, err)
 		return
 	}
-	h.sendCommunityState(c, credentialRef)
+	h.writeCommunityState(c, credentialRef)
 }
 
 func (h *handlers) UnlinkCommunityAccount(c *gin.Context) {
@@ -34,7 +35,7 @@ func (h *handlers) UnlinkCommunityAccount(c *gin.Context) {
 		AbortWithError(c, err)
 		return
 	}
-	h.sendCommunityState(c, nil)
+	h.writeCommunityState(c, nil)
 }
 
 func (h *handlers) StartCommunitySync(c *gin.Context) {
@@ -42,7 +43,7 @@ func (h *handlers) StartCommunitySync(c *gin.Context) {
 		AbortWithError(c, err)
 		return
 	}
-	h.sendCommunityState(c, nil)
+	h.writeCommunityState(c, nil)
 }
 
 func (h *handlers) DecideCommunityReview(c *gin.Context, reviewID string) {
@@ -50,15 +51,15 @@ func (h *handlers) DecideCommunityReview(c *gin.Context, reviewID string) {
 	if !ok {
 		return
 	}
-	decision := community.Decision{Digest: reviewID, IsApproved: body.IsApproved, CredentialRef: fromOptional(body.CredentialRef)}
+	decision := community.Decision{Digest: reviewID, IsApproved: body.IsApproved, CredentialRef: optional.GetValue(body.CredentialRef)}
 	if err := h.Community.DecideReview(c.Request.Context(), GetCaller(c).ID, decision); err != nil {
 		AbortWithError(c, err)
 		return
 	}
-	h.sendCommunityState(c, nil)
+	h.writeCommunityState(c, nil)
 }
 
-func (h *handlers) sendCommunityState(c *gin.Context, credentialRef *uuid.UUID) {
+func (h *handlers) writeCommunityState(c *gin.Context, credentialRef *uuid.UUID) {
 	state := api.Community{IsAvailable: h.Community.IsAvailable(), CredentialRef: credentialRef}
 	linked, err := h.Community.GetAccount(c.Request.Context(), GetCaller(c).ID)
 	if err == nil {
@@ -106,9 +107,9 @@ func toAPICommunityRejection(rejection community.Rejection) api.CommunityRejecti
 		Type:     api.RecordType(rejection.Type),
 		ID:       rejection.ID,
 		GameName: rejection.GameName,
-		PlayedAt: toOptional(rejection.PlayedAt),
+		PlayedAt: optional.OmitZero(rejection.PlayedAt),
 		Reason:   api.CommunityRejectionReason(rejection.Reason),
-		Message:  toOptional(rejection.Message),
+		Message:  optional.OmitZero(rejection.Message),
 	}
 }
 

@@ -10,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"quibble/backend/api"
+	"quibble/backend/internal/optional"
 	"quibble/backend/internal/room"
 )
 
@@ -23,13 +24,13 @@ func (h *handlers) CreateRoom(c *gin.Context) {
 	}
 	created, err := h.Rooms.CreateRoom(c.Request.Context(), getRoomCaller(c), room.Setup{
 		StartingLife: body.StartingLife,
-		GameID:       fromOptional(body.GameID),
-		GameName:     fromOptional(body.GameName),
-		HostSeat:     fromOptional(body.HostSeat),
-		Elapsed:      time.Duration(fromOptional(body.ElapsedSeconds)) * time.Second,
-		Players:      mapSlice(body.Players, toPlayerSetup),
+		GameID:       optional.GetValue(body.GameID),
+		GameName:     optional.GetValue(body.GameName),
+		HostSeat:     optional.GetValue(body.HostSeat),
+		Elapsed:      time.Duration(optional.GetValue(body.ElapsedSeconds)) * time.Second,
+		Players:      mapSlice(body.Players, fromAPINewLifePlayer),
 	})
-	respondWithRoom(c, created, err)
+	writeRoom(c, created, err)
 }
 
 func (h *handlers) JoinRoom(c *gin.Context) {
@@ -38,12 +39,12 @@ func (h *handlers) JoinRoom(c *gin.Context) {
 		return
 	}
 	joined, err := h.Rooms.JoinRoom(c.Request.Context(), getRoomCaller(c), body.RoomCode, body.Seat)
-	respondWithRoom(c, joined, err)
+	writeRoom(c, joined, err)
 }
 
 func (h *handlers) GetRoom(c *gin.Context, code string) {
 	current, err := h.Rooms.GetRoom(c.Request.Context(), getRoomCaller(c), code)
-	respondWithRoom(c, current, err)
+	writeRoom(c, current, err)
 }
 
 func (h *handlers) ListRoomSeats(c *gin.Context, code string) {
@@ -75,26 +76,26 @@ func (h *handlers) SetPlayerLife(c *gin.Context, code string, playerID uuid.UUID
 	}
 	changed, err := h.Rooms.SetLife(c.Request.Context(), getRoomCaller(c), code, playerID, room.LifeUpdate{
 		Life:         body.Life,
-		WriterID:     fromOptional(body.WriterID),
-		Sequence:     fromOptional(body.Sequence),
+		WriterID:     optional.GetValue(body.WriterID),
+		Sequence:     optional.GetValue(body.Sequence),
 		RestartCount: body.RestartCount,
 	})
-	respondWithRoom(c, changed, err)
+	writeRoom(c, changed, err)
 }
 
 func (h *handlers) ReleaseRoomSeat(c *gin.Context, code string, playerID uuid.UUID) {
 	changed, err := h.Rooms.ReleaseSeat(c.Request.Context(), getRoomCaller(c), code, playerID)
-	respondWithRoom(c, changed, err)
+	writeRoom(c, changed, err)
 }
 
 func (h *handlers) RestartRoom(c *gin.Context, code string) {
 	restarted, err := h.Rooms.RestartGame(c.Request.Context(), getRoomCaller(c), code)
-	respondWithRoom(c, restarted, err)
+	writeRoom(c, restarted, err)
 }
 
 func (h *handlers) EndRoom(c *gin.Context, code string) {
 	ended, err := h.Rooms.EndGame(c.Request.Context(), getRoomCaller(c), code)
-	respondWithRoom(c, ended, err)
+	writeRoom(c, ended, err)
 }
 
 func (h *handlers) OpenRoomInvitation(c *gin.Context, code string) {
@@ -105,7 +106,7 @@ func getRoomCaller(c *gin.Context) room.Caller {
 	return room.Caller{User: GetCaller(c), Network: getClientNetwork(c)}
 }
 
-func respondWithRoom(c *gin.Context, current room.Room, err error) {
+func writeRoom(c *gin.Context, current room.Room, err error) {
 	if err != nil {
 		AbortWithError(c, err)
 		return
@@ -113,11 +114,11 @@ func respondWithRoom(c *gin.Context, current room.Room, err error) {
 	c.JSON(http.StatusOK, toAPILifeSession(current))
 }
 
-func toPlayerSetup(player api.NewLifePlayer) room.PlayerSetup {
+func fromAPINewLifePlayer(player api.NewLifePlayer) room.PlayerSetup {
 	return room.PlayerSetup{
 		Name:    player.Name,
-		Color:   fromOptional(player.Color),
-		Pattern: string(fromOptional(player.Pattern)),
+		Color:   optional.GetValue(player.Color),
+		Pattern: string(optional.GetValue(player.Pattern)),
 		Life:    player.Life,
 	}
 }
@@ -128,8 +129,8 @@ func toAPILifeSession(current room.Room) api.LifeSession {
 		HostUserID:   current.HostUserID,
 		RoomCode:     current.Code,
 		StartingLife: current.StartingLife,
-		GameID:       toOptional(current.GameID),
-		GameName:     toOptional(current.GameName),
+		GameID:       optional.OmitZero(current.GameID),
+		GameName:     optional.OmitZero(current.GameName),
 		Status:       api.LifeSessionStatus(current.Status),
 		Version:      current.Version,
 		RestartCount: current.RestartCount,

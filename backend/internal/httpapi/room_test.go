@@ -48,17 +48,19 @@ func startServerPair(tb testing.TB) [2]*apitest.Server {
 	return [2]*apitest.Server{first, apitest.StartServer(tb, shareStores)}
 }
 
-func TestRoomOperations(t *testing.T) {
+// openRoom returns a room that host created on the first of servers, and a guest of the second who has not joined.
+func openRoom(t *testing.T, servers [2]*apitest.Server, request api.CreateRoomRequest) (host, guest *apitest.Client, room api.LifeSession) {
+	t.Helper()
+	host, guest = newRoomClient(t, servers[0]), newRoomClient(t, servers[1])
+	return host, guest, decodeRoom(host.Post("/rooms", request))
+}
+
+func TestCreateRoom(t *testing.T) {
 	t.Parallel()
 	servers := startServerPair(t)
-	openRoom := func(t *testing.T, request api.CreateRoomRequest) (host, guest *apitest.Client, room api.LifeSession) {
-		t.Helper()
-		host, guest = newRoomClient(t, servers[0]), newRoomClient(t, servers[1])
-		return host, guest, decodeRoom(host.Post("/rooms", request))
-	}
 
 	t.Run("a new room has an unambiguous code and default players", func(t *testing.T) {
-		host, _, room := openRoom(t, fourPlayerRoom)
+		host, _, room := openRoom(t, servers, fourPlayerRoom)
 
 		assert.Regexp(t, "^[^01258BILOSZa-z]{6}$", room.RoomCode)
 		assert.Equal(t, api.LifePlayer{
@@ -67,7 +69,7 @@ func TestRoomOperations(t *testing.T) {
 	})
 
 	t.Run("a room opened mid-game keeps the game, life and time", func(t *testing.T) {
-		_, _, room := openRoom(t, api.CreateRoomRequest{
+		_, _, room := openRoom(t, servers, api.CreateRoomRequest{
 			StartingLife: 20, GameID: new("171"), ElapsedSeconds: new(600), Players: []api.NewLifePlayer{{Name: "Ada", Life: new(0)}},
 		})
 
@@ -76,8 +78,28 @@ func TestRoomOperations(t *testing.T) {
 		assert.Equal(t, 10*time.Minute, room.CreatedAt.Sub(room.StartedAt))
 	})
 
+	t.Run("an invalid setup is refused", func(t *testing.T) {
+		host := newRoomClient(t, servers[0])
+		players := fourPlayerRoom.Players
+
+		for _, request := range []api.CreateRoomRequest{
+			{StartingLife: 0, Players: players},
+			{StartingLife: 20, Players: slices.Repeat(players[:3], 3)},
+			{StartingLife: 20, Players: players, HostSeat: new(4)},
+			{StartingLife: 20, Players: []api.NewLifePlayer{{Name: " "}}},
+			{StartingLife: 20, Players: []api.NewLifePlayer{{Name: "A\x00"}}},
+		} {
+			host.Post("/rooms", request).RequireStatus(http.StatusBadRequest)
+		}
+	})
+}
+
+func TestJoinRoom(t *testing.T) {
+	t.Parallel()
+	servers := startServerPair(t)
+
 	t.Run("a guest sees only the free seats before joining", func(t *testing.T) {
-		_, guest, room := openRoom(t, fourPlayerRoom)
+		_, guest, room := openRoom(t, servers, fourPlayerRoom)
 
 		seats := apitest.DecodeJSON[api.RoomSeatList](guest.Get("/rooms/"+room.RoomCode+"/seats"), http.StatusOK).Items
 
@@ -86,15 +108,33 @@ func TestRoomOperations(t *testing.T) {
 	})
 
 	t.Run("a guest joins with a lower-case code", func(t *testing.T) {
-		_, guest, room := openRoom(t, fourPlayerRoom)
+		_, guest, room := openRoom(t, servers, fourPlayerRoom)
 
 		joined := joinRoom(guest, strings.ToLower(room.RoomCode))
 
 		assert.Equal(t, &guest.User.ID, joined.Players[1].DeviceUserID)
 	})
 
+	t.Run("an anonymous user must sign in", func(t *testing.T) {
+		client := servers[0].NewUserClient(t)
+
+		client.Post("/rooms", fourPlayerRoom).RequireError(http.StatusForbidden, "signInRequired")
+		client.Post("/rooms/join", api.JoinRoomRequest{RoomCode: "CDF346"}).RequireError(http.StatusForbidden, "signInRequired")
+	})
+
+	t.Run("an invitation redirects to the app", func(t *testing.T) {
+		response := servers[0].NewClient(t).Get("/join/CDF346")
+
+		assert.Equal(t, "quibble://room/join?code=CDF346", response.Header.Get("Location"))
+	})
+}
+
+func TestRoomReadsAndWrites(t *testing.T) {
+	t.Parallel()
+	servers := startServerPair(t)
+
 	t.Run("a change on one server reaches a stream on the other", func(t *testing.T) {
-		host, guest, room := openRoom(t, fourPlayerRoom)
+		host, guest, room := openRoom(t, servers, fourPlayerRoom)
 		stream := host.OpenStream(http.MethodGet, "/rooms/"+room.RoomCode+"/events", nil)
 		stream.ReadEvent()
 		joinRoom(guest, room.RoomCode)
@@ -107,50 +147,26 @@ func TestRoomOperations(t *testing.T) {
 	})
 
 	t.Run("a guest cannot change another panel", func(t *testing.T) {
-		_, guest, room := openRoom(t, fourPlayerRoom)
+		_, guest, room := openRoom(t, servers, fourPlayerRoom)
 		joinRoom(guest, room.RoomCode)
 
 		patchLife(guest, room, 0, 17).RequireError(http.StatusForbidden, "forbidden")
 	})
 
-	t.Run("only members read a room", func(t *testing.T) {
-		_, outsider, room := openRoom(t, fourPlayerRoom)
+	t.Run("life ranges from -999 to 9999", func(t *testing.T) {
+		host, _, room := openRoom(t, servers, fourPlayerRoom)
 
-		outsider.Get("/rooms/"+room.RoomCode).RequireError(http.StatusForbidden, "notRoomMember")
-		outsider.Get("/rooms/"+room.RoomCode+"/events").RequireError(http.StatusForbidden, "notRoomMember")
-	})
-
-	t.Run("an anonymous user must sign in", func(t *testing.T) {
-		client := servers[0].NewUserClient(t)
-
-		client.Post("/rooms", fourPlayerRoom).RequireError(http.StatusForbidden, "signInRequired")
-		client.Post("/rooms/join", api.JoinRoomRequest{RoomCode: "CDF346"}).RequireError(http.StatusForbidden, "signInRequired")
-	})
-
-	t.Run("invalid input is refused", func(t *testing.T) {
-		host, _, room := openRoom(t, fourPlayerRoom)
-		players := fourPlayerRoom.Players
-
-		patchLife(host, room, 0, 10_000).RequireStatus(http.StatusBadRequest)
-		for _, request := range []api.CreateRoomRequest{
-			{StartingLife: 0, Players: players},
-			{StartingLife: 20, Players: slices.Repeat(players[:3], 3)},
-			{StartingLife: 20, Players: players, HostSeat: new(4)},
-			{StartingLife: 20, Players: []api.NewLifePlayer{{Name: " "}}},
-			{StartingLife: 20, Players: []api.NewLifePlayer{{Name: "A\x00"}}},
+		for life, expectedStatus := range map[int]int{
+			-1000: http.StatusBadRequest, -999: http.StatusOK, 9999: http.StatusOK, 10_000: http.StatusBadRequest,
 		} {
-			host.Post("/rooms", request).RequireStatus(http.StatusBadRequest)
+			patchLife(host, room, 0, life).RequireStatus(expectedStatus)
 		}
 	})
 
-	t.Run("an invitation redirects to the app", func(t *testing.T) {
-		request, err := http.NewRequestWithContext(t.Context(), http.MethodGet, servers[0].URL+"/join/CDF346", nil)
-		require.NoError(t, err)
+	t.Run("only members read a room", func(t *testing.T) {
+		_, outsider, room := openRoom(t, servers, fourPlayerRoom)
 
-		response, err := http.DefaultTransport.RoundTrip(request)
-
-		require.NoError(t, err)
-		defer response.Body.Close()
-		assert.Equal(t, "quibble://room/join?code=CDF346", response.Header.Get("Location"))
+		outsider.Get("/rooms/"+room.RoomCode).RequireError(http.StatusForbidden, "notRoomMember")
+		outsider.Get("/rooms/"+room.RoomCode+"/events").RequireError(http.StatusForbidden, "notRoomMember")
 	})
 }

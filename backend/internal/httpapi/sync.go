@@ -9,6 +9,7 @@ import (
 	"quibble/backend/api"
 	"quibble/backend/internal/apperror"
 	"quibble/backend/internal/devicesync"
+	"quibble/backend/internal/optional"
 )
 
 func (h *handlers) SyncRecords(c *gin.Context) {
@@ -16,10 +17,10 @@ func (h *handlers) SyncRecords(c *gin.Context) {
 	if !ok {
 		return
 	}
-	changes := mapSlice(fromOptional(body.Changes), fromAPISyncChange)
+	changes := mapSlice(optional.GetValue(body.Changes), fromAPISyncChange)
 	reply, err := h.Sync.ExchangeChanges(c.Request.Context(), GetCaller(c), devicesync.Request{
-		OwnerID: fromOptional(body.UserID),
-		Cursor:  fromOptional(body.Cursor),
+		OwnerID: optional.GetValue(body.UserID),
+		Cursor:  optional.GetValue(body.Cursor),
 		Changes: changes,
 	})
 	if err != nil {

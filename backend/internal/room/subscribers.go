@@ -7,7 +7,7 @@ import (
 	"github.com/google/uuid"
 )
 
-// MaxStreamsPerRoom limits one process. It leaves eight players room for connections that died unnoticed.
+// MaxStreamsPerRoom limits one process. It allows each of eight players three dead connections that are not yet detected.
 const MaxStreamsPerRoom = 32
 
 // subscriberRegistry holds a channel for each event stream of this process. Its zero value accepts none.

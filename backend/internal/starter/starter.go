@@ -25,9 +25,6 @@ import (
 	"quibble/backend/internal/starter/typeset"
 )
 
-// CoverContentType is the media type of the image that [Game.ReadCover] returns.
-const CoverContentType = "image/jpeg"
-
 const coverFileName = "cover.jpg"
 
 // languages lists the languages in which every game is written.
@@ -71,7 +68,7 @@ type Rulebook struct {
 
 // ReadCover returns the game's square cover image.
 func (g Game) ReadCover() ([]byte, error) {
-	cover, err := gameFiles.ReadFile(path.Join(g.directory(), coverFileName))
+	cover, err := gameFiles.ReadFile(path.Join(g.getDirectory(), coverFileName))
 	if err != nil {
 		return nil, fmt.Errorf("read cover of %s: %w", g.Slug, err)
 	}
@@ -94,7 +91,7 @@ func (g Game) ReadDescriptions() (map[string]string, error) {
 // TypesetRulebooks returns the game's rulebook in each language, English first.
 // Every call returns the same bytes.
 func (g Game) TypesetRulebooks() ([]Rulebook, error) {
-	images, err := fs.Sub(gameFiles, g.directory())
+	images, err := fs.Sub(gameFiles, g.getDirectory())
 	if err != nil {
 		return nil, fmt.Errorf("open directory of %s: %w", g.Slug, err)
 	}
@@ -123,12 +120,12 @@ func (g Game) TypesetRulebooks() ([]Rulebook, error) {
 	return rulebooks, nil
 }
 
-func (g Game) directory() string {
+func (g Game) getDirectory() string {
 	return path.Join("games", g.Slug)
 }
 
 func (g Game) parseRules(language string) (typeset.Document, error) {
-	source, err := gameFiles.ReadFile(path.Join(g.directory(), language+".md"))
+	source, err := gameFiles.ReadFile(path.Join(g.getDirectory(), language+".md"))
 	if err != nil {
 		return typeset.Document{}, fmt.Errorf("read %s rules of %s: %w", language, g.Slug, err)
 	}

@@ -31,7 +31,7 @@ func TestGamesListsEveryGameDirectory(t *testing.T) {
 
 	var listedDirectories []string
 	for _, game := range Games() {
-		listedDirectories = append(listedDirectories, game.directory())
+		listedDirectories = append(listedDirectories, game.getDirectory())
 	}
 
 	assert.Equal(t, directories, listedDirectories)
