@@ -6,7 +6,6 @@ import (
 	"flag"
 	"fmt"
 	"log/slog"
-	"net/http"
 	"os"
 	"os/signal"
 	"syscall"
@@ -15,8 +14,6 @@ import (
 	"github.com/gin-gonic/gin"
 	redislogging "github.com/redis/go-redis/v9/logging"
 
-	"quibble/backend/dev/bggsite"
-	"quibble/backend/dev/publishersite"
 	"quibble/backend/internal/app"
 	"quibble/backend/internal/config"
 	"quibble/backend/internal/httpapi"
@@ -72,24 +69,11 @@ func runDevServer(ctx context.Context) error {
 	defer stores.Close()
 	pdfEngine := pdf.NewEngine(pdf.Options{})
 	defer pdfEngine.Close()
+	services, err := startStandIns(ctx, listener, *usesModel)
+	if err != nil {
+		return err
+	}
 
-	publisherURL := getLoopbackURL(listener) + publisherSitePath
-	site, err := bggsite.New(bggsite.Options{
-		URL:          getLoopbackURL(listener) + bggSitePath,
-		PublisherURL: publisherURL + publishersite.GamePagePath,
-		RulesURL:     publisherURL + publishersite.CatalogPath,
-	})
-	if err != nil {
-		return err
-	}
-	inbox, mailer, err := startMailbox(ctx)
-	if err != nil {
-		return err
-	}
-	var model config.Model
-	if *usesModel {
-		model = startModelServer(ctx)
-	}
 	logger := logging.NewLogger(slog.NewTextHandler(os.Stdout, nil))
 	server := app.New(app.Dependencies{
 		Stores:         stores,
@@ -97,27 +81,20 @@ func runDevServer(ctx context.Context) error {
 		Now:            time.Now,
 		Limiter:        ratelimit.NewLimiter(stores.Redis, rateLimitMultiplier),
 		SessionSecret:  "development",
-		Generator:      app.NewGenerator(model, logger),
-		Translator:     app.NewTranslator(model),
+		Generator:      app.NewGenerator(services.model, logger),
+		Translator:     app.NewTranslator(services.model),
 		Music:          music.NewSettings(musicStorageMB),
-		BGG:            site.NewClient(),
+		BGG:            services.bggSite.NewClient(),
 		PDFEngine:      pdfEngine,
-		Mailer:         mailer,
+		Mailer:         services.mailer,
 		Billing:        devBilling,
 		DownloadPolicy: newDownloadPolicy(listener),
 	})
-	server.AddStartupTask(func(ctx context.Context) error { return seedCatalog(ctx, stores.DB, server.Catalog, site) })
+	server.AddStartupTask(func(ctx context.Context) error { return seedCatalog(ctx, stores.DB, server.Catalog, services.bggSite) })
 	server.AddStartupTask(server.Rulebooks.SeedStarterLibrary)
-	server.AddStartupTask(func(ctx context.Context) error {
-		return seedAd(stores.DB.WithContext(ctx), publisherURL+publishersite.GamePagePath)
-	})
+	server.AddStartupTask(func(ctx context.Context) error { return seedAd(stores.DB.WithContext(ctx), services.publisherPageURL) })
 	go music.PreloadAmbiences()
 	return server.Serve(ctx, listener, httpapi.Options{
-		ExtendRouter: func(router *gin.Engine) {
-			addDevRoutes(router, server)
-			router.GET("/dev/mail", newMailHandler(inbox))
-			router.Any(bggSitePath+"/*path", gin.WrapH(site))
-			router.GET(publisherSitePath+"/*path", gin.WrapH(http.StripPrefix(publisherSitePath, publishersite.NewHandler())))
-		},
+		ExtendRouter: func(router *gin.Engine) { addDevRoutes(router, server, services) },
 	})
 }

@@ -1,9 +1,13 @@
 package main
 
 import (
+	"context"
+	"errors"
+
 	"github.com/spf13/cobra"
 	"gorm.io/gorm"
 
+	"quibble/backend/internal/app"
 	"quibble/backend/internal/config"
 	"quibble/backend/internal/database"
 	"quibble/backend/migrations"
@@ -26,4 +30,16 @@ func runWithDatabase(runCommand func(*cobra.Command, *gorm.DB, []string) error) 
 		}
 		return runCommand(command, db.WithContext(command.Context()), args)
 	}
+}
+
+// openMigratedStores connects to every store and applies the pending migrations.
+func openMigratedStores(ctx context.Context, settings config.Stores) (app.Stores, error) {
+	stores, err := app.OpenStores(ctx, settings)
+	if err != nil {
+		return app.Stores{}, err
+	}
+	if err := database.Migrate(ctx, stores.DB, migrations.Files); err != nil {
+		return app.Stores{}, errors.Join(err, stores.Close())
+	}
+	return stores, nil
 }

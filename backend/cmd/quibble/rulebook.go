@@ -13,10 +13,8 @@ import (
 
 	"quibble/backend/internal/app"
 	"quibble/backend/internal/config"
-	"quibble/backend/internal/database"
 	"quibble/backend/internal/pdf"
 	"quibble/backend/internal/rulebook"
-	"quibble/backend/migrations"
 )
 
 func newRulebookCommand() *cobra.Command {
@@ -32,14 +30,11 @@ func withRulebookApp(run func(command *cobra.Command, server *app.App, args []st
 		if err != nil {
 			return err
 		}
-		stores, err := app.OpenStores(command.Context(), settings)
+		stores, err := openMigratedStores(command.Context(), settings)
 		if err != nil {
 			return err
 		}
 		defer stores.Close()
-		if err := database.Migrate(command.Context(), stores.DB, migrations.Files); err != nil {
-			return err
-		}
 		pdfEngine := pdf.NewEngine(pdf.Options{})
 		defer pdfEngine.Close()
 		logger := slog.New(slog.NewTextHandler(command.ErrOrStderr(), &slog.HandlerOptions{Level: slog.LevelWarn}))

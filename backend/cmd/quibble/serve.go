@@ -12,7 +12,6 @@ import (
 	"quibble/backend/internal/app"
 	"quibble/backend/internal/apple"
 	"quibble/backend/internal/config"
-	"quibble/backend/internal/database"
 	"quibble/backend/internal/download"
 	"quibble/backend/internal/httpapi"
 	"quibble/backend/internal/logging"
@@ -20,7 +19,6 @@ import (
 	"quibble/backend/internal/pdf"
 	"quibble/backend/internal/ratelimit"
 	"quibble/backend/internal/starter"
-	"quibble/backend/migrations"
 )
 
 func newServeCommand() *cobra.Command {
@@ -37,39 +35,48 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	stores, err := app.OpenStores(ctx, settings.Stores)
+	stores, err := openMigratedStores(ctx, settings.Stores)
 	if err != nil {
 		return err
 	}
 	defer stores.Close()
-	if err := database.Migrate(ctx, stores.DB, migrations.Files); err != nil {
-		return err
-	}
 	listener, err := app.Listen(ctx, settings.Port)
 	if err != nil {
 		return err
 	}
-	metricsListener, err := app.ListenForMetrics(ctx, settings.MetricsAddress)
+	deps, err := buildDependencies(ctx, settings, stores)
 	if err != nil {
 		return err
 	}
-	pdfEngine := pdf.NewEngine(pdf.Options{})
-	defer pdfEngine.Close()
+	defer deps.PDFEngine.Close()
 
+	server := app.New(deps)
+	server.AddStartupTask(func(ctx context.Context) error { return server.Catalog.SeedCatalog(ctx, starter.Games()) })
+	server.AddStartupTask(server.Rulebooks.SeedStarterLibrary)
+	go music.PreloadAmbiences()
+	return server.Serve(ctx, listener, httpapi.Options{TrustedProxies: settings.TrustedProxies})
+}
+
+// buildDependencies returns the production implementations. The caller closes the PDFEngine.
+func buildDependencies(ctx context.Context, settings config.Server, stores app.Stores) (app.Dependencies, error) {
 	logger := logging.NewLogger(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
 	mailer, err := app.NewMailer(settings.SMTP)
 	if err != nil {
-		return err
+		return app.Dependencies{}, err
 	}
 	if mailer == nil {
 		logger.WarnContext(ctx, account.ErrEmailUnavailable.Message)
 	}
 	appleVerifier, err := app.NewAppleVerifier(ctx, apple.KeySetURL, settings.AppleBundleID, time.Now)
 	if err != nil {
-		return err
+		return app.Dependencies{}, err
+	}
+	metricsListener, err := app.ListenForMetrics(ctx, settings.MetricsAddress)
+	if err != nil {
+		return app.Dependencies{}, err
 	}
 	limiter := ratelimit.NewLimiter(stores.Redis, 1)
-	server := app.New(app.Dependencies{
+	return app.Dependencies{
 		Stores:          stores,
 		Logger:          logger,
 		Now:             time.Now,
@@ -79,15 +86,11 @@ func runServer(ctx context.Context) error {
 		Translator:      app.NewTranslator(settings.Model),
 		Music:           music.NewSettings(settings.MusicStorageMB),
 		BGG:             newBGGClient(settings.BGGToken, limiter),
-		PDFEngine:       pdfEngine,
+		PDFEngine:       pdf.NewEngine(pdf.Options{}),
 		Mailer:          mailer,
 		Apple:           appleVerifier,
 		Billing:         settings.Billing,
 		DownloadPolicy:  download.IsPublicAddress,
 		MetricsListener: metricsListener,
-	})
-	server.AddStartupTask(func(ctx context.Context) error { return server.Catalog.SeedCatalog(ctx, starter.Games()) })
-	server.AddStartupTask(server.Rulebooks.SeedStarterLibrary)
-	go music.PreloadAmbiences()
-	return server.Serve(ctx, listener, httpapi.Options{TrustedProxies: settings.TrustedProxies})
+	}, nil
 }

@@ -71,7 +71,7 @@ func New(deps Dependencies) *App {
 	a.CheckHealth = a.checkHealth
 
 	a.Accounts = a.newAccountService()
-	a.Billing = billing.NewService(deps.DB, deps.Billing, deps.Now)
+	a.Billing = billing.NewService(billing.Dependencies{DB: deps.DB, Now: deps.Now, Settings: deps.Billing})
 	a.Catalog = catalog.NewService(catalog.Options{
 		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Logger: deps.Logger, Now: deps.Now, BGG: deps.BGG,
 		Translator: deps.Translator, CountUsersByGame: a.countUsersByGame, ListFeaturedGameIDs: a.listFeaturedGameIDs,
@@ -101,7 +101,7 @@ func New(deps Dependencies) *App {
 		DB: deps.DB, Redis: deps.Redis, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now,
 	})
 	a.AddStartupTask(a.Rooms.Events.WaitUntilReady)
-	a.Music = music.NewService(music.Options{
+	a.Music = music.NewService(music.Dependencies{
 		Settings: deps.Music, DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Limiter: deps.Limiter, Now: deps.Now,
 		Secret: deps.SessionSecret, GetGame: a.Catalog.GetGame,
 	})

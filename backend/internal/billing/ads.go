@@ -43,8 +43,8 @@ func (s *Service) ListCurrentAds(ctx context.Context, user account.User, languag
 		return nil, nil
 	}
 	baseLanguage, _ := language.Make(languageTag).Base()
-	return ListAds(s.db.WithContext(ctx).
-		Where("language IN ('', ?) AND (ends_at IS NULL OR ends_at > ?)", baseLanguage.String(), s.now()).
+	return ListAds(s.deps.DB.WithContext(ctx).
+		Where("language IN ('', ?) AND (ends_at IS NULL OR ends_at > ?)", baseLanguage.String(), s.deps.Now()).
 		Limit(maxServedAds))
 }
 

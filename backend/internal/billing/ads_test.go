@@ -11,7 +11,6 @@ import (
 
 	"quibble/backend/internal/account"
 	"quibble/backend/internal/billing"
-	"quibble/backend/internal/config"
 	"quibble/backend/internal/testsupport"
 )
 
@@ -30,7 +29,8 @@ func storeAds(t *testing.T, ads ...billing.Ad) *gorm.DB {
 
 func listCurrentTitles(t *testing.T, db *gorm.DB, user account.User, languageTag string) []string {
 	t.Helper()
-	ads, err := billing.NewService(db, config.Billing{}, testsupport.NewClock().Now).ListCurrentAds(t.Context(), user, languageTag)
+	service := billing.NewService(billing.Dependencies{DB: db, Now: testsupport.NewClock().Now})
+	ads, err := service.ListCurrentAds(t.Context(), user, languageTag)
 	require.NoError(t, err)
 	var titles []string
 	for _, ad := range ads {

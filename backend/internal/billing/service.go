@@ -42,25 +42,30 @@ type CheckoutClaims struct {
 	Plan string `json:"plan"`
 }
 
+// Dependencies holds what a Service uses.
+type Dependencies struct {
+	DB       *gorm.DB
+	Now      func() time.Time
+	Settings config.Billing
+}
+
 // Service serves the offer, checkouts, the shop's events and ads.
 type Service struct {
-	db       *gorm.DB
-	settings config.Billing
-	now      func() time.Time
+	deps Dependencies
 }
 
 // NewService returns a Service.
-func NewService(db *gorm.DB, settings config.Billing, now func() time.Time) *Service {
-	return &Service{db: db, settings: settings, now: now}
+func NewService(deps Dependencies) *Service {
+	return &Service{deps: deps}
 }
 
 // GetOffer returns the operator's prices and the features that only Pro users have so far.
 func (s *Service) GetOffer() Offer {
-	offer := Offer{EarlyAccessFeatures: append([]string{}, s.settings.EarlyAccessFeatures...)}
-	if s.settings.MonthlyPrice > 0 {
+	offer := Offer{EarlyAccessFeatures: append([]string{}, s.deps.Settings.EarlyAccessFeatures...)}
+	if s.deps.Settings.MonthlyPrice > 0 {
 		offer.Plans = []Plan{
-			{ID: "yearly", Price: s.settings.YearlyPrice, Currency: s.settings.Currency},
-			{ID: "monthly", Price: s.settings.MonthlyPrice, Currency: s.settings.Currency},
+			{ID: "yearly", Price: s.deps.Settings.YearlyPrice, Currency: s.deps.Settings.Currency},
+			{ID: "monthly", Price: s.deps.Settings.MonthlyPrice, Currency: s.deps.Settings.Currency},
 		}
 	}
 	return offer
@@ -72,7 +77,7 @@ func (s *Service) BuildCheckoutURL(user account.User, planID string) (string, er
 	if user.IsAnonymous {
 		return "", account.ErrSignInRequired
 	}
-	if s.settings.CheckoutURL == "" {
+	if s.deps.Settings.CheckoutURL == "" {
 		return "", ErrNotOnSale
 	}
 	claims := CheckoutClaims{
@@ -80,14 +85,14 @@ func (s *Service) BuildCheckoutURL(user account.User, planID string) (string, er
 		RegisteredClaims: jwt.RegisteredClaims{
 			Subject:   user.ID.String(),
 			Audience:  jwt.ClaimStrings{CheckoutAudience},
-			ExpiresAt: jwt.NewNumericDate(s.now().Add(checkoutLifetime)),
+			ExpiresAt: jwt.NewNumericDate(s.deps.Now().Add(checkoutLifetime)),
 		},
 	}
-	reference, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString([]byte(s.settings.ShopSecret))
+	reference, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString([]byte(s.deps.Settings.ShopSecret))
 	if err != nil {
 		return "", fmt.Errorf("sign checkout reference: %w", err)
 	}
-	checkoutURL, err := url.Parse(s.settings.CheckoutURL)
+	checkoutURL, err := url.Parse(s.deps.Settings.CheckoutURL)
 	if err != nil {
 		return "", fmt.Errorf("parse CHECKOUT_URL: %w", err)
 	}

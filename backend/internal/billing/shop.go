@@ -38,17 +38,17 @@ type EntitlementEvent struct {
 // ApplyEvent records event and, unless it is a repeat or the user has a later one, sets the entitlement.
 // It returns account.ErrUserNotFound or one of this file's errors.
 func (s *Service) ApplyEvent(ctx context.Context, shopSecret string, event EntitlementEvent) error {
-	if shopSecret == "" || subtle.ConstantTimeCompare([]byte(shopSecret), []byte(s.settings.ShopSecret)) != 1 {
+	if shopSecret == "" || subtle.ConstantTimeCompare([]byte(shopSecret), []byte(s.deps.Settings.ShopSecret)) != 1 {
 		return ErrInvalidShopSecret
 	}
-	if event.OccurredAt.After(s.now().Add(maxClockSkew)) {
+	if event.OccurredAt.After(s.deps.Now().Add(maxClockSkew)) {
 		return ErrFutureEvent
 	}
 	// A time zone can move the year 9999 past what RFC 3339 can write, and then no response could carry the user.
 	if event.ExpiresAt != nil && (event.ExpiresAt.Year() < 1970 || event.ExpiresAt.Year() > 9998) {
 		return ErrInvalidExpiry
 	}
-	if err := s.db.WithContext(ctx).Transaction(event.apply); err != nil {
+	if err := s.deps.DB.WithContext(ctx).Transaction(event.apply); err != nil {
 		return fmt.Errorf("apply entitlement event of user %s: %w", event.UserID, err)
 	}
 	return nil

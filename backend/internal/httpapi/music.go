@@ -13,6 +13,7 @@ import (
 
 	"quibble/backend/api"
 	"quibble/backend/internal/music"
+	"quibble/backend/internal/optional"
 	"quibble/backend/internal/soundtrack"
 	"quibble/backend/internal/soundtrack/ambience"
 	"quibble/backend/internal/soundtrack/compose"
@@ -23,7 +24,7 @@ func (h *handlers) RequestSoundtrack(c *gin.Context, gameID string) {
 	if !ok {
 		return
 	}
-	request := music.Request{GameID: gameID, GameName: fromOptional(body.GameName), Mood: compose.Mood(body.Mood)}
+	request := music.Request{GameID: gameID, GameName: optional.GetValue(body.GameName), Mood: compose.Mood(body.Mood)}
 	result, err := h.Music.RequestSoundtrack(c.Request.Context(), GetCaller(c), request)
 	if err != nil {
 		AbortWithError(c, err)
@@ -74,7 +75,7 @@ func toAPISoundtrack(result music.Soundtrack) api.Soundtrack {
 		Title:           result.Title,
 		DurationSeconds: result.Duration().Seconds(),
 		Status:          api.SoundtrackStatusRendering,
-		ByteCount:       toOptional(result.ByteCount),
+		ByteCount:       optional.OmitZero(result.ByteCount),
 		Ambience: api.Ambience{
 			ID:   buildAmbienceID(result.Ambience),
 			Name: api.AmbienceName(result.Ambience),

@@ -20,15 +20,15 @@ const evictableTracksQuery = `
 
 // evictTracks deletes the least recently used tracks past StorageLimitBytes, and abandoned tracks.
 func (s *Service) evictTracks(ctx context.Context) error {
-	db := s.options.DB.WithContext(ctx)
+	db := s.deps.DB.WithContext(ctx)
 	var trackIDs []string
-	abandonedBefore := s.options.Now().Add(-abandonedTrackAge)
-	if err := db.Raw(evictableTracksQuery, s.options.StorageLimitBytes, abandonedBefore).Scan(&trackIDs).Error; err != nil {
+	abandonedBefore := s.deps.Now().Add(-abandonedTrackAge)
+	if err := db.Raw(evictableTracksQuery, s.deps.StorageLimitBytes, abandonedBefore).Scan(&trackIDs).Error; err != nil {
 		return fmt.Errorf("list evictable tracks: %w", err)
 	}
 	for _, trackID := range trackIDs {
 		// The row is deleted last, so that a failure leaves no blob that nothing refers to.
-		if err := s.options.Bucket.Delete(ctx, buildBlobKey(trackID)); err != nil && !blobstore.IsNotFound(err) {
+		if err := s.deps.Bucket.Delete(ctx, buildBlobKey(trackID)); err != nil && !blobstore.IsNotFound(err) {
 			return fmt.Errorf("delete the audio of track %s: %w", trackID, err)
 		}
 		if err := db.Delete(&track{ID: trackID}).Error; err != nil {

@@ -25,7 +25,7 @@ func TestRenderPastTheLimitEvictsTheLeastRecentlyUsedTrack(t *testing.T) {
 func TestLatestTrackIsKeptEvenIfItExceedsTheLimit(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	f.options.StorageLimitBytes = 1
+	f.deps.StorageLimitBytes = 1
 	f.storeTrack("1", compose.Original)
 
 	f.storeTrack("2", compose.Original)

@@ -34,7 +34,7 @@ type fixture struct {
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
 	f := &fixture{t: t, clock: testsupport.NewClock(), user: account.User{ID: uuid.New()}}
-	f.Service = NewService(Options{
+	f.Service = NewService(Dependencies{
 		Settings: Settings{
 			StorageLimitBytes: 2 * testTrackByteCount,
 			RenderTrack: func(soundtrack.Track) ([]byte, error) {
@@ -99,6 +99,6 @@ func (f *fixture) checkAccess(grant Grant) error {
 func (f *fixture) listStoredGameIDs() []string {
 	f.t.Helper()
 	var gameIDs []string
-	require.NoError(f.t, f.options.DB.Model(&track{}).Order("game_id").Pluck("game_id", &gameIDs).Error)
+	require.NoError(f.t, f.deps.DB.Model(&track{}).Order("game_id").Pluck("game_id", &gameIDs).Error)
 	return gameIDs
 }

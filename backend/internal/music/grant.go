@@ -39,10 +39,10 @@ type Grant struct {
 // The caller closes the reader.
 func (s *Service) OpenTrack(ctx context.Context, grant Grant) (*blob.Reader, error) {
 	isAuthentic := hmac.Equal([]byte(grant.Signature), []byte(s.computeSignature(grant)))
-	if !isAuthentic || s.options.Now().Unix() >= grant.ExpiresAt {
+	if !isAuthentic || s.deps.Now().Unix() >= grant.ExpiresAt {
 		return nil, ErrInvalidGrant
 	}
-	reader, err := s.options.Bucket.NewReader(ctx, buildBlobKey(grant.TrackID), nil)
+	reader, err := s.deps.Bucket.NewReader(ctx, buildBlobKey(grant.TrackID), nil)
 	if blobstore.IsNotFound(err) {
 		return nil, ErrTrackNotFound
 	}
@@ -55,7 +55,7 @@ func (s *Service) OpenTrack(ctx context.Context, grant Grant) (*blob.Reader, err
 // issueGrant returns a grant for row. That of a Pro mood ends no later than user's entitlement.
 func (s *Service) issueGrant(user account.User, row track) Grant {
 	// Rounding keeps the URL the same for an hour, so that HTTP caches can reuse the response.
-	expiresAt := s.options.Now().Truncate(time.Hour).Add(GrantLifetime)
+	expiresAt := s.deps.Now().Truncate(time.Hour).Add(GrantLifetime)
 	if row.Mood != compose.Original && user.ProExpiresAt != nil && user.ProExpiresAt.Before(expiresAt) {
 		expiresAt = *user.ProExpiresAt
 	}
@@ -65,7 +65,7 @@ func (s *Service) issueGrant(user account.User, row track) Grant {
 }
 
 func (s *Service) computeSignature(grant Grant) string {
-	mac := hmac.New(sha256.New, []byte(s.options.Secret))
+	mac := hmac.New(sha256.New, []byte(s.deps.Secret))
 	// The prefix keeps the signature invalid for any other use of the secret.
 	mac.Write(fmt.Appendln(nil, "music track", grant.TrackID, grant.ExpiresAt))
 	return hex.EncodeToString(mac.Sum(nil))

@@ -15,7 +15,7 @@ import (
 const ContentType = "audio/flac"
 
 // renderJob takes a track id. It has no retries: once UniqueFor has passed, the next request enqueues it again.
-var renderJob = jobs.Type[string]{Name: "music:render-track", Priority: jobs.Compute, UniqueFor: 20 * time.Second}
+var renderJob = jobs.Type[string]{Name: "music:renderTrack", Priority: jobs.Compute, UniqueFor: 20 * time.Second}
 
 func (s *Service) renderTrack(ctx context.Context, trackID string) error {
 	row, isFound, err := s.findTrack(ctx, trackID)
@@ -29,15 +29,15 @@ func (s *Service) renderTrack(ctx context.Context, trackID string) error {
 	if err != nil {
 		return fmt.Errorf("compose track %s: %w", trackID, err)
 	}
-	audio, err := s.options.RenderTrack(composed)
+	audio, err := s.deps.RenderTrack(composed)
 	if err != nil {
 		return fmt.Errorf("render track %s: %w", trackID, err)
 	}
-	err = s.options.Bucket.WriteAll(ctx, buildBlobKey(trackID), audio, &blob.WriterOptions{ContentType: ContentType})
+	err = s.deps.Bucket.WriteAll(ctx, buildBlobKey(trackID), audio, &blob.WriterOptions{ContentType: ContentType})
 	if err != nil {
 		return fmt.Errorf("store track %s: %w", trackID, err)
 	}
-	row.ByteCount, row.LastUsedAt = int64(len(audio)), s.options.Now()
+	row.ByteCount, row.LastUsedAt = int64(len(audio)), s.deps.Now()
 	if err := s.upsertTrack(ctx, &row, "byte_count", "last_used_at"); err != nil {
 		return err
 	}

@@ -29,8 +29,8 @@ func NewSettings(storageLimitMB uint32) Settings {
 	return Settings{StorageLimitBytes: int64(storageLimitMB) * bytesPerMB, RenderTrack: soundtrack.Track.RenderFLAC}
 }
 
-// Options holds the dependencies of a Service.
-type Options struct {
+// Dependencies holds what a Service uses.
+type Dependencies struct {
 	Settings
 	DB      *gorm.DB
 	Bucket  *blob.Bucket
@@ -45,13 +45,13 @@ type Options struct {
 
 // Service hands out soundtracks.
 type Service struct {
-	options Options
+	deps Dependencies
 }
 
-// NewService returns a Service and registers its jobs with options.Queue.
-func NewService(options Options) *Service {
-	s := &Service{options: options}
-	renderJob.Handle(options.Queue, s.renderTrack)
-	options.Queue.HandlePeriodic("music:evict-tracks", time.Hour, s.evictTracks)
+// NewService returns a Service and registers its jobs with deps.Queue.
+func NewService(deps Dependencies) *Service {
+	s := &Service{deps: deps}
+	renderJob.Handle(deps.Queue, s.renderTrack)
+	deps.Queue.HandlePeriodic("music:evictTracks", time.Hour, s.evictTracks)
 	return s
 }

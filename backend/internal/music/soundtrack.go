@@ -14,8 +14,8 @@ import (
 // ErrProRequired is returned when a free user requests a mood other than compose.Original.
 var ErrProRequired = apperror.NewWithCode(apperror.Forbidden, "proRequired", "moods other than original require Pro")
 
-// newTrackRule allows every mood of eight games in an hour.
-var newTrackRule = ratelimit.Rule{Name: "new-track", Count: 40, Period: time.Hour}
+// newTrackRateLimit allows every mood of eight games in an hour.
+var newTrackRateLimit = ratelimit.Rule{Name: "newTracks", Count: 40, Period: time.Hour}
 
 // Request identifies a soundtrack.
 type Request struct {
@@ -50,7 +50,7 @@ func (s *Service) RequestSoundtrack(ctx context.Context, user account.User, requ
 	if err != nil {
 		return Soundtrack{}, err
 	}
-	row := newTrack(request.GameID, theme, request.Mood, s.options.Now())
+	row := newTrack(request.GameID, theme, request.Mood, s.deps.Now())
 	if err := s.recordUse(ctx, user, &row); err != nil {
 		return Soundtrack{}, err
 	}
@@ -59,14 +59,14 @@ func (s *Service) RequestSoundtrack(ctx context.Context, user account.User, requ
 		return Soundtrack{}, err
 	}
 	if !isReady {
-		return Soundtrack{Track: composed, TrackID: row.ID}, renderJob.Enqueue(ctx, s.options.Queue, row.ID)
+		return Soundtrack{Track: composed, TrackID: row.ID}, renderJob.Enqueue(ctx, s.deps.Queue, row.ID)
 	}
 	grant := s.issueGrant(user, row)
 	return Soundtrack{Track: composed, TrackID: row.ID, Grant: &grant, ByteCount: row.ByteCount}, nil
 }
 
 func (s *Service) findTheme(ctx context.Context, request Request) (soundtrack.Theme, error) {
-	game, err := s.options.GetGame(ctx, request.GameID)
+	game, err := s.deps.GetGame(ctx, request.GameID)
 	if err != nil && apperror.From(err).Kind == apperror.NotFound {
 		return soundtrack.ClassifyTheme(request.GameName, nil), nil
 	}
@@ -83,7 +83,7 @@ func (s *Service) recordUse(ctx context.Context, user account.User, row *track) 
 		return err
 	}
 	if !isFound {
-		if err := s.options.Limiter.Allow(ctx, newTrackRule, user.ID.String()); err != nil {
+		if err := s.deps.Limiter.Allow(ctx, newTrackRateLimit, user.ID.String()); err != nil {
 			return err
 		}
 	}

@@ -46,7 +46,7 @@ func TestFreeUserIsRefusedAMoodThatIsAlreadyStored(t *testing.T) {
 func TestConcurrentRequestsRenderATrackOnce(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	testsupport.StartWorkers(t, f.options.Queue)
+	testsupport.StartWorkers(t, f.deps.Queue)
 
 	var requests sync.WaitGroup
 	for range 8 {
@@ -76,10 +76,10 @@ func TestRequestReplacesAJobThatRedisLost(t *testing.T) {
 	f := newFixture(t)
 	f.requestOriginal("1")
 
-	options := f.options
-	options.Queue = testsupport.NewQueue(t)
-	f.Service = NewService(options)
-	testsupport.StartWorkers(t, options.Queue)
+	deps := f.deps
+	deps.Queue = testsupport.NewQueue(t)
+	f.Service = NewService(deps)
+	testsupport.StartWorkers(t, deps.Queue)
 	f.waitUntilReady("1")
 
 	assert.EqualValues(t, 1, f.renderCount.Load())
@@ -89,7 +89,7 @@ func TestTrackWhoseFileIsLostIsRenderedAgain(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	grant := f.storeTrack("1", compose.Original)
-	require.NoError(t, f.options.Bucket.Delete(t.Context(), buildBlobKey(grant.TrackID)))
+	require.NoError(t, f.deps.Bucket.Delete(t.Context(), buildBlobKey(grant.TrackID)))
 
 	assert.Nil(t, f.requestOriginal("1").Grant)
 	assert.NoError(t, f.checkAccess(f.storeTrack("1", compose.Original)))
@@ -98,7 +98,7 @@ func TestTrackWhoseFileIsLostIsRenderedAgain(t *testing.T) {
 func TestUserAtTheLimitOfNewTracks(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
-	for index := range newTrackRule.Count {
+	for index := range newTrackRateLimit.Count {
 		f.requestOriginal(strconv.Itoa(index))
 	}
 

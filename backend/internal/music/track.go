@@ -41,7 +41,7 @@ func buildBlobKey(trackID string) string {
 // upsertTrack inserts row or updates the given columns of its stored version, which it then loads into row.
 func (s *Service) upsertTrack(ctx context.Context, row *track, columns ...string) error {
 	onConflict := clause.OnConflict{Columns: []clause.Column{{Name: "id"}}, DoUpdates: clause.AssignmentColumns(columns)}
-	if err := s.options.DB.WithContext(ctx).Clauses(onConflict, clause.Returning{}).Create(row).Error; err != nil {
+	if err := s.deps.DB.WithContext(ctx).Clauses(onConflict, clause.Returning{}).Create(row).Error; err != nil {
 		return fmt.Errorf("upsert track %s: %w", row.ID, err)
 	}
 	return nil
@@ -49,7 +49,7 @@ func (s *Service) upsertTrack(ctx context.Context, row *track, columns ...string
 
 // findTrack returns the stored track with trackID, if there is one.
 func (s *Service) findTrack(ctx context.Context, trackID string) (row track, isFound bool, err error) {
-	result := s.options.DB.WithContext(ctx).Find(&row, "id = ?", trackID)
+	result := s.deps.DB.WithContext(ctx).Find(&row, "id = ?", trackID)
 	if result.Error != nil {
 		return track{}, false, fmt.Errorf("find track %s: %w", trackID, result.Error)
 	}
@@ -61,7 +61,7 @@ func (s *Service) hasAudio(ctx context.Context, row track) (bool, error) {
 	if row.ByteCount == 0 {
 		return false, nil
 	}
-	exists, err := s.options.Bucket.Exists(ctx, buildBlobKey(row.ID))
+	exists, err := s.deps.Bucket.Exists(ctx, buildBlobKey(row.ID))
 	if err != nil {
 		return false, fmt.Errorf("check the audio of track %s: %w", row.ID, err)
 	}
