@@ -1,5 +1,6 @@
 import { mergeGameFields } from '../lib/games.js';
 import { normalizeSearchText } from '../lib/text.js';
+import { buildUnreferencedCondition } from './references.js';
 import { upsertRows } from './upsertRows.js';
 
 /** @typedef {import('../api/generated/types.gen.js').Game} Game */
@@ -81,3 +82,15 @@ export async function searchStoredGames(connection, query, limit) {
   );
   return rows.map(parseGameRow);
 }
+
+/** Reports whether a game is stored and no play, question or list refers to it. */
+export async function isGameUnused(connection, gameId) {
+  const condition = await buildUnreferencedCondition(connection, 'games');
+  return Boolean(
+    await connection.getFirstAsync(`SELECT 1 FROM games WHERE id = ? AND ${condition}`, [gameId]),
+  );
+}
+
+/** Deletes a game. The foreign keys refuse one that is in use. */
+export const deleteGame = (connection, gameId) =>
+  connection.runAsync('DELETE FROM games WHERE id = ?', [gameId]);

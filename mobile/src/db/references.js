@@ -9,3 +9,11 @@ export const listReferences = (connection, table) =>
      WHERE tables.type = 'table' AND foreignKeys."table" = ?`,
     [table],
   );
+
+/** Returns the condition that no row of another table refers to the row of `table`. */
+export async function buildUnreferencedCondition(connection, table) {
+  const conditions = (await listReferences(connection, table)).map(
+    ({ tableName, columnName }) => `${table}.id NOT IN (SELECT ${columnName} FROM ${tableName})`,
+  );
+  return conditions.join(' AND ');
+}

@@ -1,6 +1,6 @@
 import { mergeWishlistItems } from '../lib/wishlist.js';
 import { deleteCollectionItem, findCollectionItem, saveCollectionItems } from './collection.js';
-import { saveRecentGame } from './games.js';
+import { deleteGame, saveRecentGame } from './games.js';
 import { listReferences } from './references.js';
 import { deleteWishlistItem, findWishlistItem, saveWishlistItems } from './wishlist.js';
 
@@ -49,5 +49,5 @@ export async function replaceGame(connection, { sourceId, targetGame, now }) {
       [targetGame.id, sourceId],
     );
   }
-  await connection.runAsync('DELETE FROM games WHERE id = ?', [sourceId]);
+  await deleteGame(connection, sourceId);
 }

@@ -42,3 +42,12 @@ export function useRecentSearches() {
     clearSearches: () => store.setState({ searches: [] }),
   };
 }
+
+/**
+ * Reports whether `games` may show data of BoardGameGeek: the server takes its ranking from there,
+ * or a game has a rating, which comes from nowhere else.
+ */
+export function useHasBoardGameGeekData(games) {
+  const source = useStoreState(getRankingStore, ({ ranking }) => ranking?.source);
+  return source === 'boardGameGeek' || games.some((game) => game.rating > 0);
+}

@@ -4,16 +4,19 @@ import { getConversationStore } from './ask/conversation.js';
 import { getSelectionStore } from './ask/selectedGame.js';
 import { getPlayFilterStore } from './plays/plays.js';
 import { getRoomStore } from './rooms/roomStore.js';
+import { listOwnRulebooks } from './rulebooks/mutations.js';
 import { getRulebookPreferencesStore } from './rulebooks/preferences.js';
 import { refreshRulebooks } from './rulebooks/rulebookList.js';
 import { useRuntime } from './runtime.js';
 import { getLocalCounter } from './table/counter.js';
 import { getSetupStore } from './table/setup.js';
 
-async function moveRulebooks({ api }, sourceId, targetId) {
-  const { items } = await api.listRulebooks({ path: { gameId: sourceId } });
-  for (const rulebook of items.filter(({ origin }) => origin === 'player')) {
-    await api.updateRulebook({ path: { rulebookId: rulebook.id }, body: { gameId: targetId } });
+async function moveRulebooks(runtime, sourceId, targetId) {
+  for (const rulebook of await listOwnRulebooks(runtime, sourceId)) {
+    await runtime.api.updateRulebook({
+      path: { rulebookId: rulebook.id },
+      body: { gameId: targetId },
+    });
   }
 }
 

@@ -6,7 +6,7 @@ import { savePlayers } from '../plays/players.js';
 import { readPlays, savePlays } from '../plays/records.js';
 import { IN_JSON_ARRAY } from '../plays/sql.js';
 import { parseQuestionRow, saveQuestions } from '../questions.js';
-import { listReferences } from '../references.js';
+import { buildUnreferencedCondition } from '../references.js';
 import { saveWishlistItems } from '../wishlist.js';
 import { runUntracked } from './account.js';
 
@@ -113,13 +113,9 @@ async function createMissingGames(connection, items) {
 
 async function deleteItems(connection, type, ids) {
   const { table, idColumn, isReferenced } = STORAGE_BY_TYPE[type];
-  const references = isReferenced ? await listReferences(connection, table) : [];
-  const conditions = references.map(
-    ({ tableName, columnName }) =>
-      `AND ${idColumn} NOT IN (SELECT ${columnName} FROM ${tableName})`,
-  );
+  const condition = isReferenced ? await buildUnreferencedCondition(connection, table) : 'true';
   await connection.runAsync(
-    `DELETE FROM ${table} WHERE ${idColumn} ${IN_JSON_ARRAY} ${conditions.join(' ')}`,
+    `DELETE FROM ${table} WHERE ${idColumn} ${IN_JSON_ARRAY} AND ${condition}`,
     [JSON.stringify(ids)],
   );
 }

@@ -68,8 +68,17 @@ export const useReportRulebook = ({ id: rulebookId, gameId }) =>
     api.reportRulebook({ path: { rulebookId }, body: { reason } }),
   );
 
+/** Fetches the rulebooks that the player has added to a game. */
+export async function listOwnRulebooks({ api }, gameId) {
+  const { items } = await api.listRulebooks({ path: { gameId } });
+  return items.filter(({ origin }) => origin === 'player');
+}
+
+/** Deletes a rulebook from the server and from the phone. */
+export async function removeRulebook(runtime, rulebookId) {
+  await runtime.api.deleteRulebook({ path: { rulebookId } });
+  await deleteRulebookCopy(runtime, rulebookId);
+}
+
 export const useRemoveRulebook = ({ id: rulebookId, gameId }) =>
-  useRulebookMutation(gameId, async (runtime) => {
-    await runtime.api.deleteRulebook({ path: { rulebookId } });
-    await deleteRulebookCopy(runtime, rulebookId);
-  });
+  useRulebookMutation(gameId, (runtime) => removeRulebook(runtime, rulebookId));
