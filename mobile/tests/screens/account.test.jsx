@@ -155,6 +155,19 @@ describe('an account', () => {
     expect(await countPlays(app)).toBe(1);
   });
 
+  test('keeps an open play form through a 401 and the next sign-in', async () => {
+    const { runtime, server } = await renderAccount({ url: '/play/new' });
+    await enterText('Note', 'Close game');
+    server.routes['GET /me'] = buildErrorReply(401, 'unauthenticated');
+    await act(() => runtime.api.getCurrentUser().catch(() => {}));
+    server.routes['GET /me'] = ADA;
+
+    await signInAsAda();
+
+    await waitFor(() => expect(getToken({ runtime })).toBe(ADA_SESSION.token));
+    expect(await screen.findByDisplayValue('Close game')).toBeOnTheScreen();
+  });
+
   test('signs out only after naming its unsent changes', async () => {
     const app = await renderAccount();
     await pressButton('Sign out');

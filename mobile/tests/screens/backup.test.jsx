@@ -5,13 +5,20 @@ import { runFullSync } from '../../src/state/sync/runs.js';
 import { buildUser, TEST_TIME } from '../support/builders.js';
 import { dropConnection } from '../support/fakeServer.js';
 import { CHESS, storePlays } from '../support/playBuilders.js';
+import { pullToRefresh } from '../support/pullToRefresh.js';
 import { enterText, pressButton, renderApp } from '../support/renderApp.jsx';
 import { ACCOUNT, buildPlayRecord, PLAY_ID } from '../support/syncBuilders.js';
 import { createSyncRoute } from '../support/syncRoute.js';
 
+const WISH = { gameId: CHESS.id, level: 1, note: '', updatedAt: TEST_TIME.toISOString() };
+const REMOTE_WISH_RECORD = {
+  type: 'wishlistItem',
+  id: CHESS.id,
+  data: { ...WISH, note: 'Club set', gameNames: { [CHESS.id]: CHESS.name } },
+};
+
 /** Renders a signed-in phone that has an unsent play and wishlist item. */
 function renderSignedIn(url, handleRequest) {
-  const wish = { gameId: CHESS.id, level: 1, note: '', updatedAt: TEST_TIME.toISOString() };
   return renderApp({
     url,
     user: ACCOUNT,
@@ -19,7 +26,7 @@ function renderSignedIn(url, handleRequest) {
     prepare: ({ database }) =>
       database.write(async (connection) => {
         await storePlays(connection, [{ place: 'Home' }]);
-        await saveWishlistItems(connection, [wish]);
+        await saveWishlistItems(connection, [WISH]);
       }),
   });
 }
@@ -110,4 +117,42 @@ test('says that backup is paused after the session has ended', async () => {
 
   expect(await screen.findByText('Backup is paused')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+describe('a wishlist edit that arrives while the sheet is open', () => {
+  beforeEach(async () => {
+    const backup = createSyncRoute();
+    const { runtime } = await renderSignedIn('/wishlist', backup.handleRequest);
+    await pressButton('Edit Chess');
+    await act(() => runFullSync(runtime));
+    await enterText('Note (optional)', 'Travel size');
+    backup.putRecord(REMOTE_WISH_RECORD);
+    await act(() => runFullSync(runtime));
+    await act(() => jest.advanceTimersByTimeAsync(1));
+  });
+
+  test('leaves the typed note as it is', () => {
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Travel size');
+  });
+
+  test('becomes a conflict on saving', async () => {
+    await pressButton('Save');
+
+    expect(await screen.findByText(/Changed in two places/)).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['/log', /Home/, buildPlayRecord({ place: 'Club' })],
+  ['/wishlist', 'Chess', REMOTE_WISH_RECORD],
+])("pull to refresh on %s receives another device's edit", async (url, rowText, record) => {
+  const backup = createSyncRoute();
+  const { runtime } = await renderSignedIn(url, backup.handleRequest);
+  await screen.findByText(rowText);
+  await act(() => runFullSync(runtime));
+  backup.putRecord(record);
+
+  await pullToRefresh();
+
+  expect(await screen.findByText(/Club/)).toBeOnTheScreen();
 });

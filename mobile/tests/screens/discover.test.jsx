@@ -1,8 +1,8 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { listCollectionItems } from '../../src/db/collection.js';
-import { saveGameDetails } from '../../src/db/games.js';
+import { deleteCollectionItem, listCollectionItems } from '../../src/db/collection.js';
+import { findGame, saveGameDetails } from '../../src/db/games.js';
 import { getRankingStore } from '../../src/state/discover.js';
-import { buildRulebookList } from '../support/askBuilders.js';
+import { buildRulebook, buildRulebookList, RULEBOOK_ID } from '../support/askBuilders.js';
 import { buildGame } from '../support/builders.js';
 import { dropConnection } from '../support/fakeServer.js';
 import { CUSTOM_GAME, storeOwnedGames } from '../support/libraryBuilders.js';
@@ -179,6 +179,50 @@ describe('Game Page', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('heading', { name: 'Tavli' })).toBeOnTheScreen();
+  });
+
+  test('deletes an unused game that was added by name, with its rulebook', async () => {
+    const deleteRoute = `DELETE /rulebooks/${RULEBOOK_ID}`;
+    const rulebook = buildRulebook({ gameId: CUSTOM_GAME.id, origin: 'player' });
+    const { database, getPathname, server } = await renderAt(`/game/${CUSTOM_GAME.id}`, {
+      routes: {
+        [`GET /games/${CUSTOM_GAME.id}/rulebooks`]: buildRulebookList([rulebook]),
+        [deleteRoute]: undefined,
+      },
+      prepare: (app) =>
+        app.database.write((connection) => saveGameDetails(connection, CUSTOM_GAME)),
+    });
+
+    await pressButton('Delete game');
+    await pressButton('Delete');
+
+    await waitFor(() => expect(getPathname()).toBe('/'));
+    expect(server.listRequests(deleteRoute)).toHaveLength(1);
+    expect(await database.read((connection) => findGame(connection, CUSTOM_GAME.id))).toBeNull();
+  });
+
+  test('offers deletion only once the game has left the collection', async () => {
+    const { database } = await renderCustomGame();
+    await screen.findByRole('button', { name: 'Rename' });
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    expect(screen.queryByRole('button', { name: 'Delete game' })).toBeNull();
+
+    await act(() =>
+      database.write((connection) => deleteCollectionItem(connection, CUSTOM_GAME.id)),
+    );
+
+    expect(await screen.findByRole('button', { name: 'Delete game' })).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['credits BoardGameGeek for its rating', 6.6, 1],
+    ["does not credit BoardGameGeek for the server's own game", undefined, 0],
+  ])('%s', async (_title, rating, expectedCount) => {
+    await renderAt('/game/2397', { routes: { 'GET /games/2397': { ...DETAILS, rating } } });
+
+    await screen.findByText(DETAILS.description);
+
+    expect(screen.queryAllByText('Powered by BoardGameGeek')).toHaveLength(expectedCount);
   });
 
   test('matches a game that was added by name to a catalogue game', async () => {

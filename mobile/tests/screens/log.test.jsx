@@ -1,7 +1,8 @@
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { getPhotoPath } from '../../src/lib/plays/playRecord.js';
+import { getPlayFilterStore } from '../../src/state/plays/plays.js';
 import { buildUuid } from '../support/builders.js';
-import { buildPlayPlayer, CHESS, storePlays } from '../support/playBuilders.js';
+import { buildPlayPlayer, CHESS, getPlayerId, storePlays } from '../support/playBuilders.js';
 import { enterText, pressButton, pressControl, renderApp } from '../support/renderApp.jsx';
 
 const PHOTO_PATH = getPhotoPath(buildUuid(50));
@@ -105,6 +106,18 @@ test('merges two players after saying how many plays change', async () => {
   await pressButton('Merge');
 
   await waitFor(() => expect(screen.getAllByText(/^3 plays/)).toHaveLength(2));
+});
+
+test("moves the Log's player filter with a merge", async () => {
+  const filterStore = getPlayFilterStore((await openScreen('/players')).runtime);
+  filterStore.setState({ playerId: getPlayerId('Benny') });
+
+  await pressButton(/^Benny/);
+  await pressButton('Merge with another player');
+  await pressButton(/^Ben/);
+  await pressButton('Merge');
+
+  await waitFor(() => expect(filterStore.getState().playerId).toBe(getPlayerId('Ben')));
 });
 
 test('renames a player', async () => {

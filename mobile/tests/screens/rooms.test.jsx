@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { enterRoom } from '../../src/state/rooms/roomStore.js';
+import { act, screen } from '@testing-library/react-native';
+import { enterRoom, getRoomStore } from '../../src/state/rooms/roomStore.js';
 import { getLocalCounter } from '../../src/state/table/counter.js';
 import {
   advanceTime,
@@ -8,7 +8,8 @@ import {
   layOutBoard,
   tapZone,
 } from '../support/counter.js';
-import { buildErrorReply } from '../support/fakeServer.js';
+import { buildErrorReply, dropConnection } from '../support/fakeServer.js';
+import { storePlays } from '../support/playBuilders.js';
 import { enterText, pressButton, renderApp } from '../support/renderApp.jsx';
 import {
   buildRoom,
@@ -175,6 +176,30 @@ describe('host', () => {
     await pressButton('Close');
 
     expect(getPanel('Ben')).toBeEnabled();
+  });
+
+  test('logs the play while offline, with the unsent totals', async () => {
+    const { services } = await renderRoom(HOST, { [`PATCH ${getPlayerPath(0)}`]: dropConnection });
+    await act(async () => services.network.emit(false));
+    await tapZone('minus-0');
+
+    await chooseMenuAction('Log play');
+
+    expect(await screen.findByDisplayValue('19')).toBeOnTheScreen();
+  });
+
+  test('does not open Log Play on ending a game that is already logged', async () => {
+    const { database, runtime } = await renderRoom(HOST, {
+      [`POST ${ROOM_PATH}/end`]: buildRoom({ status: 'ended', version: 2 }),
+    });
+    const { playId } = getRoomStore(runtime).getState().session;
+    await act(() => database.write((connection) => storePlays(connection, [{ id: playId }])));
+    await advanceTime(1);
+
+    await chooseMenuAction('End game');
+    await pressButton('End game');
+
+    expect(await screen.findByRole('button', { name: 'Done' })).toBeOnTheScreen();
   });
 
   test('does not end the game before the server has every change', async () => {

@@ -5,7 +5,7 @@ import { useGameChoices } from '../../state/games.js';
 import { useServices } from '../../state/runtime.js';
 import { spacing } from '../../theme/index.js';
 import { AddByNameRow } from '../games/AddByNameRow.jsx';
-import { BoardGameGeekCredit } from '../games/BoardGameGeekCredit.jsx';
+import { CatalogCredit } from '../games/CatalogCredit.jsx';
 import { GameRow } from '../games/GameRow.jsx';
 import { useSelectionMarker } from '../panes/useSelectionMarker.js';
 import { EmptyState } from '../ui/EmptyState.jsx';
@@ -44,7 +44,7 @@ export function SearchResults({ name, onSelect }) {
   const footer = (
     <>
       {canAddByName && <AddByNameRow name={name} onAdd={onSelect} />}
-      <BoardGameGeekCredit />
+      <CatalogCredit games={games} />
     </>
   );
 

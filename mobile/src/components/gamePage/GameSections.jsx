@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getGameWebUrl, isCustomGameId } from '../../lib/games.js';
 import { spacing } from '../../theme/index.js';
-import { BoardGameGeekCredit } from '../games/BoardGameGeekCredit.jsx';
+import { CatalogCredit } from '../games/CatalogCredit.jsx';
 import { GamePlaysSection } from '../plays/GamePlaysSection.jsx';
 import { GameRulebooks } from '../rulebooks/GameRulebooks.jsx';
 import { SectionHeader } from '../ui/SectionHeader.jsx';
 import { CustomGameNotice } from './CustomGameNotice.jsx';
+import { DeleteGameButton } from './DeleteGameButton.jsx';
 import { GameDescription } from './GameDescription.jsx';
 import { GamePhotos } from './GamePhotos.jsx';
 import { GameStats } from './GameStats.jsx';
@@ -31,7 +32,11 @@ export function GameSections({ game, catalogQuery }) {
         <GameRulebooks gameId={game.id} />
       </View>
       <GamePlaysSection gameId={game.id} />
-      {!isCustom && <BoardGameGeekCredit url={getGameWebUrl(game.id)} />}
+      {isCustom ? (
+        <DeleteGameButton game={game} />
+      ) : (
+        <CatalogCredit games={[game]} url={getGameWebUrl(game.id)} />
+      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useRefreshLibrary } from '../../state/library/useRefreshLibrary.js';
 import { spacing } from '../../theme/index.js';
-import { BoardGameGeekCredit } from '../games/BoardGameGeekCredit.jsx';
+import { CatalogCredit } from '../games/CatalogCredit.jsx';
 import { EmptyState } from '../ui/EmptyState.jsx';
 import { FloatingButton } from '../ui/FloatingButton.jsx';
 import { List } from '../ui/List.jsx';
@@ -51,7 +51,11 @@ export function LibraryList({ view, searchLabel, emptyState, onAdd, ...listProps
             }}
           />
         }
-        ListFooterComponent={view.items.length > 0 ? <BoardGameGeekCredit /> : null}
+        ListFooterComponent={
+          view.items.length > 0 ? (
+            <CatalogCredit games={view.items.map(({ game }) => game)} />
+          ) : null
+        }
         {...listProps}
       />
       <FloatingButton {...addAction} />

@@ -3,9 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { WISHLIST_LEVELS, wishlistFormSchema } from '../../lib/wishlist.js';
 import {
+  useOpenedWishlistItem,
   useRemoveFromWishlist,
   useSaveWishlistItem,
-  useWishlistItem,
 } from '../../state/library/wishlist.js';
 import { Button } from '../ui/Button.jsx';
 import { DiscardSheet } from '../ui/DiscardSheet.jsx';
@@ -16,8 +16,8 @@ import { WishlistFields } from './WishlistFields.jsx';
 /** Adds `game` to the wishlist, or edits or removes its item. It is open while it is mounted. */
 export function WishlistSheet({ game, onClose }) {
   const { t } = useTranslation();
-  const { data: item, isPending } = useWishlistItem(game.id);
-  const saveItem = useSaveWishlistItem();
+  const { data: item, isPending } = useOpenedWishlistItem(game.id);
+  const saveItem = useSaveWishlistItem(item);
   const removeItem = useRemoveFromWishlist();
   const discardSheet = useSheet();
   const storedValues = { level: item?.level ?? WISHLIST_LEVELS.likeToHave, note: item?.note ?? '' };

@@ -2,7 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { isRoomHost, listEditableSeats } from '../../lib/table/room.js';
 import { endRoom, leaveRoom, restartRoom, useRoomAction } from '../../state/rooms/roomActions.js';
 import { useRoomCounter } from '../../state/rooms/roomCounter.js';
-import { useRoomState } from '../../state/rooms/roomStore.js';
+import { useIsRoomOffline, useRoomState } from '../../state/rooms/roomStore.js';
+import { useIsGameLogged } from '../../state/table/counter.js';
 import { CounterBoard } from '../counter/CounterBoard.jsx';
 import { CounterFrame } from '../counter/CounterFrame.jsx';
 import { CounterMenu } from '../counter/CounterMenu.jsx';
@@ -12,9 +13,13 @@ import { logRoomPlay } from './logRoomPlay.js';
 import { RoomBar } from './RoomBar.jsx';
 
 /** The host ends the game for everyone and goes on to Log Play. A guest only leaves. */
-function useRoomExit(counter, isHost) {
+function useRoomExit(counter, { isHost, isLogged }) {
   const { t } = useTranslation();
-  const end = useRoomAction(endRoom, { onSuccess: () => logRoomPlay(counter) });
+  const end = useRoomAction(endRoom, {
+    onSuccess() {
+      if (!isLogged) logRoomPlay(counter);
+    },
+  });
   const leave = useRoomAction(leaveRoom);
   if (isHost) {
     const button = { label: t('table.menu.endGame'), icon: 'flag' };
@@ -30,11 +35,14 @@ function useRoomExit(counter, isHost) {
 }
 
 export function ActiveRoom({ showsInvitation }) {
+  const { t } = useTranslation();
   const counter = useRoomCounter();
   const isHost = useRoomState(isRoomHost);
   const editableSeats = useRoomState(listEditableSeats);
   const restart = useRoomAction(restartRoom);
-  const exit = useRoomExit(counter, isHost);
+  const isLogged = useIsGameLogged(counter);
+  const canLogOffline = useIsRoomOffline() && isLogged === false;
+  const exit = useRoomExit(counter, { isHost, isLogged });
   const menu = useSheet();
   const exitSheet = useSheet();
 
@@ -42,6 +50,9 @@ export function ActiveRoom({ showsInvitation }) {
     menu.close();
     exitSheet.open();
   }
+
+  // Ending or leaving needs the server, but logging the play does not.
+  const logAction = { icon: 'add', label: t('plays.logPlay'), onPress: () => logRoomPlay(counter) };
 
   return (
     <CounterFrame>
@@ -51,6 +62,7 @@ export function ActiveRoom({ showsInvitation }) {
         counter={counter}
         editableSeats={editableSeats}
         onRestart={isHost ? restart.mutate : undefined}
+        extraActions={canLogOffline ? [logAction] : []}
         exitAction={{ ...exit.button, onPress: confirmExit }}
         {...menu.props}
       />
