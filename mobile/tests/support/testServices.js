@@ -56,7 +56,11 @@ export function createTestServices(server) {
     haptics: { playEffect: jest.fn() },
     http: server.http,
     keepAwake: { WakeLock: () => null },
-    links: { openWebPage: jest.fn(), openWebSession: jest.fn(), openSystemSettings: jest.fn() },
+    links: {
+      openWebPage: jest.fn(async () => {}),
+      openWebSession: jest.fn(),
+      openSystemSettings: jest.fn(),
+    },
     localization: { getLanguageTags: () => ['en-GB'] },
     network: createEmitter(),
     openSqlite: async () => connection,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BOARD_GAME_GEEK_URL } from '../../lib/games.js';
-import { useServices } from '../../state/runtime.js';
+import { useOpenWebPage } from '../../state/useOpenWebPage.js';
 import { sizes, spacing } from '../../theme/index.js';
 import { Icon } from '../ui/Icon.jsx';
 import { PressableScale } from '../ui/PressableScale.jsx';
@@ -10,9 +10,9 @@ import { Text } from '../ui/Text.jsx';
 /** Names the source of catalogue data and links to `url` on its site. */
 export function BoardGameGeekCredit({ url = BOARD_GAME_GEEK_URL }) {
   const { t } = useTranslation();
-  const { links } = useServices();
+  const openWebPage = useOpenWebPage();
   return (
-    <PressableScale role="link" onPress={() => links.openWebPage(url)} style={styles.link}>
+    <PressableScale role="link" onPress={() => openWebPage(url)} style={styles.link}>
       <Text variant="caption" color="textSecondary" style={styles.label}>
         {t('games.credit')}
       </Text>

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAd } from '../../state/pro/ads.js';
-import { useServices } from '../../state/runtime.js';
 import { useIsPro } from '../../state/session.js';
+import { useOpenWebPage } from '../../state/useOpenWebPage.js';
 import { createThemedStyles, spacing } from '../../theme/index.js';
 import { Card } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
@@ -16,7 +16,7 @@ const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
 function FreeTierBanner() {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
-  const { links } = useServices();
+  const openWebPage = useOpenWebPage();
   const { ad, isLoading } = useAd(i18n.resolvedLanguage);
 
   if (isLoading) {
@@ -29,7 +29,7 @@ function FreeTierBanner() {
   return (
     <Card
       role="link"
-      onPress={() => (ad ? links.openWebPage(ad.url) : router.navigate('/paywall?benefit=ads'))}
+      onPress={() => (ad ? openWebPage(ad.url) : router.navigate('/paywall?benefit=ads'))}
       style={styles.banner}
     >
       <View style={styles.tag}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { zRulebookReport } from '../../api/generated/zod.gen.js';
 import { useReportRulebook } from '../../state/rulebooks/mutations.js';
 import { useServices } from '../../state/runtime.js';
+import { useOpenWebPage } from '../../state/useOpenWebPage.js';
 import { ListRow } from '../ui/ListRow.jsx';
 import { OptionSheet } from '../ui/OptionSheet.jsx';
 import { useSheet } from '../ui/useSheet.js';
@@ -11,7 +12,8 @@ const REPORT_REASONS = zRulebookReport.shape.reason.options;
 /** Shows where the server found a rulebook, and reports a wrong one. */
 export function FoundRulebookActions({ rulebook }) {
   const { t } = useTranslation();
-  const { links, toast } = useServices();
+  const { toast } = useServices();
+  const openWebPage = useOpenWebPage();
   const reportSheet = useSheet();
   const report = useReportRulebook(rulebook);
 
@@ -25,7 +27,7 @@ export function FoundRulebookActions({ rulebook }) {
         icon="open-outline"
         title={t('rulebooks.openSource')}
         subtitle={new URL(rulebook.sourceUrl).hostname}
-        onPress={() => links.openWebPage(rulebook.sourceUrl)}
+        onPress={() => openWebPage(rulebook.sourceUrl)}
       />
       <ListRow icon="flag-outline" title={t('rulebooks.report.title')} onPress={reportSheet.open} />
       <OptionSheet

@@ -1,5 +1,6 @@
-import { Stack } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../theme/index.js';
 
@@ -7,16 +8,25 @@ import { useTheme } from '../../theme/index.js';
 export function RootStack() {
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
+  // The navigator's own background shows between two screens during a transition.
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors.background, isDark],
+  );
+
   return (
-    <>
+    <ThemeProvider value={navigationTheme}>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack
         screenOptions={{
           headerShown: false,
           animation: isMotionReduced ? 'none' : 'default',
-          contentStyle: { backgroundColor: colors.background },
         }}
       />
-    </>
+    </ThemeProvider>
   );
 }

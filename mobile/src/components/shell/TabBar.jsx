@@ -67,12 +67,15 @@ export function TabBar({ state, navigation, children }) {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
-  // The spacer gives tab screens the same bottom edge as other screens above the keyboard.
-  if (isKeyboardVisible) return <View style={{ height: insets.bottom }} />;
+  // The inset gives tab screens the same bottom edge as other screens above the keyboard.
+  const paddingBottom = isKeyboardVisible ? insets.bottom : Math.max(insets.bottom, spacing.md);
   return (
-    <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.md) }]}>
-      {children}
-      <TabPill state={state} navigation={navigation} style={styles.horizontalPill} />
+    <View style={[styles.backdrop, { paddingBottom }]}>
+      {/* Unmounting `children` would close their sheets, one of which has a search field. */}
+      <View style={[styles.bar, isKeyboardVisible && styles.hidden]}>
+        {children}
+        <TabPill state={state} navigation={navigation} style={styles.horizontalPill} />
+      </View>
     </View>
   );
 }
@@ -93,9 +96,10 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.md,
-    backgroundColor: colors.background,
   },
-  rail: { backgroundColor: colors.background },
+  hidden: { display: 'none' },
+  backdrop: { backgroundColor: colors.background },
+  rail: { zIndex: 1, backgroundColor: colors.background },
   horizontalPill: { flexDirection: 'row', height: sizes.tabBar, paddingHorizontal: spacing.sm },
   verticalPill: {
     flex: 1,

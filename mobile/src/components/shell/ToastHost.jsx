@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {
@@ -19,8 +20,8 @@ import { Text } from '../ui/Text.jsx';
 
 const TONE_ICONS = { success: 'checkmark-circle', danger: 'alert-circle' };
 
-// Clears the tab bar and the composer or floating button above it.
-const BOTTOM_OFFSET = sizes.tabBar + sizes.button + spacing.xxxl;
+// Clears the composer or the button that sits on the tab bar or the keyboard.
+const CONTROL_CLEARANCE = sizes.button + spacing.xxxl;
 
 function ToastMessage({ message, tone, action }) {
   const styles = useStyles();
@@ -52,14 +53,18 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   const { isAboveHinge, isWide } = usePane();
   const { isDark } = useTheme();
+  // The library's own keyboard avoidance is for iOS only.
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const tabBarHeight = insets.bottom + (isWide ? 0 : sizes.tabBar);
+  const coveredHeight = Math.max(tabBarHeight, isAboveHinge ? 0 : keyboardHeight);
   return (
     <ThemeContext value={isDark ? lightTheme : darkTheme}>
       <Toast
         config={TOAST_CONFIG}
         type="message"
         position="bottom"
-        bottomOffset={insets.bottom + BOTTOM_OFFSET - (isWide ? sizes.tabBar : 0)}
-        avoidKeyboard={!isAboveHinge}
+        bottomOffset={coveredHeight + CONTROL_CLEARANCE}
+        avoidKeyboard={false}
       />
     </ThemeContext>
   );

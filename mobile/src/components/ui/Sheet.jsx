@@ -29,7 +29,10 @@ export function Sheet({ isOpen, ...frameProps }) {
   useLayoutEffect(() => {
     if (!isVisible) return undefined;
     Keyboard.dismiss();
-    return () => hideSheet(sheetId);
+    return () => {
+      Keyboard.dismiss();
+      hideSheet(sheetId);
+    };
   }, [isVisible, sheetId, hideSheet]);
 
   return null;

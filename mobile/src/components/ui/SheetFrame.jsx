@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { usePaneStyle } from '../panes/Pane.jsx';
 import { IconButton } from './IconButton.jsx';
+import { SheetScrollView } from './SheetScrollView.jsx';
 import { Text } from './Text.jsx';
 import { useSheetLifecycle } from './useSheetLifecycle.js';
 import { useSheetMotion } from './useSheetMotion.js';
@@ -23,7 +24,11 @@ export function SheetFrame(props) {
   const { dragGesture, scrimStyle, panelStyle } = useSheetMotion({ isOpen, onClose: closeSheet });
 
   return (
-    <View aria-hidden={!isTop} style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}>
+    <View
+      aria-hidden={!isTop}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
+    >
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]}>
         <Pressable tabIndex={-1} onPress={closeSheet} style={styles.fill} />
       </Animated.View>
@@ -65,9 +70,7 @@ export function SheetFrame(props) {
           {isFullHeight ? (
             <View style={styles.fill}>{children}</View>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
           )}
           {footer && <View style={styles.content}>{footer}</View>}
         </Animated.View>

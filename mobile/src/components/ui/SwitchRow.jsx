@@ -15,7 +15,8 @@ export function SwitchRow({ title, value, onValueChange, disabled, ...rowProps }
       onPress={() => onValueChange(!value)}
       trailing={
         <Switch
-          aria-label={title}
+          // Switch ignores the `aria-*` props on a phone.
+          accessibilityLabel={title}
           value={value}
           disabled={disabled}
           onValueChange={onValueChange}

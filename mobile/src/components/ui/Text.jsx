@@ -13,6 +13,8 @@ export function Text({ variant = 'body', color = 'textPrimary', align, style, ..
   const { colors } = useTheme();
   return (
     <NativeText
+      // React Native translates `aria-live` for View but not for Text.
+      accessibilityLiveRegion={textProps['aria-live']}
       maxFontSizeMultiplier={Math.min(
         MAX_FONT_SCALE,
         MAX_SCALED_SIZE / typography[variant].fontSize,

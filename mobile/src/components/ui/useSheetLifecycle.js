@@ -4,9 +4,9 @@ import { SHEET_TRANSITION_MS } from './useSheetMotion.js';
 
 /**
  * Closes a frame in SheetHost on the back button, and removes it after its closing transition.
- * Returns the ref for its title, which receives the screen reader's focus.
+ * Returns the ref for its title, which has the screen reader's focus until `openerView` regains it.
  */
-export function useSheetLifecycle({ sheetKey, isOpen, isTop, onClose, onHidden }) {
+export function useSheetLifecycle({ sheetKey, isOpen, isTop, openerView, onClose, onHidden }) {
   const { accessibility, backButton } = useServices();
   const titleRef = useRef(null);
 
@@ -15,12 +15,14 @@ export function useSheetLifecycle({ sheetKey, isOpen, isTop, onClose, onHidden }
     return isTop ? backButton.intercept(() => handleBackPress()) : undefined;
   }, [isTop, backButton]);
 
+  const finishTransition = useEffectEvent(() => {
+    accessibility.focusView(isOpen ? titleRef.current : openerView);
+    if (!isOpen) onHidden(sheetKey);
+  });
   useEffect(() => {
-    const finishTransition = () =>
-      isOpen ? accessibility.focusView(titleRef.current) : onHidden(sheetKey);
-    const timer = setTimeout(finishTransition, SHEET_TRANSITION_MS);
+    const timer = setTimeout(() => finishTransition(), SHEET_TRANSITION_MS);
     return () => clearTimeout(timer);
-  }, [isOpen, sheetKey, onHidden, accessibility]);
+  }, [isOpen]);
 
   return titleRef;
 }

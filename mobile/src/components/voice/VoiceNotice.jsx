@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../state/runtime.js';
@@ -6,6 +5,7 @@ import { useVoiceMode } from '../../state/voice/voiceMode.js';
 import { spacing } from '../../theme/index.js';
 import { Button } from '../ui/Button.jsx';
 import { Notice } from '../ui/Notice.jsx';
+import { useAnnouncement } from '../ui/useAnnouncement.js';
 
 const PROBLEM_APPEARANCES = {
   nothingHeard: { icon: 'ear-outline' },
@@ -17,13 +17,11 @@ const PROBLEM_APPEARANCES = {
 /** Explains the `problem` that ended a spoken exchange. */
 export function VoiceNotice({ problem, onRetry }) {
   const { t } = useTranslation();
-  const { accessibility, links } = useServices();
+  const { links } = useServices();
   const { cancelExchange } = useVoiceMode();
   const title = t(`voice.problems.${problem}.title`);
 
-  useEffect(() => {
-    accessibility.announceText(title);
-  }, [accessibility, title]);
+  useAnnouncement(title);
 
   function openSettings() {
     cancelExchange();
