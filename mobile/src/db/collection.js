@@ -3,10 +3,15 @@ import { upsertRows } from './upsertRows.js';
 
 /** @typedef {{ gameId: string, addedAt: string }} CollectionItem */
 
-const TARGET = { table: 'collectionItems', columns: ['gameId', 'addedAt'], keyColumns: ['gameId'] };
+const COLLECTION_ITEMS = {
+  table: 'collectionItems',
+  columns: ['gameId', 'addedAt'],
+  keyColumns: ['gameId'],
+};
 
 /** @param {CollectionItem[]} items Their games must be stored. */
-export const saveCollectionItems = (connection, items) => upsertRows(connection, TARGET, items);
+export const saveCollectionItems = (connection, items) =>
+  upsertRows(connection, COLLECTION_ITEMS, items);
 
 export const deleteCollectionItem = (connection, gameId) =>
   connection.runAsync('DELETE FROM collectionItems WHERE gameId = ?', [gameId]);

@@ -1,6 +1,7 @@
 import { mergeGameFields } from '../lib/games.js';
 import { normalizeSearchText } from '../lib/text.js';
 import { buildUnreferencedCondition } from './references.js';
+import { IN_JSON_ARRAY } from './sql.js';
 import { upsertRows } from './upsertRows.js';
 
 /** @typedef {import('../api/generated/types.gen.js').Game} Game */
@@ -31,7 +32,7 @@ export const GAME_SUMMARY_SELECTION = SUMMARY_COLUMNS.map((column) => `games.${c
 
 async function upsertGames(connection, columns, games) {
   const storedRows = await connection.getAllAsync(
-    `SELECT ${columns.join()} FROM games WHERE id IN (SELECT value FROM json_each(?))`,
+    `SELECT ${columns.join()} FROM games WHERE id ${IN_JSON_ARRAY}`,
     [JSON.stringify(games.map((game) => game.id))],
   );
   const storedRowsById = new Map(storedRows.map((row) => [row.id, row]));
@@ -63,6 +64,15 @@ export async function saveRecentGame(connection, game, usedAt) {
 export async function findGame(connection, gameId) {
   const row = await connection.getFirstAsync('SELECT * FROM games WHERE id = ?', [gameId]);
   return row && parseGameRow(row);
+}
+
+/** Returns the stored games among `gameIds`, by id. */
+export async function readGamesById(connection, gameIds) {
+  const rows = await connection.getAllAsync(
+    `SELECT ${GAME_SUMMARY_SELECTION} FROM games WHERE id ${IN_JSON_ARRAY}`,
+    [JSON.stringify(gameIds)],
+  );
+  return new Map(rows.map((row) => [row.id, parseGameRow(row)]));
 }
 
 export async function listRecentGames(connection, limit) {

@@ -3,14 +3,15 @@ import { upsertRows } from './upsertRows.js';
 
 /** @typedef {{ gameId: string, level: number, note: string, updatedAt: string }} WishlistItem */
 
-const TARGET = {
+const WISHLIST_ITEMS = {
   table: 'wishlistItems',
   columns: ['gameId', 'level', 'note', 'updatedAt'],
   keyColumns: ['gameId'],
 };
 
 /** @param {WishlistItem[]} items Their games must be stored. */
-export const saveWishlistItems = (connection, items) => upsertRows(connection, TARGET, items);
+export const saveWishlistItems = (connection, items) =>
+  upsertRows(connection, WISHLIST_ITEMS, items);
 
 export const deleteWishlistItem = (connection, gameId) =>
   connection.runAsync('DELETE FROM wishlistItems WHERE gameId = ?', [gameId]);

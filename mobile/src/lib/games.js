@@ -54,3 +54,7 @@ export function getGeneratedCoverStyle(gameId) {
     pattern: PLAYER_PATTERNS[patternIndex],
   };
 }
+
+/** Lists the games that a record refers to, expansions included. */
+export const listGameIds = ({ gameId, expansionIds = [] }) =>
+  gameId ? [gameId, ...expansionIds] : [];

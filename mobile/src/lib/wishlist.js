@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { CodedError } from './CodedError.js';
 
 /** From the highest priority to the lowest. */
 export const WISHLIST_LEVELS = { mustHave: 1, loveToHave: 2, likeToHave: 3, thinkingAboutIt: 4 };
@@ -28,7 +29,7 @@ export function mergeWishlistItems(items) {
   const note = [...new Set(items.map((item) => item.note))].filter(Boolean).join('\n');
   if (note.length > MAX_WISHLIST_NOTE_LENGTH) {
     const message = `Merged note length ${note.length} exceeds ${MAX_WISHLIST_NOTE_LENGTH}`;
-    throw Object.assign(new Error(message), { code: 'wishlistNotesTooLong' });
+    throw new CodedError('wishlistNotesTooLong', message);
   }
   return { level: Math.min(...items.map((item) => item.level)), note };
 }

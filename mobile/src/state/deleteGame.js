@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { createOfflineError } from '../api/ApiError.js';
 import { deleteGame, isGameUnused } from '../db/games.js';
-import { isDeviceOnline, useLocalQuery } from './queries.js';
+import { throwIfOffline, useLocalQuery } from './queries.js';
 import { listOwnRulebooks, removeRulebook } from './rulebooks/mutations.js';
 import { useRuntime } from './runtime.js';
 
@@ -11,7 +10,7 @@ export const useIsGameUnused = (gameId) =>
 
 /** The rulebooks go first: without the game's page, the user could not reach them on the server. */
 async function deleteCustomGame(runtime, gameId) {
-  if (!isDeviceOnline()) throw createOfflineError();
+  throwIfOffline();
   for (const rulebook of await listOwnRulebooks(runtime, gameId)) {
     await removeRulebook(runtime, rulebook.id);
   }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { readMergedWishlistItem, replaceGame } from '../db/replaceGame.js';
 import { getConversationStore } from './ask/conversation.js';
-import { getSelectionStore } from './ask/selectedGame.js';
+import { getSelectedGameStore } from './ask/selectedGame.js';
 import { getPlayFilterStore } from './plays/plays.js';
 import { getRoomStore } from './rooms/roomStore.js';
 import { listOwnRulebooks } from './rulebooks/mutations.js';
@@ -25,7 +25,7 @@ function moveStoreReferences(runtime, sourceId, targetId) {
   const moveReference = (item) =>
     item?.gameId === sourceId ? { ...item, gameId: targetId } : item;
 
-  for (const getStore of [getPlayFilterStore, getSelectionStore, getSetupStore]) {
+  for (const getStore of [getPlayFilterStore, getSelectedGameStore, getSetupStore]) {
     getStore(runtime).setState(moveReference);
   }
   for (const store of [getLocalCounter(runtime).store, getRoomStore(runtime)]) {

@@ -15,7 +15,7 @@ import { buildTable } from '../../tests/support/tableBuilders.js';
 import { createTestRuntime } from '../../tests/support/testRuntime.js';
 import { listCollectionItems } from '../db/collection.js';
 import { findGame, saveGameSummaries } from '../db/games.js';
-import { readPlayCounts } from '../db/playCounts.js';
+import { readPlayCounts } from '../db/plays/counts.js';
 import { saveQuestions } from '../db/questions.js';
 import { listWishlistItems } from '../db/wishlist.js';
 import { matchGame } from './matchGame.js';

@@ -8,7 +8,7 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import { useId, useSyncExternalStore } from 'react';
-import { isTransientError } from '../api/ApiError.js';
+import { createOfflineError, isTransientError } from '../api/ApiError.js';
 import { useRuntime } from './runtime.js';
 
 const LOCAL_SCOPE = 'local';
@@ -96,4 +96,11 @@ export function useLocalMutation(writeData, options) {
 
 export const isDeviceOnline = () => onlineManager.isOnline();
 
+export function throwIfOffline() {
+  if (!isDeviceOnline()) throw createOfflineError();
+}
+
 export const useIsOnline = () => useSyncExternalStore(onlineManager.subscribe, isDeviceOnline);
+
+export const useIsForeground = () =>
+  useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());

@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 import { resolveLanguageTag } from '../lib/language.js';
 import { useRuntime } from './runtime.js';
-import { definePersistentStore, useStoreState } from './stores.js';
+import { definePersistentStore, useStoreField } from './stores.js';
 
-export const getSettingsStore = definePersistentStore('settings', {
+const getSettingsStore = definePersistentStore('settings', {
   theme: 'system',
   language: 'system',
   hasHaptics: true,
@@ -27,11 +27,7 @@ export function applySettings(runtime) {
 }
 
 /** Returns `[value, setValue]` for one setting. */
-export function useSetting(name) {
-  const store = getSettingsStore(useRuntime());
-  const value = useStoreState(getSettingsStore, (settings) => settings[name]);
-  return [value, (nextValue) => store.setState({ [name]: nextValue })];
-}
+export const useSetting = (name) => useStoreField(getSettingsStore, name);
 
 /** Returns `playHaptic(effect)`, which does nothing when haptics are switched off. */
 export function usePlayHaptic() {

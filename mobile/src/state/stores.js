@@ -21,3 +21,10 @@ export function definePersistentStore(key, defaultState) {
 
 /** Subscribes a component to `selector(state)` of a defined store. */
 export const useStoreState = (getStore, selector) => useStore(getStore(useRuntime()), selector);
+
+/** Returns `[value, setValue]` for one field of a defined store. */
+export function useStoreField(getStore, fieldName) {
+  const store = getStore(useRuntime());
+  const value = useStore(store, (state) => state[fieldName]);
+  return [value, (nextValue) => store.setState({ [fieldName]: nextValue })];
+}

@@ -1,6 +1,7 @@
 import { deleteRemovedPhotos } from '../db/sync/photos.js';
 import { addLocalData, storeRecordData } from '../db/sync/recordData.js';
 import { readTrackedRecords, saveTrackedRecords } from '../db/sync/trackedRecords.js';
+import { CodedError } from '../lib/CodedError.js';
 import { haveSameContent } from '../lib/sync/differences.js';
 
 /**
@@ -28,7 +29,7 @@ export async function resolveConflict(connection, { type, id, version }, choice)
   const otherVersion = tracked?.deviceConflict ?? tracked?.communityConflict;
   if (!otherVersion || tracked.version !== version) {
     const message = `${type} ${id} has no conflict at version ${version}`;
-    throw Object.assign(new Error(message), { code: 'conflictChanged' });
+    throw new CodedError('conflictChanged', message);
   }
 
   if (choice === 'other') {

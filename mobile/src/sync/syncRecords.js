@@ -1,5 +1,6 @@
 import { readSyncAccount, resetVersions } from '../db/sync/account.js';
 import { listStagedRecords } from '../db/sync/trackedRecords.js';
+import { CodedError } from '../lib/CodedError.js';
 import { applyReply } from './applyReply.js';
 import { stageChanges } from './stageChanges.js';
 
@@ -11,7 +12,7 @@ async function readOutbox(connection, userId) {
   const { ownerId, cursor } = await readSyncAccount(connection);
   if (ownerId !== userId) {
     const message = `The local records belong to ${ownerId}, not to user ${userId}`;
-    throw Object.assign(new Error(message), { code: 'accountMismatch' });
+    throw new CodedError('accountMismatch', message);
   }
   const stagedRecords = await listStagedRecords(connection);
   const changes = stagedRecords.map((record) => record.stagedChange);

@@ -1,7 +1,7 @@
-import { GAME_SUMMARY_SELECTION, parseGameRow } from '../games.js';
+import { GAME_SUMMARY_SELECTION, parseGameRow, readGamesById } from '../games.js';
+import { IN_JSON_ARRAY } from '../sql.js';
 import { buildFilterCondition } from './filterCondition.js';
 import { readPlays } from './records.js';
-import { IN_JSON_ARRAY } from './sql.js';
 
 const PAGE_SIZE = 30;
 
@@ -20,15 +20,6 @@ const SORTS = {
     order: 'games.searchName, games.id, games.rowid, playedAt DESC, createdAt DESC',
   },
 };
-
-/** Returns the stored games among `gameIds`, by id. */
-export async function readGamesById(connection, gameIds) {
-  const rows = await connection.getAllAsync(
-    `SELECT ${GAME_SUMMARY_SELECTION} FROM games WHERE id ${IN_JSON_ARRAY}`,
-    [JSON.stringify(gameIds)],
-  );
-  return new Map(rows.map((row) => [row.id, parseGameRow(row)]));
-}
 
 /** Reads whole plays, each with its `game` and `expansions`. */
 export async function readPlaysWithGames(connection, playIds) {

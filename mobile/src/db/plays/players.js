@@ -1,7 +1,7 @@
 import { resolvePlayerColor } from '../../lib/plays/playRecord.js';
 import { normalizeSearchText } from '../../lib/text.js';
+import { IN_JSON_ARRAY } from '../sql.js';
 import { upsertRows } from '../upsertRows.js';
-import { IN_JSON_ARRAY, SEARCH_NAME_SEPARATOR } from './sql.js';
 
 /** @typedef {import('../../lib/plays/playRecord.js').Player} Player */
 
@@ -9,6 +9,9 @@ const PLAYERS = {
   table: 'players',
   columns: ['id', 'name', 'searchName', 'color', 'isMe', 'updatedAt'],
 };
+
+/** Separates the names in `plays.searchPlayers`. Normalized search text never contains it. */
+export const SEARCH_NAME_SEPARATOR = '\n';
 
 /** Two devices can each mark a player as "me"; the later mark counts. */
 export const OWN_PLAYER_ID = '(SELECT id FROM players WHERE isMe ORDER BY updatedAt DESC LIMIT 1)';

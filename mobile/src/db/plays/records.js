@@ -1,8 +1,9 @@
+import { SEAT_FIELDS } from '../../lib/plays/playRecord.js';
 import { findBestScore, listScoreValues } from '../../lib/plays/score.js';
 import { normalizeSearchText } from '../../lib/text.js';
+import { IN_JSON_ARRAY } from '../sql.js';
 import { upsertRows } from '../upsertRows.js';
-import { createMissingPlayers } from './players.js';
-import { IN_JSON_ARRAY, SEARCH_NAME_SEPARATOR } from './sql.js';
+import { createMissingPlayers, SEARCH_NAME_SEPARATOR } from './players.js';
 
 /** @typedef {import('../../lib/plays/playRecord.js').Play} Play */
 
@@ -22,7 +23,6 @@ const RECORD_COLUMNS = [
   'updatedAt',
 ];
 const SCORE_COLUMNS = ['scoreCount', 'scoreSum', 'bestScore'];
-const SEAT_COLUMNS = ['playerId', 'score', 'isWinner', 'color', 'team', 'role', 'isStartPlayer'];
 
 const PLAYS = {
   table: 'plays',
@@ -30,7 +30,7 @@ const PLAYS = {
 };
 const PLAY_PLAYERS = {
   table: 'playPlayers',
-  columns: ['playId', 'seat', ...SEAT_COLUMNS, 'gameId', 'playedAt', 'statsWeight'],
+  columns: ['playId', 'seat', ...SEAT_FIELDS, 'gameId', 'playedAt', 'statsWeight'],
   keyColumns: ['playId', 'seat'],
 };
 const PLAY_EXPANSIONS = {
@@ -119,7 +119,7 @@ function parsePlayRow(row) {
  * @returns {Promise<Play[]>}
  */
 export async function readPlays(connection, playIds) {
-  const seatFields = SEAT_COLUMNS.map((column) => `'${column}', playPlayers.${column}`);
+  const seatFields = SEAT_FIELDS.map((column) => `'${column}', playPlayers.${column}`);
   const rows = await connection.getAllAsync(
     `SELECT ${RECORD_COLUMNS.map((column) => `plays.${column}`).join()},
        (SELECT json_group_array(json_object('name', name, ${seatFields.join()}) ORDER BY seat)

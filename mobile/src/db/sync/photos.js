@@ -1,4 +1,4 @@
-import { IN_JSON_ARRAY } from '../plays/sql.js';
+import { IN_JSON_ARRAY } from '../sql.js';
 import { upsertRows } from '../upsertRows.js';
 
 /** The photos of stored plays, with the columns of `syncPhotos`. */

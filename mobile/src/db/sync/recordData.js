@@ -1,12 +1,12 @@
-import { buildMinimalGame } from '../../lib/games.js';
+import { buildMinimalGame, listGameIds } from '../../lib/games.js';
 import { resolvePlayerColor } from '../../lib/plays/playRecord.js';
 import { saveCollectionItems } from '../collection.js';
 import { saveGameSummaries } from '../games.js';
 import { savePlayers } from '../plays/players.js';
 import { readPlays, savePlays } from '../plays/records.js';
-import { IN_JSON_ARRAY } from '../plays/sql.js';
 import { parseQuestionRow, saveQuestions } from '../questions.js';
 import { buildUnreferencedCondition } from '../references.js';
+import { IN_JSON_ARRAY } from '../sql.js';
 import { saveWishlistItems } from '../wishlist.js';
 import { runUntracked } from './account.js';
 
@@ -60,8 +60,6 @@ const buildStoredCase = ([type, { table, idColumn }]) =>
 
 /** Tests whether the record of a `syncRecords` row exists on this device. */
 export const IS_STORED = `(CASE type ${Object.entries(STORAGE_BY_TYPE).map(buildStoredCase).join(' ')} END)`;
-
-const listGameIds = (item) => (item.gameId ? [item.gameId, ...(item.expansionIds ?? [])] : []);
 
 async function readStoredItems(connection, type, ids) {
   const { table, idColumn, readItems, parseRow = (row) => row } = STORAGE_BY_TYPE[type];

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { createLineup } from './lineup.js';
-import { PLAY_LIMITS } from './playRecord.js';
+import { MAX_ENTERED_DURATION_MIN, PLAY_LIMITS } from './playRecord.js';
 import { parseScore } from './score.js';
-
-const MAX_DURATION_MIN = 1440;
 
 function isIntegerInRange(text, min, max) {
   return /^\d+$/.test(text.trim()) && Number(text) >= min && Number(text) <= max;
@@ -63,7 +61,7 @@ export function createPlayFormSchema({ today, storedValues }) {
       playedAt: createFieldSchema('playedAt', (date) => date <= today, 'plays.form.futureDate'),
       duration: createFieldSchema(
         'duration',
-        (text) => isIntegerInRange(text, 1, MAX_DURATION_MIN),
+        (text) => isIntegerInRange(text, 1, MAX_ENTERED_DURATION_MIN),
         'plays.form.invalidDuration',
       ),
       quantity: createFieldSchema(

@@ -17,6 +17,9 @@ export const PLAY_LIMITS = {
   noteLength: 20_000,
 };
 
+/** The longest duration that the form accepts. */
+export const MAX_ENTERED_DURATION_MIN = 1440;
+
 const shortTextSchema = z.string().max(PLAY_LIMITS.nameLength);
 
 /** An id of the catalogue or of a custom game. It is safe inside a file name or a URL. */
@@ -58,6 +61,17 @@ const playPlayerSchema = z.object({
   role: shortTextSchema,
   isStartPlayer: z.boolean(),
 });
+
+/** The fields that a play stores for each player. `name` is a copy of the player's own. */
+export const SEAT_FIELDS = [
+  'playerId',
+  'score',
+  'isWinner',
+  'color',
+  'team',
+  'role',
+  'isStartPlayer',
+];
 
 /** A whole play. The order of `players` is the seat order. */
 export const playSchema = z.object({

@@ -1,6 +1,5 @@
+import { SEAT_FIELDS } from '../plays/playRecord.js';
 import { getAnswerText } from '../questions.js';
-
-const SEAT_FIELDS = ['playerId', 'score', 'isWinner', 'color', 'team', 'role', 'isStartPlayer'];
 
 /** The parts of each record type that a user decides. Times and copied names are not among them. */
 const CONTENT_SELECTORS = {

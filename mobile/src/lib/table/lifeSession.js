@@ -1,3 +1,5 @@
+import { MAX_ENTERED_DURATION_MIN } from '../plays/playRecord.js';
+
 export const MIN_LIFE = -999;
 export const MAX_LIFE = 9999;
 export const LONG_PRESS_STEP = 5;
@@ -5,8 +7,6 @@ export const MAX_CHANGE_COUNT = 300;
 
 /** Changes to one seat with shorter pauses than this form one history entry and one undo step. */
 export const CHANGE_MERGE_WINDOW_MS = 2000;
-
-const MAX_PLAY_DURATION_MIN = 1440;
 
 /**
  * @typedef {object} LifeSession
@@ -85,7 +85,7 @@ export function buildPlayDraft(session, endedAt) {
   const elapsedMin = getElapsedMin(session, endedAt);
   return {
     // A counter that was left open for days says nothing about the length of the game.
-    durationMin: elapsedMin <= MAX_PLAY_DURATION_MIN ? elapsedMin : null,
+    durationMin: elapsedMin <= MAX_ENTERED_DURATION_MIN ? elapsedMin : null,
     players: players.map(({ name, color, life }, seat) => ({
       name,
       color,

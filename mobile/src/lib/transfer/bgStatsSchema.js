@@ -1,16 +1,16 @@
 import { z } from 'zod';
 import { MAX_GAME_NAME_LENGTH } from '../games.js';
 
-const withDefault = (schema, defaultValue) =>
+const addDefault = (schema, defaultValue) =>
   schema.nullish().transform((value) => value ?? defaultValue);
 
 // Versions of BG Stats write a flag as a boolean or as 0 and 1, and an absent number as 0.
-const flag = z.union([z.boolean(), z.number()]).nullish().transform(Boolean);
-const optionalNumber = z
+const flagSchema = z.union([z.boolean(), z.number()]).nullish().transform(Boolean);
+const optionalNumberSchema = z
   .number()
   .nullish()
   .transform((value) => (value > 0 ? value : null));
-const text = z
+const textSchema = z
   .union([z.string(), z.number()])
   .nullish()
   .transform((value) =>
@@ -18,63 +18,63 @@ const text = z
       .replaceAll('\0', '')
       .trim(),
   );
-const uuid = z.guid().toLowerCase();
-const createListSchema = (shape) => withDefault(z.array(z.object(shape)), []);
+const uuidSchema = z.guid().toLowerCase();
+const createListSchema = (shape) => addDefault(z.array(z.object(shape)), []);
 
 /** The lists of an export. Each record is validated alone, so a bad one costs no other. */
 export const bgStatsExportSchema = z.object({
   games: z.array(z.unknown()),
   plays: z.array(z.unknown()),
   players: z.array(z.unknown()),
-  locations: withDefault(z.array(z.unknown()), []),
+  locations: addDefault(z.array(z.unknown()), []),
   userInfo: z.object({ meRefId: z.int() }).nullable().catch(null),
 });
 
-export const bgStatsPlayerSchema = z.object({ id: z.int(), uuid, name: text });
+export const bgStatsPlayerSchema = z.object({ id: z.int(), uuid: uuidSchema, name: textSchema });
 
-export const bgStatsLocationSchema = z.object({ id: z.int(), name: text });
+export const bgStatsLocationSchema = z.object({ id: z.int(), name: textSchema });
 
 export const bgStatsGameSchema = z.object({
   id: z.int(),
-  uuid,
-  name: text.pipe(z.string().min(1).max(MAX_GAME_NAME_LENGTH)),
-  bggId: optionalNumber,
-  bggYear: optionalNumber,
-  minPlayerCount: optionalNumber,
-  maxPlayerCount: optionalNumber,
-  maxPlayTime: optionalNumber,
-  cooperative: flag,
-  highestWins: withDefault(z.coerce.boolean(), true),
-  noPoints: flag,
-  isExpansion: flag,
+  uuid: uuidSchema,
+  name: textSchema.pipe(z.string().min(1).max(MAX_GAME_NAME_LENGTH)),
+  bggId: optionalNumberSchema,
+  bggYear: optionalNumberSchema,
+  minPlayerCount: optionalNumberSchema,
+  maxPlayerCount: optionalNumberSchema,
+  maxPlayTime: optionalNumberSchema,
+  cooperative: flagSchema,
+  highestWins: addDefault(z.coerce.boolean(), true),
+  noPoints: flagSchema,
+  isExpansion: flagSchema,
   copies: createListSchema({
-    statusOwned: flag,
-    statusWishlist: flag,
-    wishlistStatus: optionalNumber,
-    metaData: text,
+    statusOwned: flagSchema,
+    statusWishlist: flagSchema,
+    wishlistStatus: optionalNumberSchema,
+    metaData: textSchema,
   }),
 });
 
 export const bgStatsPlaySchema = z.object({
-  uuid,
+  uuid: uuidSchema,
   gameRefId: z.int(),
   locationRefId: z.int().nullish(),
-  playDate: text,
-  durationMin: optionalNumber,
-  bggId: optionalNumber,
-  ignored: flag,
-  usesTeams: flag,
-  board: text,
-  comments: text,
+  playDate: textSchema,
+  durationMin: optionalNumberSchema,
+  bggId: optionalNumberSchema,
+  ignored: flagSchema,
+  usesTeams: flagSchema,
+  board: textSchema,
+  comments: textSchema,
   expansionPlays: createListSchema({ gameRefId: z.int() }),
   playerScores: createListSchema({
     playerRefId: z.int(),
-    score: text,
-    winner: flag,
-    startPlayer: flag,
-    seatOrder: optionalNumber,
-    role: text,
-    teamRole: text,
-    team: text,
+    score: textSchema,
+    winner: flagSchema,
+    startPlayer: flagSchema,
+    seatOrder: optionalNumberSchema,
+    role: textSchema,
+    teamRole: textSchema,
+    team: textSchema,
   }),
 });

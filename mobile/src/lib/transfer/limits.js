@@ -1,3 +1,5 @@
+import { CodedError } from '../CodedError.js';
+
 /** The archive limits are those of ZIP without its 64-bit extension. */
 export const TRANSFER_LIMITS = {
   archiveBytes: 4_000_000_000,
@@ -8,17 +10,8 @@ export const TRANSFER_LIMITS = {
   recordCount: 200_000,
 };
 
-/** A refused file. `code` names its text under `transfer.errors`. */
-export class TransferError extends Error {
-  constructor(code, message) {
-    super(message);
-    this.name = 'TransferError';
-    this.code = code;
-  }
-}
-
-/** Throws a TransferError with `code` when `value` exceeds the limit called `limitName`. */
+/** Throws a CodedError with `code` when `value` exceeds the limit called `limitName`. */
 export function checkLimit(limitName, value, code = 'importTooLarge') {
   const limit = TRANSFER_LIMITS[limitName];
-  if (value > limit) throw new TransferError(code, `${limitName} ${value} exceeds ${limit}`);
+  if (value > limit) throw new CodedError(code, `${limitName} ${value} exceeds ${limit}`);
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { listGameIds } from '../games.js';
 import { externalIdSchema } from '../plays/playRecord.js';
 import { wishlistFormSchema } from '../wishlist.js';
 
@@ -56,8 +57,6 @@ export const wishlistRecordSchema = wishlistFormSchema.extend({
   gameId: externalIdSchema,
   updatedAt: z.iso.datetime({ offset: true }),
 });
-
-export const listGameIds = (record) => [record.gameId, ...(record.expansionIds ?? [])];
 
 /** Returns the Set of the ids of the games that the records of `dataset` refer to. */
 export const collectGameIds = ({ plays, collection, wishlist, questions }) =>

@@ -1,8 +1,7 @@
 import { streamAnswer } from '../../api/answerStream.js';
-import { createOfflineError } from '../../api/ApiError.js';
 import { saveQuestions } from '../../db/questions.js';
 import { applyAnswerEvent, getAnswerText, resetAnswer } from '../../lib/questions.js';
-import { isDeviceOnline } from '../queries.js';
+import { throwIfOffline } from '../queries.js';
 import { getRulebookPreferencesStore } from '../rulebooks/preferences.js';
 import { refreshRulebooks } from '../rulebooks/rulebookList.js';
 import { prefetchPage } from '../rulebooks/pages.js';
@@ -78,7 +77,7 @@ async function requestAnswer(runtime, askedQuestion, { isSpoken = false } = {}) 
  * When it is refused, nothing is stored, `text` returns to the draft and the ApiError is thrown.
  */
 export async function askQuestion(runtime, { gameId, text, viaVoice }) {
-  if (!isDeviceOnline()) throw createOfflineError();
+  throwIfOffline();
 
   const { clock, createUuid } = runtime.services;
   const store = getConversationStore(runtime);
@@ -111,7 +110,7 @@ export async function askQuestion(runtime, { gameId, text, viaVoice }) {
 export async function retryQuestion(runtime, question) {
   const failedQuestion = { ...question, status: 'failed' };
   try {
-    if (!isDeviceOnline()) throw createOfflineError();
+    throwIfOffline();
     return await requestAnswer(runtime, question);
   } catch (error) {
     putConversationQuestion(runtime, failedQuestion);

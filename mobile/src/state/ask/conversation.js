@@ -1,6 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { useRuntime } from '../runtime.js';
-import { defineStore, useStoreState } from '../stores.js';
+import { defineStore, useStoreField, useStoreState } from '../stores.js';
 
 /** The text being typed, and the questions asked since launch in the order of asking. */
 export const getConversationStore = defineStore({ draft: '', questions: [] });
@@ -33,8 +32,4 @@ export function useConversation(gameId) {
 }
 
 /** Returns `[draft, setDraft]`. */
-export function useDraft() {
-  const store = getConversationStore(useRuntime());
-  const draft = useStoreState(getConversationStore, (state) => state.draft);
-  return [draft, (text) => store.setState({ draft: text })];
-}
+export const useDraft = () => useStoreField(getConversationStore, 'draft');

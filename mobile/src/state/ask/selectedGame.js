@@ -3,11 +3,11 @@ import { useLocalQuery } from '../queries.js';
 import { useRuntime } from '../runtime.js';
 import { definePersistentStore, useStoreState } from '../stores.js';
 
-export const getSelectionStore = definePersistentStore('askSelection', { gameId: null });
+export const getSelectedGameStore = definePersistentStore('askSelection', { gameId: null });
 
 /** Queries the game that the Ask tab is about: the chosen one, or else the most recent one. */
 export function useSelectedGame() {
-  const gameId = useStoreState(getSelectionStore, (selection) => selection.gameId);
+  const gameId = useStoreState(getSelectedGameStore, (selection) => selection.gameId);
   return useLocalQuery(['selectedGame', gameId], async (connection) => {
     const [recentGame = null] = await listRecentGames(connection, 1);
     return (await findGame(connection, gameId)) ?? recentGame;
@@ -16,6 +16,6 @@ export function useSelectedGame() {
 
 /** Returns `selectGame(game)` for a stored game. */
 export function useSelectGame() {
-  const store = getSelectionStore(useRuntime());
+  const store = getSelectedGameStore(useRuntime());
   return (game) => store.setState({ gameId: game.id });
 }

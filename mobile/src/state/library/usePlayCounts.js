@@ -1,5 +1,5 @@
 import { shallow } from 'zustand/shallow';
-import { readPlayCounts } from '../../db/playCounts.js';
+import { readPlayCounts } from '../../db/plays/counts.js';
 import { useLocalQuery } from '../queries.js';
 
 /** TanStack Query does not compare Maps, and each new one sorts and renders the collection again. */

@@ -1,11 +1,10 @@
-import { createOfflineError } from '../../api/ApiError.js';
 import { completeStoredGames } from '../offlineGames.js';
-import { isDeviceOnline } from '../queries.js';
+import { throwIfOffline } from '../queries.js';
 import { useRuntime } from '../runtime.js';
 import { refreshRecords } from '../sync/scheduler.js';
 
 async function refreshLibrary(runtime) {
-  if (!isDeviceOnline()) throw createOfflineError();
+  throwIfOffline();
   await refreshRecords(runtime);
   await completeStoredGames(runtime);
 }

@@ -1,6 +1,6 @@
-import { ApiError, createOfflineError } from '../../api/ApiError.js';
+import { ApiError } from '../../api/ApiError.js';
 import { getAudioPath } from '../../lib/music.js';
-import { isDeviceOnline } from '../queries.js';
+import { throwIfOffline } from '../queries.js';
 import { findCachedSoundtrack, recordSoundtrackUse, storeAudioFile, trimCache } from './cache.js';
 
 const POLL_INTERVAL_MS = 500;
@@ -25,7 +25,7 @@ async function waitUntilRendered(runtime, request, firstReply) {
 
 /** Calls `onReply(soundtrack)`, then stores the ambience and the rendered track. */
 async function downloadSoundtrack(runtime, request, onReply) {
-  if (!isDeviceOnline()) throw createOfflineError();
+  throwIfOffline();
 
   async function storeAmbience(soundtrack) {
     recordSoundtrackUse(runtime, { ...soundtrack, gameId: request.game.id, mood: request.mood });

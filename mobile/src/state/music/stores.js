@@ -1,6 +1,5 @@
 import { DEFAULT_MOOD } from '../../lib/music.js';
-import { useRuntime } from '../runtime.js';
-import { definePersistentStore, defineStore, useStoreState } from '../stores.js';
+import { definePersistentStore, defineStore, useStoreField, useStoreState } from '../stores.js';
 
 /** The player without a game. With a game, it is loading until it has `trackUri` or `error`. */
 export const EMPTY_PLAYBACK = {
@@ -27,8 +26,4 @@ export const getMusicSettingsStore = definePersistentStore('music', { ambiencePe
 export const useMusic = (selector) => useStoreState(getMusicStore, selector);
 
 /** Returns `[ambiencePercent, setAmbiencePercent]`. */
-export function useAmbiencePercent() {
-  const store = getMusicSettingsStore(useRuntime());
-  const percent = useStoreState(getMusicSettingsStore, (settings) => settings.ambiencePercent);
-  return [percent, (ambiencePercent) => store.setState({ ambiencePercent })];
-}
+export const useAmbiencePercent = () => useStoreField(getMusicSettingsStore, 'ambiencePercent');

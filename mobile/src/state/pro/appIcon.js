@@ -1,5 +1,6 @@
-import { focusManager, useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useSyncExternalStore } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import { useIsForeground } from '../queries.js';
 import { useRuntime } from '../runtime.js';
 import { updateSessionUser, useIsPro, useUser } from '../session.js';
 
@@ -31,7 +32,7 @@ async function applyIcon({ i18n, services }, iconChoice) {
 export function useAppIconSync(isUserRefreshing) {
   const runtime = useRuntime();
   const iconChoice = useIconChoice();
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isForeground = useIsForeground();
   const requestedChoiceRef = useRef(null);
 
   useEffect(() => {

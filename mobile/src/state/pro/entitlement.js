@@ -28,7 +28,7 @@ const buildEntitlementQuery = (runtime) => ({
 });
 
 /** Makes the session's user free when the entitlement expires. Returns the function that stops it. */
-export function watchExpiry(runtime) {
+function watchExpiry(runtime) {
   const { appState, clock } = runtime.services;
   const store = getSessionStore(runtime);
   let timer;

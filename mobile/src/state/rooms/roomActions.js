@@ -3,7 +3,7 @@ import { createOfflineError } from '../../api/ApiError.js';
 import { findGame, saveRecentGame } from '../../db/games.js';
 import { buildMinimalGame } from '../../lib/games.js';
 import { buildRoomRequest, findOwnPlayer } from '../../lib/table/room.js';
-import { isDeviceOnline } from '../queries.js';
+import { throwIfOffline } from '../queries.js';
 import { useRuntime } from '../runtime.js';
 import { getSessionStore } from '../session.js';
 import { getRoomCounter } from './roomCounter.js';
@@ -67,7 +67,7 @@ export function useRoomAction(runAction, options) {
   const runtime = useRuntime();
   return useMutation({
     async mutationFn(variables) {
-      if (!isDeviceOnline()) throw createOfflineError();
+      throwIfOffline();
       await runAction(runtime, variables);
     },
     ...options,

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { zLifeSession } from '../../api/generated/zod.gen.js';
 import { isRoomOpen } from '../../lib/table/room.js';
-import { useIsOnline } from '../queries.js';
+import { useIsForeground, useIsOnline } from '../queries.js';
 import { useRuntime } from '../runtime.js';
 import { getRoomCounter, ROOM_REQUEST_TIMEOUT_MS } from './roomCounter.js';
 import { getRoomStore, receiveFailure, receiveSnapshot, useRoomState } from './roomStore.js';
@@ -76,10 +76,8 @@ export function connectRoom(runtime) {
 export function useRoomConnection() {
   const runtime = useRuntime();
   const isOnline = useIsOnline();
-  const [isForeground, setIsForeground] = useState(true);
+  const isForeground = useIsForeground();
   const openRoomId = useRoomState((state) => isRoomOpen(state) && state.room.id);
-
-  useEffect(() => runtime.services.appState.subscribe(setIsForeground), [runtime]);
 
   useEffect(() => {
     return openRoomId && isOnline && isForeground ? connectRoom(runtime) : undefined;

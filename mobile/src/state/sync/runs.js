@@ -1,11 +1,10 @@
 import { Mutex } from 'async-mutex';
-import { createOfflineError } from '../../api/ApiError.js';
 import { adoptRecords, readSyncAccount } from '../../db/sync/account.js';
 import { eraseDeletedQuestions } from '../../sync/eraseQuestions.js';
 import { syncRecords } from '../../sync/syncRecords.js';
 import { transferPhotos } from '../../sync/transferPhotos.js';
 import { sweepOrphanedPhotos } from '../plays/photoFiles.js';
-import { isDeviceOnline } from '../queries.js';
+import { isDeviceOnline, throwIfOffline } from '../queries.js';
 import { memoizePerRuntime } from '../runtime.js';
 import { getSessionStore, isSignedIn } from '../session.js';
 import { defineStore } from '../stores.js';
@@ -53,7 +52,7 @@ async function syncSessionRecords(runtime) {
     return;
   }
   if (!ownerId) await adoptLocalRecords(runtime);
-  if (!isDeviceOnline()) throw createOfflineError();
+  throwIfOffline();
   await runtime.database.runJob((database) => syncRecords({ ...runtime, database }, account.id));
 }
 

@@ -1,16 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { DEFAULT_SETUP } from '../../lib/table/tableSetup.js';
-import { useRuntime } from '../runtime.js';
-import { definePersistentStore, useStoreState } from '../stores.js';
+import { definePersistentStore, useStoreField, useStoreState } from '../stores.js';
 
 export const getSetupStore = definePersistentStore('tableSetup', DEFAULT_SETUP);
 
 /** Returns `[value, setValue]` for one field of the remembered table. */
-export function useSetupField(name) {
-  const store = getSetupStore(useRuntime());
-  const value = useStoreState(getSetupStore, (setup) => setup[name]);
-  return [value, (nextValue) => store.setState({ [name]: nextValue })];
-}
+export const useSetupField = (name) => useStoreField(getSetupStore, name);
 
 /** Returns the remembered table, with a default name for each unnamed player. */
 export function useNamedSetup() {

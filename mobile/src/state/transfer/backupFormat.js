@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { zQuestionStatus, zSource, zTokenEvent } from '../../api/generated/zod.gen.js';
+import { CodedError } from '../../lib/CodedError.js';
+import { listGameIds } from '../../lib/games.js';
 import { externalIdSchema, playerSchema, playSchema } from '../../lib/plays/playRecord.js';
 import { MAX_QUESTION_LENGTH } from '../../lib/questions.js';
-import { TransferError } from '../../lib/transfer/limits.js';
 import {
   collectionRecordSchema,
   gameRecordSchema,
-  listGameIds,
   SkippedRecordError,
   wishlistRecordSchema,
 } from '../../lib/transfer/records.js';
@@ -34,11 +34,11 @@ const questionRecordSchema = z.object({
 
 function checkHeader(json) {
   if (json.version > BACKUP_HEADER.version) {
-    throw new TransferError('newerBackup', `Backup version ${json.version} is not supported`);
+    throw new CodedError('newerBackup', `Backup version ${json.version} is not supported`);
   }
   const hasEveryList = LIST_NAMES.every((listName) => Array.isArray(json[listName]));
   if (json.version !== BACKUP_HEADER.version || !hasEveryList) {
-    throw new TransferError('damagedFile', `The backup lacks version or one of ${LIST_NAMES}`);
+    throw new CodedError('damagedFile', `The backup lacks version or one of ${LIST_NAMES}`);
   }
 }
 
@@ -57,7 +57,11 @@ export async function readBackup(json, { hasPhoto, onProgress }) {
 
   const games = await parseList('games', gameRecordSchema);
   const namesByGameId = new Map(games.map((game) => [game.id, game.name]));
-  const listLabelParts = (record) => [namesByGameId.get(record.gameId), record.playedAt, record.text];
+  const listLabelParts = (record) => [
+    namesByGameId.get(record.gameId),
+    record.playedAt,
+    record.text,
+  ];
 
   function checkGames(record) {
     if (listGameIds(record).every((gameId) => namesByGameId.has(gameId))) return record;

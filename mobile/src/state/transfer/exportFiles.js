@@ -1,5 +1,6 @@
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
-import { listPlayIds, readGamesById, readPlaysWithGames } from '../../db/plays/list.js';
+import { readGamesById } from '../../db/games.js';
+import { listPlayIds, readPlaysWithGames } from '../../db/plays/list.js';
 import { readPlays } from '../../db/plays/records.js';
 import { countSeats, readProfileLists } from '../../db/transfer.js';
 import { formatCalendarDate } from '../../lib/calendarDate.js';
@@ -59,8 +60,14 @@ export async function exportBackup({ database, services }, onProgress) {
   const { clock, files } = services;
   const dataset = await database.read(readDataset);
   const photoPaths = new Set(dataset.plays.flatMap((play) => play.photoIds).map(getPhotoPath));
-  const photos = (await files.listFiles(PHOTO_DIRECTORY)).filter(({ path }) => photoPaths.has(path));
-  checkLimit('archiveBytes', sumField(photos, 'size') + TRANSFER_LIMITS.jsonBytes, 'exportTooLarge');
+  const photos = (await files.listFiles(PHOTO_DIRECTORY)).filter(({ path }) =>
+    photoPaths.has(path),
+  );
+  checkLimit(
+    'archiveBytes',
+    sumField(photos, 'size') + TRANSFER_LIMITS.jsonBytes,
+    'exportTooLarge',
+  );
   checkLimit('entryCount', photos.length + 1, 'exportTooLarge');
 
   const file = await createExportFile(services, 'quibble-backup', '.zip');
@@ -75,7 +82,11 @@ export async function exportBackup({ database, services }, onProgress) {
 
   const jsonShare = photos.length > 0 ? 0.2 : 1;
   const exportedAt = clock.now().toISOString();
-  await writeJsonEntry(zip, { exportedAt, dataset, onProgress: scaleProgress(onProgress, 0, jsonShare) });
+  await writeJsonEntry(zip, {
+    exportedAt,
+    dataset,
+    onProgress: scaleProgress(onProgress, 0, jsonShare),
+  });
   const reportPhotoProgress = scaleProgress(onProgress, jsonShare, 1);
   for (const [index, { path }] of photos.entries()) {
     const entry = new ZipPassThrough(path);

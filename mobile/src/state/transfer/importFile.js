@@ -5,10 +5,11 @@ import { savePlays } from '../../db/plays/records.js';
 import { saveQuestions } from '../../db/questions.js';
 import { readStoredKeys } from '../../db/transfer.js';
 import { saveWishlistItems } from '../../db/wishlist.js';
+import { CodedError } from '../../lib/CodedError.js';
 import { buildMinimalGame } from '../../lib/games.js';
 import { getPhotoPath } from '../../lib/plays/playRecord.js';
 import { planImport } from '../../lib/transfer/importPlan.js';
-import { checkLimit, TRANSFER_LIMITS, TransferError } from '../../lib/transfer/limits.js';
+import { checkLimit, TRANSFER_LIMITS } from '../../lib/transfer/limits.js';
 import { leasePhotos } from '../plays/photoFiles.js';
 import { BACKUP_HEADER, BACKUP_JSON_PATH, readBackup } from './backupFormat.js';
 import { forEachBatch, scaleProgress } from './batches.js';
@@ -25,7 +26,7 @@ async function listBackupEntries(source) {
   checkLimit('archiveBytes', source.size);
   const entriesByPath = await listZipEntries(source);
   if (!entriesByPath.has(BACKUP_JSON_PATH)) {
-    throw new TransferError('unrecognizedFile', `The archive has no ${BACKUP_JSON_PATH}`);
+    throw new CodedError('unrecognizedFile', `The archive has no ${BACKUP_JSON_PATH}`);
   }
   let totalSize = 0;
   for (const { path, size, compressedSize } of entriesByPath.values()) {
@@ -33,7 +34,7 @@ async function listBackupEntries(source) {
     totalSize += Math.max(size, compressedSize);
   }
   if (totalSize > TRANSFER_LIMITS.jsonBytes + MAX_EXPANSION_RATIO * source.size) {
-    throw new TransferError('unsafeArchive', `${source.size} bytes expand to ${totalSize}`);
+    throw new CodedError('unsafeArchive', `${source.size} bytes expand to ${totalSize}`);
   }
   return entriesByPath;
 }
@@ -52,7 +53,7 @@ async function readJson(source, entry) {
 /**
  * Reads a BG Stats export or a Quibble backup, and changes nothing. `dataset` is what the file
  * holds, `plan` the part that an import would add, and `skipped` what it would leave out.
- * @throws {TransferError}
+ * @throws {CodedError}
  */
 export async function previewImport({ database, services }, uri, onProgress) {
   const { clock, files } = services;

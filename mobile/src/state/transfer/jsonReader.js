@@ -1,4 +1,4 @@
-import { TransferError } from '../../lib/transfer/limits.js';
+import { CodedError } from '../../lib/CodedError.js';
 
 /** Creates a reader of one JSON object that arrives as chunks of UTF-8. */
 export function createJsonReader() {
@@ -10,7 +10,7 @@ export function createJsonReader() {
       return task();
     } catch (error) {
       const code = /^\s*\{/.test(text) ? 'damagedFile' : 'unrecognizedFile';
-      throw new TransferError(code, error.message);
+      throw new CodedError(code, error.message);
     }
   }
 

@@ -1,3 +1,4 @@
+import { CodedError } from '../../lib/CodedError.js';
 import {
   convertGame,
   convertPlay,
@@ -13,13 +14,12 @@ import {
   bgStatsPlayerSchema,
   bgStatsPlaySchema,
 } from '../../lib/transfer/bgStatsSchema.js';
-import { TransferError } from '../../lib/transfer/limits.js';
 import { createListConverter } from './batches.js';
 
 /** Converts a parsed BG Stats export to `{ dataset, skipped }`. */
 export async function readBgStats(json, { importedAt, onProgress }) {
   const { data: lists, error } = bgStatsExportSchema.safeParse(json);
-  if (error) throw new TransferError('unrecognizedFile', error.message);
+  if (error) throw new CodedError('unrecognizedFile', error.message);
   const { skipped, convertList } = createListConverter();
 
   async function indexList(listName, schema, getConvertedFields) {
@@ -31,7 +31,9 @@ export async function readBgStats(json, { importedAt, onProgress }) {
   }
 
   const locations = await indexList('locations', bgStatsLocationSchema);
-  const games = await indexList('games', bgStatsGameSchema, (game) => ({ game: convertGame(game) }));
+  const games = await indexList('games', bgStatsGameSchema, (game) => ({
+    game: convertGame(game),
+  }));
   const players = await indexList('players', bgStatsPlayerSchema, (player) => ({
     player: convertPlayer(player, { ...lists.userInfo, importedAt }),
   }));

@@ -1,7 +1,8 @@
 // fflate reads an archive either whole in memory or by scanning for signatures, which the bytes of
 // a stored JPEG can contain by chance. Reading by the central directory avoids both.
 import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
-import { checkLimit, TransferError } from '../../lib/transfer/limits.js';
+import { CodedError } from '../../lib/CodedError.js';
+import { checkLimit } from '../../lib/transfer/limits.js';
 import { yieldToEventLoop } from './batches.js';
 
 /** @typedef {{ size: number, readRange: (offset: number, length: number) => Promise<Uint8Array> }} ByteSource */
@@ -16,7 +17,7 @@ const DEFLATED_CHUNK_SIZE = 16 * 1024;
 const UNSAFE_PATH_PATTERN = /^[/\\]|^[a-z]:|(^|[/\\])\.\.([/\\]|$)/i;
 
 function checkIntact(condition, message) {
-  if (!condition) throw new TransferError('damagedFile', message);
+  if (!condition) throw new CodedError('damagedFile', message);
 }
 
 async function readFields(source, offset, length) {
@@ -31,7 +32,11 @@ async function readFields(source, offset, length) {
 }
 
 /** Calls `onChunk(bytes)` for each consecutive chunk of a range, and yields between chunks. */
-export async function readChunks(source, { offset, length, chunkSize = STORED_CHUNK_SIZE }, onChunk) {
+export async function readChunks(
+  source,
+  { offset, length, chunkSize = STORED_CHUNK_SIZE },
+  onChunk,
+) {
   for (let start = 0; start < length; start += chunkSize) {
     const chunk = await readFields(source, offset + start, Math.min(chunkSize, length - start));
     onChunk(chunk.bytes);
@@ -40,7 +45,9 @@ export async function readChunks(source, { offset, length, chunkSize = STORED_CH
 }
 
 export async function isZipArchive(source) {
-  return source.size >= 4 && (await readFields(source, 0, 4)).getUint32(0) === LOCAL_HEADER.signature;
+  return (
+    source.size >= 4 && (await readFields(source, 0, 4)).getUint32(0) === LOCAL_HEADER.signature
+  );
 }
 
 async function readEndRecord(source) {
@@ -67,7 +74,7 @@ export async function listZipEntries(source) {
   const { bytes, getUint16, getUint32 } = await readFields(source, directoryOffset, directorySize);
   const entriesByPath = new Map();
 
-  for (let start = 0; start < directorySize; ) {
+  for (let start = 0; start < directorySize;) {
     const pathStart = start + DIRECTORY_HEADER.size;
     checkIntact(
       pathStart <= directorySize && getUint32(start) === DIRECTORY_HEADER.signature,
@@ -76,7 +83,7 @@ export async function listZipEntries(source) {
     const pathEnd = pathStart + getUint16(start + 28);
     const path = strFromU8(bytes.subarray(pathStart, pathEnd), true);
     if (UNSAFE_PATH_PATTERN.test(path)) {
-      throw new TransferError('unsafeArchive', `Entry path ${path} leaves the archive`);
+      throw new CodedError('unsafeArchive', `Entry path ${path} leaves the archive`);
     }
     entriesByPath.set(path, {
       path,
@@ -104,7 +111,7 @@ export async function readZipEntry(source, entry, onChunk) {
   const content = new ZipPassThrough(path);
   content.ondata = (_error, bytes) => {
     if (content.size > entry.size) {
-      throw new TransferError('unsafeArchive', `Entry ${path} exceeds its size ${entry.size}`);
+      throw new CodedError('unsafeArchive', `Entry ${path} exceeds its size ${entry.size}`);
     }
     onChunk(bytes);
   };

@@ -1,6 +1,6 @@
-import { BACKGAMMON, CHESS, storePlays } from '../../tests/support/playBuilders.js';
-import { openMigratedConnection } from '../../tests/support/testDatabase.js';
-import { readPlayCounts } from './playCounts.js';
+import { BACKGAMMON, CHESS, storePlays } from '../../../tests/support/playBuilders.js';
+import { openMigratedConnection } from '../../../tests/support/testDatabase.js';
+import { readPlayCounts } from './counts.js';
 
 test('adds up the quantities of plays, for their games and their expansions', async () => {
   const connection = await openMigratedConnection();

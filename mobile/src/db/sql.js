@@ -1,5 +1,2 @@
 /** Tests membership in a list that is bound as one JSON parameter. */
 export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
-
-/** Separates the names in `plays.searchPlayers`. Normalized search text never contains it. */
-export const SEARCH_NAME_SEPARATOR = '\n';
