@@ -64,7 +64,12 @@ async function requestAnswer(runtime, askedQuestion, { isSpoken = false } = {}) 
   } catch (error) {
     if (isRefusal(error)) throw error;
   }
-  if (question.status === 'streaming') handleEvent('done', { status: 'failed' });
+  if (question.status === 'streaming') {
+    // A retry that fails before its first token keeps the text of the previous attempt.
+    const { answerSegments } = question.answerSegments.length > 0 ? question : askedQuestion;
+    question = { ...question, answerSegments };
+    handleEvent('done', { status: 'failed' });
+  }
   if (isDiscarded()) return question;
   // A screen reader would talk over voice mode.
   if (!isSpoken) announceOutcome(runtime, question);

@@ -1,6 +1,6 @@
 import { ANSWER_EVENTS } from '../../../tests/support/askBuilders.js';
 import { buildGame } from '../../../tests/support/builders.js';
-import { buildErrorReply } from '../../../tests/support/fakeServer.js';
+import { buildErrorReply, dropConnection } from '../../../tests/support/fakeServer.js';
 import { createTestRuntime } from '../../../tests/support/testRuntime.js';
 import { saveGameSummaries } from '../../db/games.js';
 import { listQuestions } from '../../db/questions.js';
@@ -71,6 +71,16 @@ test('retries under the id of the first attempt', async () => {
 
   const [firstAttempt, secondAttempt] = server.listRequests('POST /ask');
   expect(secondAttempt.body).toEqual(firstAttempt.body);
+});
+
+test('keeps the partial text when a retry cannot reach the server', async () => {
+  const { runtime, server, readHistory } = await createAskingApp([ANSWER_EVENTS[0]]);
+  const failedQuestion = await askQuestion(runtime, REQUEST);
+  server.routes['POST /ask'] = dropConnection;
+
+  await retryQuestion(runtime, failedQuestion);
+
+  expect((await readHistory()).map(getAnswerText)).toEqual(['There is ']);
 });
 
 test('returns a refused question to the draft instead of the history', async () => {
