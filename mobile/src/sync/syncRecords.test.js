@@ -1,34 +1,30 @@
 import { buildUuid, TEST_TIME } from '../../tests/support/builders.js';
 import { buildErrorReply, dropConnection } from '../../tests/support/fakeServer.js';
 import { buildPlayPlayer, CHESS, getPlayerId } from '../../tests/support/playBuilders.js';
-import { buildPlayRecord, createSyncApp, PLAY_ID } from '../../tests/support/syncBuilders.js';
+import {
+  buildPlayRecord,
+  createAppWithSyncedPlay,
+  createSyncApp,
+  getBackedUpPlay,
+  PLAY_ID,
+} from '../../tests/support/syncBuilders.js';
 import { saveCollectionItems } from '../db/collection.js';
 import { findGame, saveGameSummaries } from '../db/games.js';
 import { listPlayers } from '../db/plays/players.js';
 import { deletePlays } from '../db/plays/records.js';
 import { replaceGame } from '../db/replaceGame.js';
-import { listConflicts, readBackupSummary } from '../db/sync/status.js';
+import { listPendingRecords, readBackupSummary } from '../db/sync/status.js';
 import { buildCustomGame } from '../lib/games.js';
-import { resolveConflict } from './conflicts.js';
-
-async function createAppWithSyncedPlay() {
-  const app = await createSyncApp();
-  await app.logPlay();
-  await app.runSync();
-  return app;
-}
-
-const getBackedUpPlay = (app) => app.backup.getRecord('play', PLAY_ID)?.data;
 
 const deletePlay = (app) => app.database.write((connection) => deletePlays(connection, [PLAY_ID]));
 
-/** Runs `interfere` once, after the server has applied a request with changes and before its reply. */
-function interceptPush({ server, backup }, interfere) {
+/** Runs `onApplied` once, after the server has applied a request with changes and before its reply. */
+function interceptPush({ server, backup }, onApplied) {
   server.routes['POST /sync'] = async (request) => {
     const reply = backup.handleRequest(request);
     if (request.body.changes.length > 0) {
       server.routes['POST /sync'] = backup.handleRequest;
-      await interfere();
+      await onApplied();
     }
     return reply;
   };
@@ -39,12 +35,6 @@ function expireCursor({ server, backup }) {
     server.routes['POST /sync'] = backup.handleRequest;
     return buildErrorReply(409, 'cursorExpired');
   };
-}
-
-async function chooseVersion({ database, runSync }, choice) {
-  const [conflict] = await database.read((connection) => listConflicts(connection, 1));
-  await database.write((connection) => resolveConflict(connection, conflict, choice));
-  await runSync();
 }
 
 describe('sending', () => {
@@ -75,7 +65,8 @@ describe('sending', () => {
 
     await deletePlay(app);
 
-    expect(await app.readPlayStatus()).toMatchObject({ syncState: 'pendingDelete' });
+    const records = await app.database.read((connection) => listPendingRecords(connection, 1));
+    expect(records).toMatchObject([{ id: PLAY_ID, syncState: 'pendingDelete' }]);
   });
 
   test('keeps a refused play pending with its reason, and sends the rest', async () => {
@@ -171,74 +162,6 @@ describe('receiving', () => {
     await app.runSync();
 
     expect(getBackedUpPlay(app)).toMatchObject({ note: 'Here', remoteId: '9001' });
-  });
-});
-
-describe('conflicts', () => {
-  async function createAppWithConflict() {
-    const app = await createAppWithSyncedPlay();
-    app.backup.putRecord(buildPlayRecord({ note: 'There' }));
-    await app.editPlay({ note: 'Here' });
-    await app.runSync();
-    return app;
-  }
-
-  test('keeps both versions of a play that changed on both sides', async () => {
-    const app = await createAppWithConflict();
-
-    expect(await app.readPlayStatus()).toMatchObject({ syncState: 'conflict' });
-    expect([(await app.readPlay()).note, getBackedUpPlay(app).note]).toEqual(['Here', 'There']);
-  });
-
-  test.each([
-    ['local', 'Here'],
-    ['other', 'There'],
-  ])('gives both sides the %s version once it is chosen', async (choice, note) => {
-    const app = await createAppWithConflict();
-
-    await chooseVersion(app, choice);
-
-    expect([(await app.readPlay()).note, getBackedUpPlay(app).note]).toEqual([note, note]);
-    expect(await app.readPlayStatus()).toEqual({ syncState: 'synced' });
-  });
-
-  test('refuses a choice between versions that are out of date', async () => {
-    const app = await createAppWithConflict();
-    const [conflict] = await app.database.read((connection) => listConflicts(connection, 1));
-    app.backup.putRecord(buildPlayRecord({ note: 'Newer' }));
-    await app.runSync();
-
-    const choice = app.database.write((connection) =>
-      resolveConflict(connection, conflict, 'local'),
-    );
-
-    await expect(choice).rejects.toMatchObject({ code: 'conflictChanged' });
-  });
-
-  test('keeps an edited play that another device has deleted', async () => {
-    const app = await createAppWithSyncedPlay();
-    app.backup.putRecord({ type: 'play', id: PLAY_ID });
-    await app.editPlay({ note: 'Here' });
-
-    await app.runSync();
-
-    expect(await app.readPlay()).toMatchObject({ note: 'Here' });
-    expect(await app.readPlayStatus()).toMatchObject({ syncState: 'conflict' });
-  });
-
-  test.each([
-    ['local', ''],
-    ['other', 'On the site'],
-  ])('sends the %s choice in a conflict with BoardGameGeek', async (choice, note) => {
-    const app = await createAppWithSyncedPlay();
-    const { data } = buildPlayRecord({ note: 'On the site' });
-    app.backup.putRecord({ ...buildPlayRecord(), communityConflict: { data } });
-    await app.runSync();
-
-    await chooseVersion(app, choice);
-
-    expect(getBackedUpPlay(app).note).toBe(note);
-    expect(app.backup.getRecord('play', PLAY_ID).communityConflict).toBeUndefined();
   });
 });
 

@@ -44,3 +44,12 @@ export async function createSyncApp({ routes, ...options } = {}) {
     },
   };
 }
+
+export async function createAppWithSyncedPlay() {
+  const app = await createSyncApp();
+  await app.logPlay();
+  await app.runSync();
+  return app;
+}
+
+export const getBackedUpPlay = (app) => app.backup.getRecord('play', PLAY_ID)?.data;

@@ -47,6 +47,9 @@ export default `
     PRIMARY KEY (type, id)
   ) STRICT, WITHOUT ROWID;
   CREATE INDEX unsyncedRecords ON syncRecords (isUnsynced, type) WHERE isUnsynced = 1;
+  CREATE INDEX stagedRecords ON syncRecords (type) WHERE stagedChange IS NOT NULL;
+  CREATE INDEX conflictedRecords ON syncRecords (version) WHERE hasConflict = 1;
+  CREATE INDEX failedRecords ON syncRecords (errorCode) WHERE errorCode IS NOT NULL;
 
   -- A file without a remoteKey is to be uploaded, and a remoteKey without a file downloaded.
   CREATE TABLE syncPhotos (

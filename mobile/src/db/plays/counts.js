@@ -4,10 +4,11 @@
  */
 export async function readPlayCounts(connection) {
   const rows = await connection.getAllAsync(
-    `SELECT gameId, sum(statsWeight) AS playCount FROM (
-       SELECT gameId, statsWeight FROM plays
+    `SELECT gameId, sum(playCount) AS playCount FROM (
+       SELECT gameId, sum(statsWeight) AS playCount FROM plays GROUP BY gameId
        UNION ALL
-       SELECT playExpansions.gameId, statsWeight FROM playExpansions JOIN plays ON plays.id = playId
+       SELECT playExpansions.gameId, statsWeight
+       FROM playExpansions CROSS JOIN plays ON plays.id = playId
      ) GROUP BY gameId`,
   );
   return new Map(rows.map(({ gameId, playCount }) => [gameId, playCount]));

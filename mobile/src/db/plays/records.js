@@ -148,8 +148,9 @@ export function deletePlays(connection, playIds) {
  */
 export async function listReferencedPhotoIds(connection) {
   const rows = await connection.getAllAsync(
-    `SELECT id FROM playPhotos UNION SELECT id FROM syncPhotos WHERE playId IN (
-       SELECT id FROM syncRecords WHERE isUnsynced = 1 AND type = 'play' AND isOnServer
+    `SELECT id FROM playPhotos UNION SELECT id FROM syncPhotos WHERE EXISTS (
+       SELECT 1 FROM syncRecords
+       WHERE type = 'play' AND syncRecords.id = playId AND isUnsynced AND isOnServer
      )`,
   );
   return rows.map((row) => row.id);

@@ -6,8 +6,8 @@ export const PLAY_PHOTO_STATES = 'syncPhotos JOIN playPhotos USING (id, playId)'
 
 export const NEEDS_UPLOAD = 'hasFile AND remoteKey IS NULL';
 export const NEEDS_DOWNLOAD = 'NOT hasFile AND remoteKey IS NOT NULL';
-export const IS_PLAY_SYNCED = `playId NOT IN (
-  SELECT id FROM syncRecords WHERE isUnsynced = 1 AND type = 'play'
+export const IS_PLAY_SYNCED = `NOT EXISTS (
+  SELECT 1 FROM syncRecords WHERE type = 'play' AND syncRecords.id = playId AND isUnsynced
 )`;
 
 // The server accepts a photo only at the order that its copy of the play gives it.

@@ -4,44 +4,52 @@ import { IS_PLAY_SYNCED, NEEDS_DOWNLOAD, NEEDS_UPLOAD, PLAY_PHOTO_STATES } from 
 import { addLocalData, IS_STORED } from './recordData.js';
 import { listConflictedRecords } from './trackedRecords.js';
 
-/** `type`, `id`, `syncState` and `errorCode` of each record that isn't wholly on the server. */
-const UNSYNCED_RECORDS = `(
-  SELECT type, id, errorCode,
-    CASE WHEN hasConflict THEN 'conflict' WHEN ${IS_STORED} THEN 'pendingUpload'
-      ELSE 'pendingDelete' END AS syncState
-  FROM syncRecords WHERE isUnsynced = 1
-  UNION ALL
-  SELECT 'play', playId, max(errorCode), 'pendingUpload' FROM ${PLAY_PHOTO_STATES}
-  WHERE ${NEEDS_UPLOAD} AND ${IS_PLAY_SYNCED} GROUP BY playId
-)`;
+const PENDING_STATUS = { syncState: 'pendingUpload', errorCode: null };
+const SELECT_STATUSES = 'SELECT type, id, errorCode, hasConflict FROM syncRecords';
+
+/** The plays that are on the server, apart from one of their photos. */
+const PLAYS_WITH_UNSENT_PHOTOS = `
+  SELECT 'play' AS type, playId AS id, max(errorCode) AS errorCode, false AS hasConflict
+  FROM ${PLAY_PHOTO_STATES} WHERE ${NEEDS_UPLOAD} AND ${IS_PLAY_SYNCED} GROUP BY playId`;
 
 /** Returns the sync account with its counts. `unsentCount` includes conflicts and failures. */
 export async function readBackupSummary(connection) {
+  // Each count reads a partial index of its own, and no table row.
   const counts = await connection.getFirstAsync(
-    `SELECT count(*) AS unsentCount,
-       count(*) FILTER (WHERE syncState = 'conflict') AS conflictCount,
-       count(errorCode) AS failedCount,
+    `SELECT
+       count(*) + (SELECT count(*) FROM syncRecords WHERE isUnsynced = 1) AS unsentCount,
+       count(errorCode) + (SELECT count(*) FROM syncRecords WHERE errorCode IS NOT NULL) AS failedCount,
+       (SELECT count(*) FROM syncRecords WHERE hasConflict = 1) AS conflictCount,
        (SELECT count(*) FROM ${PLAY_PHOTO_STATES} WHERE ${NEEDS_DOWNLOAD}) AS downloadCount
-     FROM ${UNSYNCED_RECORDS}`,
+     FROM (${PLAYS_WITH_UNSENT_PHOTOS})`,
   );
   return { ...(await readSyncAccount(connection)), ...counts };
 }
 
 /**
- * Returns the `{ syncState, errorCode }` of the records of `type`: `statusesById` has those that
- * await the server, and all others have `defaultStatus`.
+ * Returns the `{ syncState, errorCode }` of the stored records of `type`: `statusesById` has those
+ * that await the server, and all others have `defaultStatus`.
  */
 export async function readRecordStatuses(connection, type) {
   const { ownerId } = await readSyncAccount(connection);
   if (!ownerId) return { defaultStatus: { syncState: 'local' }, statusesById: {} };
-  const rows = await connection.getAllAsync(
-    `SELECT id, syncState, errorCode FROM ${UNSYNCED_RECORDS} WHERE type = ?`,
+  // After an import every play is pending, so rows are read only for the few that differ.
+  const { pendingIds } = await connection.getFirstAsync(
+    'SELECT json_group_array(id) AS pendingIds FROM syncRecords WHERE isUnsynced = 1 AND type = ?',
     [type],
   );
-  return {
-    defaultStatus: { syncState: 'synced' },
-    statusesById: Object.fromEntries(rows.map(({ id, ...status }) => [id, status])),
-  };
+  const rows = await connection.getAllAsync(
+    `${SELECT_STATUSES} WHERE hasConflict = 1
+     UNION ALL ${SELECT_STATUSES} WHERE errorCode IS NOT NULL
+     UNION ALL ${PLAYS_WITH_UNSENT_PHOTOS}`,
+  );
+
+  const statusesById = {};
+  for (const id of JSON.parse(pendingIds)) statusesById[id] = PENDING_STATUS;
+  for (const { id, errorCode, hasConflict } of rows.filter((row) => row.type === type)) {
+    statusesById[id] = { syncState: hasConflict ? 'conflict' : 'pendingUpload', errorCode };
+  }
+  return { defaultStatus: { syncState: 'synced' }, statusesById };
 }
 
 async function addGames(connection, records) {
@@ -57,8 +65,11 @@ async function addGames(connection, records) {
 /** Lists pending records, failed ones first, with `localData` and `game`. Either may be null. */
 export async function listPendingRecords(connection, limit) {
   const records = await connection.getAllAsync(
-    `SELECT * FROM ${UNSYNCED_RECORDS} WHERE syncState <> 'conflict'
-     ORDER BY errorCode IS NULL, type <> 'play', type, id LIMIT ?`,
+    `SELECT type, id, errorCode, iif(${IS_STORED}, 'pendingUpload', 'pendingDelete') AS syncState
+     FROM (
+       SELECT * FROM (${SELECT_STATUSES} WHERE isUnsynced = 1 UNION ALL ${PLAYS_WITH_UNSENT_PHOTOS})
+       WHERE NOT hasConflict ORDER BY errorCode IS NULL, type <> 'play', type, id LIMIT ?
+     ) AS syncRecords`,
     [limit],
   );
   return addGames(connection, await addLocalData(connection, records));

@@ -47,10 +47,7 @@ export const readTrackedRecords = (connection, type, ids) =>
 
 /** Lists the records whose change awaits its result. The order is the same in every call. */
 export const listStagedRecords = (connection) =>
-  selectRecords(
-    connection,
-    `WHERE isUnsynced = 1 AND stagedChange IS NOT NULL ORDER BY ${TYPE_INDEX}, id`,
-  );
+  selectRecords(connection, `WHERE stagedChange IS NOT NULL ORDER BY ${TYPE_INDEX}, id`);
 
 /**
  * Lists the records that have an edit to send. A player or game comes before the records that refer
@@ -65,9 +62,7 @@ export const listSendableRecords = (connection, limit) =>
   );
 
 export const listConflictedRecords = (connection, limit) =>
-  selectRecords(connection, 'WHERE isUnsynced = 1 AND hasConflict ORDER BY version LIMIT ?', [
-    limit,
-  ]);
+  selectRecords(connection, 'WHERE hasConflict = 1 ORDER BY version LIMIT ?', [limit]);
 
 /** Lists the records of `type` that the server has deleted and that are still stored, unedited. */
 export const listUndeletedRecords = (connection, type) =>
