@@ -37,15 +37,19 @@ test('marks one player at a time as "me"', async () => {
   ]);
 });
 
-test('moves the plays and the "me" mark to the merge target', async () => {
+test('moves the plays to the merge target', async () => {
+  await mergePlayers(connection, BOB_INTO_ROBERT, TEST_TIME);
+
+  expect(await listPlayers(connection)).toMatchObject([{ name: 'Robert', playCount: 2 }]);
+  expect(await listPlayIds(connection, { text: 'robert', sort: 'oldest' })).toEqual(playIds);
+});
+
+test('moves the "me" mark to the merge target', async () => {
   await setOwnPlayer(connection, getPlayerId('Bob'), TEST_TIME);
 
   await mergePlayers(connection, BOB_INTO_ROBERT, TEST_TIME);
 
-  expect(await listPlayers(connection)).toMatchObject([
-    { name: 'Robert', isMe: true, playCount: 2 },
-  ]);
-  expect(await listPlayIds(connection, { text: 'robert', sort: 'oldest' })).toEqual(playIds);
+  expect(await listPlayers(connection)).toMatchObject([{ name: 'Robert', isMe: true }]);
 });
 
 test('sets updatedAt on the plays that a merge changes, and on no other', async () => {

@@ -4,10 +4,13 @@ const buildPoints = (count) => Array.from({ length: count }, (_, id) => ({ id, x
 const buildRound = (count) => addTouches(EMPTY_ROUND, buildPoints(count));
 const decidedRound = { ...buildRound(2), outcome: { chosenIndex: 1 } };
 
-test('gives eight touches different colours and ignores a ninth', () => {
-  const { touches } = buildRound(9);
+test('ignores a ninth touch', () => {
+  expect(buildRound(9).touches).toHaveLength(8);
+});
 
-  expect(touches).toHaveLength(8);
+test('gives eight touches different colours', () => {
+  const { touches } = buildRound(8);
+
   expect(new Set(touches.map((touch) => touch.color)).size).toBe(8);
 });
 
