@@ -98,7 +98,8 @@ func (b block) startsParagraph(index, start int, usualPitch float32, bodyFont Fo
 	case endsSentence(previous.text):
 		isIndented := current.box.Left > previous.box.Left+0.6*current.font.Size && !previous.hasMarker()
 		leavesListItem := b[start].hasMarker() && current.box.Left < previous.box.Left-0.4*current.font.Size
-		return isIndented || leavesListItem || b.endsEarly(index-1) || changesFont(previous, current)
+		return isIndented || leavesListItem || b.endsEarly(index-1) || changesFont(previous, current) ||
+			strings.Contains(current.text, ":") && findRunInHeading(newParagraph(b[index:index+1])) != ""
 	case endsWithAny(previous.text, ",-/–—&"):
 		return false
 	default:
@@ -123,7 +124,7 @@ func (b block) endsTitle(index, start int, bodyFont Font) bool {
 	hasOwnCase := isUppercase(title.text) && !isUppercase(next.text)
 	isShortLine := index == start && len(title.words) <= maxLabelWordCount && isTitleCase(title.text) &&
 		(b.endsEarly(index) || title.font.Name == "" && !strings.Contains(title.text, ":"))
-	return index-start < 2 && (hasOwnFont || hasOwnCase) || isShortLine
+	return index-start < 2 && (hasOwnFont || hasOwnCase) || isShortLine || index == start && isShortTitle(title, next)
 }
 
 // endsEarly reports whether the first word of the next line would have fitted on the line at index.

@@ -17,8 +17,8 @@ const (
 var (
 	outlineNumber = regexp.MustCompile(`^\d+\.[\d.]*`)
 	// asideLabel matches the labels that introduce a remark or an alternative, not a section.
-	asideLabel = regexp.MustCompile(`(?i)^\W*(examples?|notes?|important|tip|hint|remember|reminder|exception|attention|either|or|and|` +
-		`beispiel|hinweis|wichtig|achtung|oder|exemple|remarque|ou|ejemplo|nota|importante|esempio|attenzione)[\d\W]*$`)
+	asideLabel = regexp.MustCompile(`(?i)^(\W*(examples?|notes?|important|tip|hint|remember|reminder|exceptions?|attention|either|or|and|` +
+		`beispiel|hinweis|wichtig|achtung|ausnahme|oder|exemple|remarque|ou|ejemplo|nota|importante|esempio|attenzione|promemoria)\b)+[\d\W]*$`)
 	figureLabel = regexp.MustCompile(`(?i)^(illustration|figure|fig|diagram|abbildung|abb|figura)\.? \w{1,2}$`)
 )
 
@@ -84,7 +84,7 @@ func findTitledParagraph(heading *paragraph, sorted []*paragraph, bodyFont Font)
 			}
 			break
 		}
-		if offsetText == nil && gap < 4 && (isTitle || candidate.follows(heading) && isLarger(heading.font, bodyFont)) {
+		if offsetText == nil && gap < 4 && (isTitle || candidate.follows(heading) && (heading.font.IsBold || isLarger(heading.font, bodyFont))) {
 			offsetText = candidate
 		}
 	}
@@ -93,7 +93,7 @@ func findTitledParagraph(heading *paragraph, sorted []*paragraph, bodyFont Font)
 
 // standsOut reports whether heading is set more prominently than the text that it titles.
 func standsOut(heading, titled *paragraph, bodyFont Font) bool {
-	if numbersChild(heading, titled) && !endsSentence(heading.text) {
+	if numbersChild(heading, titled) && !endsSentence(heading.text) || namesSubject(heading, titled) {
 		return true
 	}
 	// Recognized text has no font names and inexact sizes, which leaves capitalization as the main sign.
@@ -122,4 +122,20 @@ func standsOut(heading, titled *paragraph, bodyFont Font) bool {
 	})
 	hasOwnFont := !usesTextFont && (heading.font.IsBold || !heading.font.IsItalic && heading.font.Name != textFont.Name)
 	return hasOwnFont || isUppercase(heading.text) && !isUppercase(titled.text)
+}
+
+// namesSubject reports whether heading is a short line whose last word recurs in the prose directly below it.
+// That finds a heading which differs from the body only in color, an attribute that Font lacks.
+func namesSubject(heading, titled *paragraph) bool {
+	title := heading.lines[0]
+	subject := foldWord(title.words[len(title.words)-1].Text)
+	return len(heading.lines) == 1 && isShortTitle(title, titled.lines[0]) && title.words[0].Text != bullet &&
+		titled.kind == passage.KindParagraph && titled.follows(heading) && isDirectlyBelow(heading, titled) &&
+		CountLetters(subject) > 3 && strings.Contains(strings.ToLower(titled.text), strings.TrimSuffix(subject, "s"))
+}
+
+// isShortTitle reports whether title has a few words, no closing punctuation, and the same left edge as the far longer line next.
+func isShortTitle(title, next *line) bool {
+	return len(title.words) <= maxLabelWordCount && !endsSentence(title.text) && title.box.Width() < next.box.Width()/2 &&
+		getDistance(title.box.Left, next.box.Left) < next.font.Size
 }

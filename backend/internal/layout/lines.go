@@ -60,6 +60,9 @@ func buildLines(page Page, pageNumber int, bodyFont Font) []*line {
 			cells = []row{joinCells(cells)}
 		}
 		for _, cell := range cells {
+			if !isTableRow {
+				cell.markIcons()
+			}
 			created := &line{pageNumber: pageNumber, isTableRow: isTableRow}
 			created.setWords(separateBullet(cell))
 			lines = append(lines, created)

@@ -26,16 +26,18 @@ func getProminence(heading *paragraph) float32 {
 	return prominence / (1 + 0.1*float32(depth))
 }
 
-// findRunInHeading returns the emphasized label that opens text, as in "THE BANK: Besides the money", or "".
+// findRunInHeading returns the emphasized label that opens text, as in "THE BANK: Besides the money" and "Mill – Draw a card", or "".
 func findRunInHeading(text *paragraph) string {
 	words := text.lines[0].words
 	for index, word := range words[:min(len(words)-1, maxRunInWordCount)] {
-		if !endsWithAny(word.Text, ":.") {
+		precedesDash := slices.Contains([]string{"-", "–", "—"}, words[index+1].Text) && index+2 < len(words) && !startsWithLowercase(words[index+2].Text)
+		if !precedesDash && !endsWithAny(word.Text, ":.") {
 			continue
 		}
 		label := joinWords(words[:index+1])
 		hasOwnFont := words[0].Font.Name != text.font.Name && word.Font.Name == words[0].Font.Name && words[index+1].Font.Name != word.Font.Name
-		isLabel := endsWithAny(label, ":") && (hasOwnFont || word.Font.Name == "" && isTitleCase(label))
+		isLabel := endsWithAny(label, ":") && (hasOwnFont || word.Font.Name == "" && isTitleCase(label)) ||
+			precedesDash && isTitleCase(label) && endsSentence(text.text)
 		isEmphasized := isLabel || hasOwnFont && isTitleCase(label) || isUppercase(label) && !isUppercase(text.text)
 		if !isEmphasized || CountLetters(label) < 3 || startsWithLowercase(label) || asideLabel.MatchString(label) {
 			return ""

@@ -6,18 +6,27 @@ import (
 	"quibble/backend/internal/passage"
 )
 
+// maxSectionWordCount ends an unnumbered section at the next page. In a longer one, later headings are usually pictures.
+const maxSectionWordCount = 700
+
 // buildPassages converts paragraphs, which are in reading order, and gives each its headings.
 func buildPassages(paragraphs []*paragraph, pages []Page, words vocabulary, bodyFont Font) []passage.Passage {
 	var passages []passage.Passage
 	var headings outline
+	sectionWordCount := 0
 	for index, current := range paragraphs {
 		startsPage := index > 0 && current.lines[0].pageNumber != paragraphs[index-1].lines[0].pageNumber
 		if startsPage && exampleTitle.MatchString(headings.getTitle(0)) {
 			headings = headings[:len(headings)-1]
 		}
+		if startsPage && sectionWordCount > maxSectionWordCount && !outlineNumber.MatchString(headings.getTitle(0)) {
+			headings = nil
+		}
 		tokens := tokenizeLines(current.lines, words)
+		sectionWordCount += len(tokens)
 		if current.kind == kindHeading {
-			headings = headings.push(strings.Trim(joinTokens(tokens), bulletCharacters+".: "), getProminence(current))
+			headings = headings.push(strings.Trim(joinTokens(tokens), bulletCharacters+".:>- "), getProminence(current))
+			sectionWordCount = 0
 			continue
 		}
 		if current.kind != passage.KindTableRow && CountLetters(current.text) < 2 {
@@ -29,7 +38,7 @@ func buildPassages(paragraphs []*paragraph, pages []Page, words vocabulary, body
 			ownHeadings = headings.push(label, 0)
 			// A label in capitals opens a section, and a bold one titles its own paragraph only.
 			if isUppercase(label) {
-				headings = ownHeadings
+				headings, sectionWordCount = ownHeadings, 0
 			}
 		}
 		template := passage.Passage{Kind: current.kind, Section: ownHeadings.getTitle(0), ParentSection: ownHeadings.getTitle(1)}

@@ -1,6 +1,7 @@
 package layout_test
 
 import (
+	"slices"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -80,4 +81,45 @@ func TestItalicSentenceIsAnAside(t *testing.T) {
 	passages := analyzeFrames(typesetText(60, 200, bodyFont, bodyText), typesetText(60, 230, italicFont, "Red takes the red boat."))
 
 	assert.Equal(t, []bool{false, true}, mapPassages(passages, func(current passage.Passage) bool { return current.Sentences[0].IsAside }))
+}
+
+func TestShortLineInTheBodyFontThatNamesItsTextIsAHeading(t *testing.T) {
+	assert.Equal(t, []string{"/The boats"}, listSections(analyzeLines("The boats", bodyText)))
+}
+
+func TestLabelBeforeADashTitlesItsParagraph(t *testing.T) {
+	passages := analyzeLines("Old Mill – Draw two cards and discard one.", "", bodyText)
+
+	assert.Equal(t, []string{"/Old Mill", "/"}, listSections(passages))
+}
+
+func TestRemarkLabelOfTwoWordsOpensNoSection(t *testing.T) {
+	assert.Equal(t, []string{"/"}, listSections(analyzeLines("IMPORTANT NOTE: The bank never runs out.")))
+}
+
+func TestVeryLongSectionEndsWithItsPage(t *testing.T) {
+	longText := slices.Repeat([]string{bodyText + " Then roll the die and move on."}, 45)
+
+	passages := layout.Analyze([]layout.Page{
+		buildPage(typesetText(60, 110, boldFont, "Sailing"), typesetText(60, 122, bodyFont, longText...)),
+		buildPage(typesetText(60, 150, bodyFont, bodyText)),
+	}).Passages
+
+	assert.Equal(t, []string{"/Sailing", "/"}, listSections(passages))
+}
+
+func TestTableOfNumbersWithDistantColumnsKeepsItsRows(t *testing.T) {
+	passages := analyzeFrames(typesetText(60, 200, bodyFont, "4", "5"), typesetText(290, 200, bodyFont, "7", "10"))
+
+	assert.Equal(t, []string{"4 – 7", "5 – 10"}, listTexts(passages))
+}
+
+func TestPictureInsideASentenceLeavesAMark(t *testing.T) {
+	passages := analyzeLines("The player with the most    wins 3   .")
+
+	assert.Equal(t, []string{"The player with the most ◇ wins 3 ◇."}, listTexts(passages))
+}
+
+func TestJustifiedLineGetsNoPictureMark(t *testing.T) {
+	assert.Equal(t, []string{"Take one boat each."}, listTexts(analyzeLines("Take   one   boat   each.")))
 }

@@ -7,7 +7,7 @@ import (
 )
 
 const (
-	maxCellGap       = 15
+	maxCellGap       = 25
 	maxTableRowPitch = 2.4
 )
 

@@ -22,7 +22,7 @@ var (
 	dingbatFontName = regexp.MustCompile(`(?i)dingbat|wingding|webding|ornament`)
 	ligatures       = strings.NewReplacer("ﬀ", "ff", "ﬁ", "fi", "ﬂ", "fl", "ﬃ", "ffi", "ﬄ", "ffl", "ﬅ", "st", "ﬆ", "st")
 	// ligatureEnd matches a word fragment that ends in a ligature.
-	ligatureEnd = regexp.MustCompile(`(f[il]|[^oO]ff|Th)$`)
+	ligatureEnd = regexp.MustCompile(`(f[ilt]|t[fit]|[^oO]ff|Th)$`)
 	// numberBeforeNoun matches where a narrow space was lost, as in "1Punkt".
 	numberBeforeNoun = regexp.MustCompile(`^(\d+)(\p{Lu}\p{Ll}{2})`)
 )
@@ -47,6 +47,9 @@ func cleanWords(page Page, bodyFont Font) []Word {
 		boxesByText[word.Text] = append(boxesByText[word.Text], word.Box)
 
 		if lastIndex := len(words) - 1; lastIndex >= 0 && continuesWord(words[lastIndex], word) {
+			if word.Box.Left-words[lastIndex].Box.Right >= minIconWidth*word.Font.Size && word.Font.Name != "" {
+				words[lastIndex].Text += iconMark
+			}
 			words[lastIndex].Text += word.Text
 			words[lastIndex].Box.Right = word.Box.Right
 			continue
