@@ -4,13 +4,14 @@ import (
 	"slices"
 
 	"quibble/backend/internal/retrieval"
+	"quibble/backend/internal/retrieval/analysis"
 )
 
 const (
 	// A contender is a hit that may be the ruling. Its probability is at least minContenderShare of the best hit's.
 	maxContenderCount       = 3
 	minContenderShare       = 0.35
-	minContenderProbability = 0.06
+	minContenderProbability = 0.15
 
 	// comparedHitCount is the number of a rulebook's best hits among which the ruling's counterpart is sought.
 	comparedHitCount = 10
@@ -18,6 +19,8 @@ const (
 	minCounterpartRelevance = 0.6
 	// scorePerSimilarity is the ranking score that is worth as much as full similarity in the choice of a counterpart.
 	scorePerSimilarity = 15
+	// alignmentMargin is the similarity by which another sentence must be closer to the counterpart than the ruling is.
+	alignmentMargin = 0.2
 )
 
 // comparison sets the ruling of one rulebook against the hits of another.
@@ -64,16 +67,29 @@ func filterHits(hits []retrieval.Hit, rulebook *retrieval.Rulebook) []retrieval.
 func (c *comparison) findCounterpart() *retrieval.Sentence {
 	var best *retrieval.Sentence
 	bestScore := 0.0
+	needsNumber := c.query.Cues.Has(analysis.AsksCount) && c.listAnswerNumbers(c.ruling) != nil
 	minCoverage := minCounterpartRelevance * c.query.ComputeCoverage(c.ruling)
 	for _, hit := range limitHits(c.otherHits, comparedHitCount) {
-		score := hit.Score + scorePerSimilarity*(c.ruling.ComputeOverlap(hit.Sentence)+c.computeMutualSupport(hit.Sentence))/2
-		if c.query.ComputeCoverage(hit.Sentence) >= minCoverage && !hit.IsExample && (best == nil || score > bestScore) {
+		if c.query.ComputeCoverage(hit.Sentence) < minCoverage || hit.IsExample || (needsNumber && c.listAnswerNumbers(hit.Sentence) == nil) {
+			continue
+		}
+		if score := hit.Score + scorePerSimilarity*c.computeSimilarity(c.ruling, hit.Sentence); best == nil || score > bestScore {
 			best, bestScore = hit.Sentence, score
 		}
 	}
 	return best
 }
 
-func (c *comparison) computeMutualSupport(other *retrieval.Sentence) float64 {
-	return (c.query.ComputeSupport(c.ruling, other) + c.query.ComputeSupport(other, c.ruling)) / 2
+// isMisaligned reports whether the counterpart restates another sentence of the ruling's rulebook, so that the two are different rules.
+func (c *comparison) isMisaligned() bool {
+	minSimilarity := c.computeSimilarity(c.ruling, c.counterpart) + alignmentMargin
+	return slices.ContainsFunc(c.hits, func(hit retrieval.Hit) bool { return c.computeSimilarity(hit.Sentence, c.counterpart) > minSimilarity })
+}
+
+func (c *comparison) computeSimilarity(left, right *retrieval.Sentence) float64 {
+	return (left.ComputeOverlap(right) + c.computeMutualSupport(left, right)) / 2
+}
+
+func (c *comparison) computeMutualSupport(left, right *retrieval.Sentence) float64 {
+	return (c.query.ComputeSupport(left, right) + c.query.ComputeSupport(right, left)) / 2
 }

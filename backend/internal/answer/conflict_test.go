@@ -63,3 +63,20 @@ func TestRulebooksThatDoNotDisagreeGiveOneAnswer(t *testing.T) {
 		assert.Equal(t, 1, strings.Count(actual.text, "quince"), name)
 	}
 }
+
+func TestDifferentTiebreakersConflict(t *testing.T) {
+	t.Parallel()
+	index := retrievaltest.IndexEnglish(retrievaltest.OrchardRules, "If there is a tie, play another round.")
+
+	assert.Equal(t, answer.StatusConflicting, askQuestion(t, index, answer.Question{Text: "What happens in a tie?"}).Status)
+}
+
+func TestProhibitionInBothRulebooksOutweighsASimilarPermission(t *testing.T) {
+	t.Parallel()
+	index := retrievaltest.IndexEnglish(
+		retrievaltest.OrchardRules+"A player may not look through the discard pile.",
+		"You cannot look through your discard pile.\nPlayers can look through the trash pile.",
+	)
+
+	assert.Equal(t, answer.StatusAnswered, askQuestion(t, index, answer.Question{Text: "can I look through the discard pile"}).Status)
+}

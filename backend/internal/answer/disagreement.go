@@ -11,22 +11,20 @@ const (
 	// confirmingHitCount is the number of the other rulebook's best hits in which the same numbers count as agreement.
 	confirmingHitCount = 5
 	minSubjectMatch    = 0.5
-	// minParallelSimilarity is the word overlap from which two sentences state the same rule, or its opposite.
-	minParallelSimilarity = 0.3
+	// minParallelSimilarity is the similarity from which two sentences state the same rule, or its opposite.
+	minParallelSimilarity = 0.18
 	// maxDifferentRuleSupport is the mutual support below which two sentences name different criteria.
 	maxDifferentRuleSupport = 0.42
 	minSameRuleSupport      = 0.7
 	// minOppositeCoverage is the share of the question that each of two opposite statements must contain.
 	minOppositeCoverage = 0.65
 
-	// Rulebooks are revisions of one text if minCopiedShare of one's best hits have a copy in the other.
-	minCopySimilarity    = 0.9
-	minCopiedShare       = 0.4
-	maxRevisedSimilarity = 0.7
+	// minCopyOverlap is the word overlap from which a sentence is a lightly edited copy of another.
+	minCopyOverlap = 0.7
 )
 
 func (c *comparison) disagrees() bool {
-	return c.differsInNumber() || c.differsInOption() || c.differsInPolarity() || c.differsInFirstPlayer() || c.isRevised()
+	return (c.differsInNumber() || c.differsInOption() || c.differsInPolarity() || c.differsInCriterion() || c.isRevised()) && !c.isMisaligned()
 }
 
 // differsInNumber holds for "Deal 5 cards" and "Each player gets seven cards".
@@ -89,33 +87,30 @@ func (c *comparison) differsInPolarity() bool {
 		return c.query.NegatesQuestion(negative) && !negative.Cues.Has(analysis.StatesCondition) &&
 			!positive.Cues.Has(analysis.StatesNegation|analysis.StatesRestriction|analysis.StatesCondition)
 	}
-	return c.query.Cues.Has(analysis.AsksYesOrNo) && c.ruling.ComputeOverlap(c.counterpart) >= minParallelSimilarity &&
+	otherBest := c.otherHits[0].Sentence
+	isConfirmed := c.query.NegatesQuestion(c.ruling) && c.query.NegatesQuestion(otherBest) && c.ruling.ComputeSimilarity(otherBest) >= minRewordingSimilarity
+	return c.query.Cues.Has(analysis.AsksYesOrNo) && c.computeSimilarity(c.ruling, c.counterpart) >= minParallelSimilarity && !isConfirmed &&
 		min(c.query.ComputeCoverage(c.ruling), c.query.ComputeCoverage(c.counterpart)) >= minOppositeCoverage &&
 		(contradicts(c.ruling, c.counterpart) || contradicts(c.counterpart, c.ruling))
 }
 
-// differsInFirstPlayer holds for "The youngest starts" and "Whoever last saw the sea goes first".
-func (c *comparison) differsInFirstPlayer() bool {
+// differsInCriterion holds for "The youngest starts" and "Whoever last saw the sea goes first", and for two different tiebreakers.
+func (c *comparison) differsInCriterion() bool {
+	sharedCues := c.ruling.Cues & c.counterpart.Cues
+	choosesFirstPlayer := c.query.Cues.Has(analysis.AsksPerson) && c.query.Cues.Has(analysis.AsksSetup) && sharedCues.Has(analysis.StatesPerson)
+	breaksTie := (c.query.Cues & sharedCues).Has(analysis.NamesTie)
 	supportsCounterpart := func(hit retrieval.Hit) bool {
 		return c.query.ComputeSupport(hit.Sentence, c.counterpart) >= minSameRuleSupport
 	}
-	return c.query.Cues.Has(analysis.AsksPerson) && c.query.Cues.Has(analysis.AsksSetup) &&
-		c.ruling.Cues.Has(analysis.StatesPerson) && c.counterpart.Cues.Has(analysis.StatesPerson) &&
-		c.computeMutualSupport(c.counterpart) < maxDifferentRuleSupport &&
+	return (choosesFirstPlayer || breaksTie) && c.computeMutualSupport(c.ruling, c.counterpart) < maxDifferentRuleSupport &&
 		!slices.ContainsFunc(limitHits(c.hits, maxContenderCount), supportsCounterpart)
 }
 
 // isRevised holds where the rulebooks share their text word for word, except for the ruling.
 func (c *comparison) isRevised() bool {
-	if c.collection.HasCopy(c.ruling, c.counterpart.Rulebook(), maxRevisedSimilarity) {
-		return false
+	isCopy := func(hit retrieval.Hit) bool {
+		return c.ruling.ComputeOverlap(hit.Sentence) >= minCopyOverlap &&
+			(!c.query.Cues.Has(analysis.AsksCount) || slices.Equal(c.listAnswerNumbers(c.ruling), c.listAnswerNumbers(hit.Sentence)))
 	}
-	leadingHits := limitHits(c.hits, comparedHitCount)
-	copiedCount := 0
-	for _, hit := range leadingHits {
-		if c.collection.HasCopy(hit.Sentence, c.counterpart.Rulebook(), minCopySimilarity) {
-			copiedCount++
-		}
-	}
-	return float64(copiedCount) >= minCopiedShare*float64(len(leadingHits))
+	return c.collection.AreRevisions(c.ruling.Rulebook(), c.counterpart.Rulebook()) && !slices.ContainsFunc(c.otherHits, isCopy)
 }

@@ -44,7 +44,7 @@ type composer struct {
 }
 
 func (c *composer) addFinding(finding Finding) {
-	quoted := slices.Concat(c.sentencesBySource...)
+	quoted, emphasized := slices.Concat(c.sentencesBySource...), finding.listEmphasizedSentences()
 	for _, excerpt := range finding.listExcerpts(quoted) {
 		for index, sentence := range excerpt.sentences {
 			sourceIndex := c.citeSentence(sentence)
@@ -55,7 +55,7 @@ func (c *composer) addFinding(finding Finding) {
 			if prefix != "" {
 				c.tokens = append(c.tokens, Token{Text: prefix, SourceIndex: sourceIndex})
 			}
-			c.tokens = append(c.tokens, Token{Text: sentence.Text, IsRuling: slices.Contains(finding.rulings, sentence), SourceIndex: sourceIndex})
+			c.tokens = append(c.tokens, Token{Text: sentence.Text, IsRuling: slices.Contains(emphasized, sentence), SourceIndex: sourceIndex})
 		}
 	}
 }

@@ -77,6 +77,27 @@ func TestSentenceThatRefersBackComesWithItsAntecedent(t *testing.T) {
 	assert.Contains(t, actual.text, "Harvest twice from the same tree. This ends your turn.")
 }
 
+func TestExceptionAfterTheRulingIsQuoted(t *testing.T) {
+	t.Parallel()
+	const exception = "However, a frost marker on either of the two neighboring fields prevents that until the beginning of the following spring season."
+	index := retrievaltest.IndexEnglish(retrievaltest.OrchardRules + "# Bees\nYou may move a beehive to any other field of your own orchard. " + exception)
+
+	assert.Contains(t, askQuestion(t, index, answer.Question{Text: "can I move a beehive"}).text, exception)
+}
+
+func TestOneOfManyEqualMatchesIsNotEmphasized(t *testing.T) {
+	t.Parallel()
+	var rules strings.Builder
+	for _, destination := range []string{"muddy ponds", "tall hedges", "red barns", "stone wells", "wooden fences", "gravel paths", "glass sheds", "iron gates"} {
+		rules.WriteString("# Near " + destination + "\nYou may move a beehive to " + destination + ".\n")
+	}
+
+	actual := askQuestion(t, retrievaltest.IndexEnglish(retrievaltest.OrchardRules+rules.String()), answer.Question{Text: "can I move a beehive"})
+
+	assert.NotEmpty(t, actual.text)
+	assert.Empty(t, actual.rulings)
+}
+
 func TestTwoQuestionsGetAParagraphAndASourceEach(t *testing.T) {
 	t.Parallel()
 	actual := askOrchard(t, "Who goes first, and what happens in a tie?")

@@ -6,7 +6,9 @@ const (
 	// minCoverageProbability is the not-found threshold. It is above 0.5 because a wrong answer costs more than none.
 	minCoverageProbability = 0.7
 	// minConfidence is the threshold below which a match is flagged as partial.
-	minConfidence = 0.6
+	minConfidence = 0.65
+	// minEmphasisProbability is the chance of being the ruling below which the best sentence is quoted without emphasis.
+	minEmphasisProbability = 0.3
 	// minConflictConfidence keeps two weak matches from being shown as rulings that disagree.
 	minConflictConfidence = 0.3
 )
@@ -32,7 +34,8 @@ type Finding struct {
 func (m Model) assessClause(collection *retrieval.Collection, clause Clause) Finding {
 	clause.Hits = retrieval.RankHits(clause.Hits, m.Ranking)
 	finding := Finding{Clause: clause, collection: collection}
-	if steps := finding.findOverview(); len(steps) > 0 {
+	steps, asksOverview := finding.findOverview()
+	if len(steps) > 0 {
 		finding.Sentences, finding.CoverageProbability, finding.Confidence = steps, 1, 1
 		return finding
 	}
@@ -42,7 +45,10 @@ func (m Model) assessClause(collection *retrieval.Collection, clause Clause) Fin
 	finding.quoteRulings([][]retrieval.Hit{clause.Hits}, answerBudget)
 	finding.Features = findingFeatures.MeasureAll(&finding)
 	finding.CoverageProbability = m.Coverage.ComputeProbability(finding.Features)
-	finding.Confidence = m.Confidence.ComputeProbability(finding.Features)
+	// Single sentences answer a question about a whole procedure only in part.
+	if !asksOverview {
+		finding.Confidence = m.Confidence.ComputeProbability(finding.Features)
+	}
 	return finding
 }
 
@@ -65,6 +71,25 @@ func (f *Finding) quoteRulings(hitLists [][]retrieval.Hit, share budget) {
 		f.rulings = append(f.rulings, hits[0].Sentence)
 		f.Sentences = append(f.Sentences, f.selectSentences(hits, share)...)
 	}
+}
+
+// computeRulingProbability returns the chance that sentences contain the ruling or a repetition of it.
+func (f Finding) computeRulingProbability(sentences []*retrieval.Sentence) float64 {
+	sum := 0.0
+	for _, hit := range limitHits(f.Hits, maxSelectableHitCount) {
+		if isRepeated(hit.Sentence, sentences) {
+			sum += hit.Probability
+		}
+	}
+	return sum
+}
+
+// listEmphasizedSentences returns the rulings, or nil if the best sentence is only one of several candidates.
+func (f Finding) listEmphasizedSentences() []*retrieval.Sentence {
+	if !f.isConflicting() && f.computeRulingProbability(f.rulings) < minEmphasisProbability {
+		return nil
+	}
+	return f.rulings
 }
 
 func (f Finding) isCovered() bool { return f.CoverageProbability >= minCoverageProbability }

@@ -26,7 +26,7 @@ var findingFeatures = scoring.Features[*Finding]{
 	{Name: "bias", Measure: func(*Finding) float64 { return 1 }},
 	{Name: "topScore", Measure: func(f *Finding) float64 { return f.Hits[0].Score/10 - 1 }},
 	{Name: "topProbability", Measure: func(f *Finding) float64 { return f.Hits[0].Probability }},
-	{Name: "selectedProbability", Measure: measureSelectedProbability},
+	{Name: "selectedProbability", Measure: func(f *Finding) float64 { return f.computeRulingProbability(f.Sentences) }},
 	{Name: "sentenceCoverage", Measure: measureBestCoverage(queryTerm.GetSentenceMatch)},
 	{Name: "contextCoverage", Measure: measureBestCoverage(queryTerm.GetContextMatch)},
 	{Name: "namesGameTerm", Measure: measureGameTerm},
@@ -56,6 +56,7 @@ var findingFeatures = scoring.Features[*Finding]{
 			return scoring.Indicate(isContent(term)) * (1 - term.GetContextMatch(f.Hits[0].Sentence))
 		}))
 	}},
+	{Name: "unquotedWordWeight", Measure: measureUnquotedWordWeight},
 	{Name: "unansweredSituation", Measure: measureUnansweredCue(analysis.NamesSituation)},
 	{Name: "unansweredNonRule", Measure: measureUnansweredCue(analysis.NamesNonRule)},
 	{Name: "unansweredSpecialCase", Measure: measureUnansweredCue(analysis.NamesSpecialCase)},
@@ -90,14 +91,15 @@ func measureAbsence(isIncluded func(queryTerm) bool) func(*Finding) float64 {
 	}
 }
 
-func measureSelectedProbability(f *Finding) float64 {
-	sum := 0.0
-	for _, hit := range limitHits(f.Hits, maxSelectableHitCount) {
-		if isRepeated(hit.Sentence, f.Sentences) {
-			sum += hit.Probability
+// measureUnquotedWordWeight is high when the answer and its headings lack a word that carries much of the question.
+func measureUnquotedWordWeight(f *Finding) float64 {
+	return f.findMaxTerm(func(term queryTerm) float64 {
+		match := 0.0
+		for _, sentence := range f.Sentences {
+			match = max(match, term.GetSentenceMatch(sentence), term.GetHeadingMatch(sentence.Passage.Section.Heading))
 		}
-	}
-	return sum
+		return 2 * scoring.Indicate(isContent(term)) * term.Weight * (1 - match)
+	})
 }
 
 func measureBestCoverage(getMatch func(queryTerm, *retrieval.Sentence) float64) func(*Finding) float64 {

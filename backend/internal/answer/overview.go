@@ -7,6 +7,7 @@ import (
 
 	"quibble/backend/internal/retrieval"
 	"quibble/backend/internal/retrieval/analysis"
+	"quibble/backend/internal/retrieval/scoring"
 )
 
 const (
@@ -20,6 +21,10 @@ const (
 	typicalOverviewWordCount = 60
 	// minHeadingFocus is the share of a heading's content words that must name the topic.
 	minHeadingFocus = 0.3
+	// statementScore is what a sentence that states the topic adds to a chapter's score. A heading adds up to 1.
+	statementScore = 0.9
+	// openingSentenceCount is the number of a section's first sentences in which it outlines a turn.
+	openingSentenceCount = 5
 )
 
 // overviewTopic is a subject that players ask about as a whole.
@@ -28,39 +33,51 @@ type overviewTopic struct {
 	maxWordCount int
 	// isScattered is true if a rulebook usually has several sections on the topic, which all belong in the answer.
 	isScattered bool
+	// isStatedBy reports whether a sentence shows that its section is on the topic, whatever its heading says.
+	isStatedBy func(*retrieval.Sentence) bool
 }
 
 var overviewTopics = []overviewTopic{
-	{cue: analysis.TitlesSetup, maxWordCount: 350},
-	{cue: analysis.TitlesScoring, maxWordCount: 250, isScattered: true},
-	{cue: analysis.TitlesTurn, maxWordCount: 170},
+	{cue: analysis.TitlesSetup, maxWordCount: 350, isStatedBy: func(*retrieval.Sentence) bool { return false }},
+	{cue: analysis.TitlesScoring, maxWordCount: 250, isScattered: true, isStatedBy: func(sentence *retrieval.Sentence) bool {
+		return sentence.Cues.Has(analysis.StatesPoints) && sentence.Passage.Section.Heading.Cues.Has(analysis.TitlesEnd)
+	}},
+	{cue: analysis.TitlesTurn, maxWordCount: 170, isStatedBy: func(sentence *retrieval.Sentence) bool {
+		return sentence.Cues.Has(analysis.StatesTurnOutline) && sentence.ID-sentence.Passage.Section.Passages[0].Sentences[0].ID < openingSentenceCount
+	}},
 }
 
 // chapter is the steps under a heading and its subheadings.
 type chapter struct {
 	steps []*retrieval.Sentence
 	score float64
+	// isTitled reports whether the heading names the topic.
+	isTitled bool
 }
 
 // findOverview returns the steps of the section that a question such as "How do we set up?" asks for as a whole.
-// It returns nil if the question asks for a detail, or no section is on its topic.
-func (f Finding) findOverview() []*retrieval.Sentence {
+// isAsked is false for a question about a detail, and steps is nil if no section is on the topic.
+func (f Finding) findOverview() (steps []*retrieval.Sentence, isAsked bool) {
 	index := slices.IndexFunc(overviewTopics, func(topic overviewTopic) bool { return topic.isAskedBy(f.Query) })
 	if index < 0 {
-		return nil
+		return nil, false
 	}
 	topic := overviewTopics[index]
 	chapters := f.listChapters(topic)
 	if len(chapters) == 0 {
-		return nil
+		return nil, true
 	}
-	steps := slices.MaxFunc(chapters, func(left, right chapter) int { return cmp.Compare(left.score, right.score) }).steps
+	isMerged := topic.isScattered && slices.ContainsFunc(chapters, func(other chapter) bool { return other.isTitled })
+	if isMerged {
+		chapters = slices.DeleteFunc(chapters, func(other chapter) bool { return !other.isTitled })
+	}
+	steps = slices.MaxFunc(chapters, func(left, right chapter) int { return cmp.Compare(left.score, right.score) }).steps
 	for _, other := range chapters {
-		if topic.isScattered && other.steps[0].Rulebook() == steps[0].Rulebook() {
+		if isMerged && other.steps[0].Rulebook() == steps[0].Rulebook() {
 			steps = append(steps, other.steps...)
 		}
 	}
-	return shortenSteps(slices.Compact(sortByPosition(steps)), f.Query, topic.maxWordCount)
+	return shortenSteps(slices.Compact(sortByPosition(steps)), f.Query, topic.maxWordCount), true
 }
 
 // listChapters returns the chapters on topic in reading order.
@@ -70,12 +87,13 @@ func (f Finding) listChapters(topic overviewTopic) []chapter {
 	for index, section := range f.collection.Sections {
 		headings := []*retrieval.Heading{section.ParentHeading, section.Heading}
 		for _, heading := range headings {
-			if !heading.Cues.Has(topic.cue) || section.HasCues(sidelineCues) || slices.Contains(previousHeadings, heading) {
+			isOnTopic := heading.Cues.Has(topic.cue) || (heading == section.Heading && heading.Text != "" && topic.isStatedIn(section))
+			if !isOnTopic || section.HasCues(sidelineCues) || slices.Contains(previousHeadings, heading) {
 				continue
 			}
 			steps := listSteps(listSubsections(f.collection.Sections[index:], heading))
 			if score := f.scoreChapter(topic, heading, steps); score > 0 {
-				chapters = append(chapters, chapter{steps: steps, score: score})
+				chapters = append(chapters, chapter{steps: steps, score: score, isTitled: heading.Cues.Has(topic.cue)})
 			}
 		}
 		if len(chapters) >= maxChapterCount {
@@ -86,6 +104,10 @@ func (f Finding) listChapters(topic overviewTopic) []chapter {
 	return chapters
 }
 
+func (t overviewTopic) isStatedIn(section *retrieval.Section) bool {
+	return slices.ContainsFunc(section.Passages, func(block *retrieval.Passage) bool { return slices.ContainsFunc(block.Sentences, t.isStatedBy) })
+}
+
 func (t overviewTopic) isAskedBy(query *retrieval.Query) bool {
 	isDetail := func(term *retrieval.QueryTerm) bool {
 		return term.Class != analysis.ClassLight && !term.Cues.Has(t.cue)
@@ -94,10 +116,11 @@ func (t overviewTopic) isAskedBy(query *retrieval.Query) bool {
 		!slices.ContainsFunc(query.Terms, isDetail)
 }
 
-// scoreChapter is 0 unless heading is about the topic, and highest for the section that the ranking favors too.
+// scoreChapter is 0 unless heading or steps are about the topic, and highest for the section that the ranking favors too.
 func (f Finding) scoreChapter(topic overviewTopic, heading *retrieval.Heading, steps []*retrieval.Sentence) float64 {
 	focus, wordCount := topic.computeHeadingFocus(f.collection, heading), countWords(steps)
-	if focus < minHeadingFocus || wordCount < minOverviewWordCount {
+	isStated := slices.ContainsFunc(steps, topic.isStatedBy)
+	if (focus < minHeadingFocus && !isStated) || wordCount < minOverviewWordCount {
 		return 0
 	}
 	headingMatch := 0.0
@@ -109,7 +132,7 @@ func (f Finding) scoreChapter(topic overviewTopic, heading *retrieval.Heading, s
 	// Variants and reference pages come after the standard rules, and a short document is rarely the main one.
 	pageCount := float64(max(1, steps[0].Rulebook().Document.PageCount))
 	prominence := 1 - float64(steps[0].Passage.Page-1)/pageCount + pageCount/float64(max(1, f.collection.PageCount()))
-	return (focus + headingMatch/2 + probability + prominence/2) * math.Sqrt(min(1, float64(wordCount)/typicalOverviewWordCount))
+	return (focus*(focus+headingMatch/2) + statementScore*scoring.Indicate(isStated) + probability + prominence/2) * math.Sqrt(min(1, float64(wordCount)/typicalOverviewWordCount))
 }
 
 // computeHeadingFocus is 1 for "Game setup" and lower for "Scoring a road".
@@ -123,5 +146,5 @@ func (t overviewTopic) computeHeadingFocus(collection *retrieval.Collection, hea
 			otherWordCount++
 		}
 	}
-	return topicWordCount / (topicWordCount + otherWordCount)
+	return topicWordCount / max(1, topicWordCount+otherWordCount)
 }

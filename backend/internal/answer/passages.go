@@ -13,13 +13,20 @@ const (
 )
 
 // ListContextPassages returns whole passages for a language model, best first, of up to 3,000 words in total.
+// The other passages of their sections fill what the matching ones leave.
 func (e Evidence) ListContextPassages() []Source {
 	var sources []Source
 	remainingWordCount := maxContextWordCount
+	var passages, neighbors []*retrieval.Passage
 	for _, hit := range e.listBestHitOfEachPassage() {
-		if wordCount := countWords(hit.Passage.Sentences); wordCount <= remainingWordCount {
-			sources = append(sources, buildSource(hit.Passage.Sentences))
+		passages, neighbors = append(passages, hit.Passage), append(neighbors, hit.Passage.Section.Passages...)
+	}
+	isListed := map[*retrieval.Passage]bool{}
+	for _, block := range append(passages, neighbors...) {
+		if wordCount := countWords(block.Sentences); wordCount <= remainingWordCount && !isListed[block] {
+			sources = append(sources, buildSource(block.Sentences))
 			remainingWordCount -= wordCount
+			isListed[block] = true
 		}
 	}
 	return sources

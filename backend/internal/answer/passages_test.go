@@ -43,3 +43,12 @@ func TestAlternativesLeaveOutWhatTheAnswerQuotes(t *testing.T) {
 		assert.NotContains(t, answerText, alternative.Excerpt)
 	}
 }
+
+func TestContextIncludesTheOtherPassagesOfAMatchingSection(t *testing.T) {
+	t.Parallel()
+	index := retrievaltest.IndexEnglish(strings.Repeat("Water a tree.\n", 100) + "Never on Sundays.")
+
+	passages := answer.FindEvidence(index, answer.Question{Text: "water"}).ListContextPassages()
+
+	assert.Equal(t, "Never on Sundays.", passages[len(passages)-1].Excerpt)
+}

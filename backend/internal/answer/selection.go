@@ -8,11 +8,12 @@ import (
 
 const (
 	// minProbabilityPerWord is what further text must add to the chance of showing the ruling, for each of its words.
-	minProbabilityPerWord = 0.0013
+	minProbabilityPerWord = 0.001
 	// excerptWordCost is the effort of reading text from another place, in words.
 	excerptWordCost = 12
-	// minRelativeCoverage is the share of the ruling's coverage of the question that another passage needs.
-	minRelativeCoverage = 0.45
+	// Once the ruling's passage has minDecisiveProbability, a sentence of another passage needs minRivalProbability.
+	minDecisiveProbability = 0.6
+	minRivalProbability    = 0.2
 	// maxSelectableHitCount bounds the work of selection. Later hits are too improbable to be worth their length.
 	maxSelectableHitCount = 20
 
@@ -35,12 +36,14 @@ func (b budget) divideAmong(partCount int) budget {
 // selectSentences returns the statement of the first of hits, then the further statements that are worth their length.
 func (f Finding) selectSentences(hits []retrieval.Hit, share budget) []*retrieval.Sentence {
 	ruling := hits[0].Sentence
-	minCoverage := minRelativeCoverage * f.Query.ComputeCoverage(ruling)
-	hits = slices.DeleteFunc(slices.Clone(limitHits(hits, maxSelectableHitCount)), func(hit retrieval.Hit) bool {
-		return hit.Passage != ruling.Passage && f.Query.ComputeCoverage(hit.Sentence) < minCoverage
-	})
+	hits = limitHits(hits, maxSelectableHitCount)
+	if f.computeRulingProbability(ruling.Passage.Sentences) >= minDecisiveProbability {
+		hits = slices.DeleteFunc(slices.Clone(hits), func(hit retrieval.Hit) bool {
+			return hit.Passage != ruling.Passage && hit.Probability < minRivalProbability
+		})
+	}
 	var selected []*retrieval.Sentence
-	for addition := completeStatement(f.collection, ruling); addition != nil; addition = f.findBestAddition(hits, selected, share) {
+	for addition := completeRuling(f.collection, ruling, share.wordCount); addition != nil; addition = f.findBestAddition(hits, selected, share) {
 		selected = append(selected, addition...)
 	}
 	return selected
@@ -51,10 +54,11 @@ func (f Finding) findBestAddition(hits []retrieval.Hit, selected []*retrieval.Se
 	var best []*retrieval.Sentence
 	bestValue := minProbabilityPerWord
 	excerptCount := len(groupExcerpts(selected))
+	isShown := func(sentence *retrieval.Sentence) bool { return isRepeated(sentence, selected) }
 	for _, hit := range hits {
 		addition := excludeSentences(completeStatement(f.collection, hit.Sentence), selected)
 		probability, wordCount := sumProbabilities(hits, addition), countWords(addition)
-		if probability <= bestValue*float64(wordCount) || isRepeated(hit.Sentence, selected) {
+		if probability <= bestValue*float64(wordCount) || isShown(hit.Sentence) || slices.ContainsFunc(addition, isShown) {
 			continue
 		}
 		extendedExcerptCount := len(groupExcerpts(slices.Concat(selected, addition)))

@@ -13,6 +13,8 @@ const (
 	maxLeadInWordCount = 35
 	// maxListWordCount bounds the items that are quoted after a sentence that introduces them.
 	maxListWordCount = 80
+	// maxBriefWordCount is the length up to which a ruling and the sentence after it are read at a glance.
+	maxBriefWordCount = 32
 )
 
 // completeStatement returns sentence and the sentences without which a reader would misunderstand it, in reading order.
@@ -24,6 +26,22 @@ func completeStatement(collection *retrieval.Collection, sentence *retrieval.Sen
 	}
 	if sentence.IntroducesNext() {
 		statement = append(statement, listIntroducedSentences(collection, sentence)...)
+	}
+	return statement
+}
+
+// completeRuling returns the statement of ruling. The next sentence of its passage follows if it fits into maxWordCount,
+// and either qualifies the ruling ("However, ...") or leaves the answer brief.
+func completeRuling(collection *retrieval.Collection, ruling *retrieval.Sentence, maxWordCount int) []*retrieval.Sentence {
+	statement := completeStatement(collection, ruling)
+	next := collection.GetNeighbor(ruling, 1)
+	if next == nil || next.Passage != ruling.Passage || next.IsExample || next.IntroducesNext() || ruling.IntroducesNext() {
+		return statement
+	}
+	wordCount := countWords(statement) + next.WordCount
+	qualifiesRuling := next.Cues.Has(analysis.ContinuesPrevious) && next.WordCount <= maxLeadInWordCount
+	if wordCount <= maxWordCount && (qualifiesRuling || wordCount <= maxBriefWordCount) {
+		return append(statement, next)
 	}
 	return statement
 }

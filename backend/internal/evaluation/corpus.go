@@ -20,10 +20,12 @@ import (
 
 // Question is a line of questions.jsonl.
 type Question struct {
-	ID             string        `json:"id"`
-	GameSlug       string        `json:"gameSlug"`
-	Language       string        `json:"language"`
-	Text           string        `json:"question"`
+	ID       string `json:"id"`
+	GameSlug string `json:"gameSlug"`
+	Language string `json:"language"`
+	Text     string `json:"question"`
+	// PreviousText is the question that Text follows up, or empty.
+	PreviousText   string        `json:"previousQuestion"`
 	Kind           string        `json:"kind"`
 	ExpectedStatus answer.Status `json:"expectedStatus"`
 	// Labels are the rulings, any one of which answers the question.

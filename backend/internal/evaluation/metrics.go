@@ -21,6 +21,7 @@ type Grade struct {
 	Reply    Reply
 	// HasRuling reports whether the reply quotes and cites a labelled ruling.
 	HasRuling          bool
+	EmphasizesRuling   bool
 	CitesLabelFirst    bool
 	HasRulingInContext bool
 }
@@ -37,6 +38,7 @@ var Metrics = []Metric{
 	{"rulingAccuracy", isAnswerable, func(g Grade) bool { return g.HasRuling }},
 	{"firstPageAccuracy", isAnswerable, func(g Grade) bool { return g.CitesLabelFirst }},
 	{"answeredPrecision", matchStatus(answer.StatusAnswered), func(g Grade) bool { return g.HasRuling }},
+	{"emphasisPrecision", func(g Grade) bool { return isAnswerable(g) && g.Reply.emphasizedTexts != nil }, func(g Grade) bool { return g.EmphasizesRuling }},
 	{"offTopicRefusalRate", isOffTopic, matchStatus(answer.StatusNotFound)},
 	{"hardNegativeRefusalRate", func(g Grade) bool { return !isAnswerable(g) && !isOffTopic(g) }, matchStatus(answer.StatusNotFound)},
 	{"partialRecall", matchExpectedStatus(answer.StatusPartial), matchStatus(answer.StatusPartial)},
@@ -78,6 +80,9 @@ func (g *Game) GradeEvidence(ctx context.Context, question Question, evidence an
 		grade.HasRulingInContext = grade.HasRulingInContext || slices.ContainsFunc(contextPassages, func(source answer.Source) bool {
 			return label.isOnPage(g.citeSource(source)) && containsQuote(splitWords(source.Section+" "+source.Excerpt), label.Quote)
 		})
+	}
+	for sentence := range g.FindRulings(g.Index.SelectCollection(question.Text, question.Language), question) {
+		grade.EmphasizesRuling = grade.EmphasizesRuling || slices.Contains(reply.emphasizedTexts, sentence.Text)
 	}
 	return grade, nil
 }

@@ -15,8 +15,6 @@ type collectionBuilder struct {
 	*Collection
 	analyzer      *analysis.Analyzer
 	headingByText map[string]*Heading
-	// isMentioned holds the terms of the current rulebook so far.
-	isMentioned map[int32]bool
 }
 
 func buildCollection(language string, rulebooks []*Rulebook) *Collection {
@@ -28,7 +26,6 @@ func buildCollection(language string, rulebooks []*Rulebook) *Collection {
 	}
 	for _, rulebook := range rulebooks {
 		var section *Section
-		builder.isMentioned = map[int32]bool{}
 		for _, block := range rulebook.Document.Passages {
 			if len(block.Sentences) == 0 {
 				continue
@@ -40,6 +37,7 @@ func buildCollection(language string, rulebooks []*Rulebook) *Collection {
 		}
 	}
 	builder.vocabulary.computeWeights(len(builder.Sentences), lexicon)
+	builder.copiedShares = computeCopiedShares(builder.Sentences)
 	return builder.Collection
 }
 
@@ -89,7 +87,7 @@ func (b *collectionBuilder) addPassage(section *Section, block passage.Passage) 
 
 func (b *collectionBuilder) addSentence(parent *Passage, source *passage.Sentence, label *Heading) {
 	analyzed := b.analyzer.AnalyzeText(source.Text)
-	continuesExample := len(parent.Sentences) > 0 && parent.Sentences[0].IsExample
+	continuesExample := len(parent.Sentences) > 0 && parent.Sentences[len(parent.Sentences)-1].IsExample
 	sentence := &Sentence{
 		Sentence:   source,
 		ID:         len(b.Sentences),
@@ -101,12 +99,8 @@ func (b *collectionBuilder) addSentence(parent *Passage, source *passage.Sentenc
 		tokenCount: len(analyzed.Tokens),
 		label:      label,
 	}
-	for index, occurrence := range sentence.terms {
+	for _, occurrence := range sentence.terms {
 		term := &b.vocabulary.terms[occurrence.termID]
-		if parent.Kind != passage.KindCaption && !b.isMentioned[occurrence.termID] {
-			b.isMentioned[occurrence.termID] = true
-			sentence.terms[index].roles |= analysis.RoleFirstMention
-		}
 		term.sentenceIDs = appendPosting(term.sentenceIDs, sentence.ID)
 	}
 	parent.Sentences = append(parent.Sentences, sentence)

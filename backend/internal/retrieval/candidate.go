@@ -33,8 +33,6 @@ type alignment struct {
 	position int
 	// roles are those of all matches of that strength.
 	roles analysis.Roles
-	// similarity is that of the sentence's nearest word vector, linked or not.
-	similarity float64
 }
 
 func newCandidate(query *Query, sentence *Sentence) *candidate {
@@ -43,7 +41,6 @@ func newCandidate(query *Query, sentence *Sentence) *candidate {
 		best := alignment{term: term}
 		for _, occurrence := range sentence.terms {
 			link := term.links[occurrence.termID]
-			best.similarity = max(best.similarity, float64(link.similarity))
 			if float64(link.strength) > best.strength {
 				best.strength, best.kind, best.position = float64(link.strength), link.kind, int(occurrence.position)
 				best.roles = 0
@@ -86,13 +83,7 @@ func (c *candidate) computeMean(getWeight func(*QueryTerm) float64, getMatch fun
 }
 
 // getBestStrength returns the strength with which a rulebook term stands for any term of the query.
-func (q *Query) getBestStrength(termID int32) float64 {
-	var strength float32
-	for _, term := range q.Terms {
-		strength = max(strength, term.links[termID].strength)
-	}
-	return float64(strength)
-}
+func (q *Query) getBestStrength(termID int32) float64 { return float64(q.bestStrengths[termID]) }
 
 func (c *Collection) weighOccurrence(token occurrence) float64 {
 	return c.vocabulary.terms[token.termID].rarity * getClassFactor(token.class)

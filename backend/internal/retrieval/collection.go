@@ -27,6 +27,7 @@ type Collection struct {
 	passageCount int
 	headings     []*Heading
 	vocabulary   *vocabulary
+	copiedShares map[rulebookPair]float64
 }
 
 // Heading is the title of a section, or the label that opens a passage.

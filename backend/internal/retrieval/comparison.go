@@ -7,12 +7,6 @@ import (
 	"quibble/backend/internal/retrieval/wordvector"
 )
 
-// The bounds of the search for a sentence's copy.
-const (
-	copyTermCount         = 3
-	maxCopyCandidateCount = 1000
-)
-
 // ComputeSimilarity returns the share of the sentence's words, function words aside, that other has too.
 func (s *Sentence) ComputeSimilarity(other *Sentence) float64 {
 	sharedCount, wordCount := 0.0, 0.0
@@ -31,20 +25,6 @@ func (s *Sentence) ComputeSimilarity(other *Sentence) float64 {
 // ComputeOverlap returns the share of words that two sentences have in common, measured on the longer.
 func (s *Sentence) ComputeOverlap(other *Sentence) float64 {
 	return min(s.ComputeSimilarity(other), other.ComputeSimilarity(s))
-}
-
-// HasCopy reports whether a sentence of rulebook has at least minOverlap with sentence.
-// It looks among the sentences that share one of the rarest terms.
-func (c *Collection) HasCopy(sentence *Sentence, rulebook *Rulebook, minOverlap float64) bool {
-	var postingLists [][]int32
-	for _, token := range sentence.listTokens() {
-		postingLists = append(postingLists, c.vocabulary.terms[token.termID].sentenceIDs)
-	}
-	slices.SortStableFunc(postingLists, func(left, right []int32) int { return len(left) - len(right) })
-	ids := slices.Concat(postingLists[:min(len(postingLists), copyTermCount)]...)
-	return slices.ContainsFunc(ids[:min(len(ids), maxCopyCandidateCount)], func(id int32) bool {
-		return c.Sentences[id].Rulebook() == rulebook && sentence.ComputeOverlap(c.Sentences[id]) >= minOverlap
-	})
 }
 
 func (s *Sentence) hasTerm(termID int32) bool {

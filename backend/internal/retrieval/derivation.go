@@ -28,6 +28,9 @@ func getDerivationStrength(left, right string, similarity float64, hasVectors bo
 	}
 }
 
+// mayShareRoot reports whether the spelling of two stems allows a derivation link, whatever their vectors are.
+func mayShareRoot(left, right string) bool { return getDerivationStrength(left, right, 1, true) > 0 }
+
 // hasAffix reports whether derived is base with a prefix, a suffix or the other part of a compound.
 func hasAffix(base, derived string) bool {
 	affixLength := len(derived) - len(base)

@@ -13,16 +13,17 @@ var answerTypeFeatures = features{
 		return scoring.Indicate(c.query.Cues.Has(analysis.AsksCount) && c.hasNewNumber())
 	}},
 	{Name: "countGetsNumberOfSubject", Measure: measureCountedSubject},
-	{Name: "pointsGetPoints", Measure: func(c *candidate) float64 {
-		return measureCuePair(analysis.AsksPoints, analysis.StatesPoints)(c) * scoring.Indicate(c.hasNewNumber())
-	}},
 	{Name: "countGetsLimit", Measure: measureCuePair(analysis.AsksCount, analysis.StatesLimit)},
+	{Name: "countGetsCondition", Measure: measureCuePair(analysis.AsksCount, analysis.StatesCondition)},
+	{Name: "proposedAmountGetsLimit", Measure: func(c *candidate) float64 {
+		return scoring.Indicate(c.query.Cues.Has(analysis.AsksYesOrNo|analysis.AsksPermission) &&
+			c.query.Cues.Has(analysis.NamesAmount) && c.Cues.Has(analysis.StatesLimit))
+	}},
 	{Name: "victoryGetsVictory", Measure: measureCuePair(analysis.AsksVictory, analysis.StatesVictory)},
 	{Name: "optionGetsOption", Measure: measureCuePair(analysis.AsksOption, analysis.NamesOption)},
 	{Name: "costGetsCost", Measure: measureCuePair(analysis.AsksCost, analysis.StatesCost)},
 	{Name: "timeGetsTime", Measure: measureCuePair(analysis.AsksTime, analysis.StatesTime)},
 	{Name: "personGetsPerson", Measure: measureCuePair(analysis.AsksPerson, analysis.StatesPerson)},
-	{Name: "personGetsCriterion", Measure: measureCuePair(analysis.AsksPerson, analysis.StatesCriterion)},
 	{Name: "locationGetsLocation", Measure: measureCuePair(analysis.AsksLocation, analysis.StatesLocation)},
 	{Name: "directionGetsDirection", Measure: measureCuePair(analysis.AsksDirection, analysis.StatesDirection)},
 	{Name: "permissionGetsPermission", Measure: measureCuePair(analysis.AsksPermission, analysis.StatesPermission)},
@@ -36,7 +37,6 @@ var answerTypeFeatures = features{
 	}},
 	{Name: "setupGetsSetupSection", Measure: measureSectionTopic(analysis.AsksSetup, analysis.TitlesSetup)},
 	{Name: "pointsGetScoringSection", Measure: measureSectionTopic(analysis.AsksPoints, analysis.TitlesScoring|analysis.TitlesEnd)},
-	{Name: "endGetsEndSection", Measure: measureSectionTopic(analysis.AsksEnd, analysis.TitlesEnd)},
 }
 
 func measureCuePair(questionCues, sentenceCues analysis.Cues) func(*candidate) float64 {

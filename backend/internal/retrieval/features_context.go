@@ -1,19 +1,18 @@
 package retrieval
 
-import "math"
+import (
+	"math"
+
+	"quibble/backend/internal/retrieval/scoring"
+)
+
+// recentSentenceCount is the number of earlier sentences of a section that must lack a term for it to be a new subject.
+const recentSentenceCount = 8
 
 // contextMatchFeatures measure how the text around the sentence matches the question.
 // A feature whose name ends in "Gain" counts only what the sentence itself lacks.
 var contextMatchFeatures = features{
 	{Name: "previousSentenceGain", Measure: func(c *candidate) float64 { return c.computeNeighborGain(c.previous) }},
-	{Name: "nextSentenceGain", Measure: func(c *candidate) float64 { return c.computeNeighborGain(c.next) }},
-	{Name: "introductionCoverage", Measure: func(c *candidate) float64 {
-		if c.previous == nil || !c.previous.IntroducesNext() {
-			return 0
-		}
-		return c.computeCoverage(func(a alignment) float64 { return a.term.GetSentenceMatch(c.previous) })
-	}},
-	{Name: "listIntroductionGain", Measure: func(c *candidate) float64 { return c.computeNeighborGain(c.Passage.introduction) }},
 	{Name: "topicSentenceGain", Measure: func(c *candidate) float64 { return c.computeNeighborGain(c.Passage.Sentences[0]) }},
 	{Name: "passageGain", Measure: func(c *candidate) float64 {
 		return c.computeCoverage(func(a alignment) float64 { return float64(a.term.inPassage[c.Passage.id]) - a.strength })
@@ -30,6 +29,15 @@ var contextMatchFeatures = features{
 	{Name: "gameTermContextCoverage", Measure: func(c *candidate) float64 {
 		return c.computeMean(getGameTermWeight, func(a alignment) float64 { return a.term.GetContextMatch(c.Sentence) })
 	}},
+	{Name: "nonLexiconContextCoverage", Measure: func(c *candidate) float64 {
+		return c.computeCoverage(func(a alignment) float64 {
+			return scoring.Indicate(!a.term.IsTableTalk) * a.term.GetContextMatch(c.Sentence)
+		})
+	}},
+	{Name: "headingNamesUnaskedSubject", Measure: func(c *candidate) float64 {
+		return max(c.query.findUnaskedRarity(c.section.Heading.terms, 0), c.query.findUnaskedRarity(c.label.terms, 0))
+	}},
+	{Name: "newSubjectCoverage", Measure: measureNewSubjectCoverage},
 	{Name: "nearbyDensity", Measure: func(c *candidate) float64 {
 		return c.computeCoverage(func(a alignment) float64 {
 			var sum float32
@@ -51,4 +59,16 @@ func (c *candidate) computeNeighborGain(neighbor *Sentence) float64 {
 
 func (c *candidate) computeHeadingGain(heading *Heading) float64 {
 	return c.computeCoverage(func(a alignment) float64 { return max(0, float64(a.term.inHeading[heading.id])-a.strength) })
+}
+
+// measureNewSubjectCoverage is high for the sentence that introduces the question's terms, which usually states the general rule.
+func measureNewSubjectCoverage(c *candidate) float64 {
+	startID := max(c.ID-recentSentenceCount, c.section.Passages[0].Sentences[0].ID)
+	return c.computeCoverage(func(a alignment) float64 {
+		var recentMatch float32
+		for _, match := range a.term.inSentence[startID:c.ID] {
+			recentMatch = max(recentMatch, match)
+		}
+		return max(0, a.strength-float64(recentMatch))
+	})
 }

@@ -1,7 +1,6 @@
 package retrieval
 
 import (
-	"math"
 	"strings"
 
 	"quibble/backend/internal/passage"
@@ -11,7 +10,6 @@ import (
 
 // priorFeatures measure how much the sentence looks like a rule of the standard game, whatever was asked.
 var priorFeatures = features{
-	{Name: "logWordCount", Measure: func(c *candidate) float64 { return math.Log(float64(c.WordCount)) / 4 }},
 	{Name: "isFragment", Measure: func(c *candidate) float64 { return scoring.Indicate(c.WordCount < 5) }},
 	{Name: "lacksFullStop", Measure: func(c *candidate) float64 { return scoring.Indicate(!strings.ContainsAny(c.Text, ".!")) }},
 	{Name: "isQuestionOrIntroduction", Measure: func(c *candidate) float64 {
@@ -21,20 +19,15 @@ var priorFeatures = features{
 	{Name: "isListItem", Measure: measureKind(passage.KindListItem)},
 	{Name: "isTableRow", Measure: measureKind(passage.KindTableRow)},
 	{Name: "opensPassage", Measure: func(c *candidate) float64 { return scoring.Indicate(c.OpensPassage()) }},
-	{Name: "earlyInSection", Measure: func(c *candidate) float64 {
-		return 1 / math.Sqrt(float64(1+c.ID-c.section.Passages[0].Sentences[0].ID))
-	}},
 	{Name: "lateInRulebook", Measure: func(c *candidate) float64 {
 		return divideOrZero(float64(c.Passage.Page), float64(c.Rulebook().Document.PageCount))
 	}},
 	{Name: "isExample", Measure: func(c *candidate) float64 { return scoring.Indicate(c.IsExample) }},
 	{Name: "isAside", Measure: func(c *candidate) float64 { return scoring.Indicate(c.IsAside) }},
-	{Name: "isCredits", Measure: measureCue(analysis.MarksCredits)},
 	{Name: "isAdvice", Measure: func(c *candidate) float64 {
 		return scoring.Indicate(c.Cues.Has(analysis.MarksAdvice) || c.section.HasCues(analysis.MarksAdvice))
 	}},
 	{Name: "isCrossReference", Measure: measureCue(analysis.MarksReference)},
-	{Name: "inComponentList", Measure: func(c *candidate) float64 { return scoring.Indicate(c.section.HasCues(analysis.TitlesComponents)) }},
 	{Name: "inUnaskedVariantSection", Measure: func(c *candidate) float64 {
 		return scoring.Indicate(c.section.HasCues(analysis.MarksVariant) && !c.query.Cues.Has(analysis.MarksVariant))
 	}},
@@ -43,7 +36,6 @@ var priorFeatures = features{
 	}},
 	{Name: "statesPermission", Measure: measureCue(analysis.StatesPermission)},
 	{Name: "statesObligation", Measure: measureCue(analysis.StatesObligation)},
-	{Name: "statesCondition", Measure: measureCue(analysis.StatesCondition)},
 	{Name: "statesEmphasis", Measure: measureCue(analysis.StatesEmphasis)},
 	{Name: "tableTalkShare", Measure: measureTableTalkShare},
 }

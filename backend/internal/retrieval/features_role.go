@@ -7,12 +7,9 @@ import (
 
 // roleFeatures measure whether the question's terms stand where an answer would have them.
 var roleFeatures = features{
-	{Name: "permissionTermFollowsModal", Measure: measureRole(analysis.AsksPermission, analysis.RolePermitted|analysis.RoleNegated)},
-	{Name: "obligationTermFollowsMust", Measure: measureRole(analysis.AsksObligation, analysis.RoleRequired)},
 	{Name: "yesOrNoTermIsNegated", Measure: measureRole(analysis.AsksYesOrNo, analysis.RoleNegated)},
 	{Name: "scenarioIsCondition", Measure: measureRole(analysis.AsksConsequence, analysis.RoleCondition)},
 	{Name: "eventIsConsequence", Measure: measureRole(analysis.AsksTime|analysis.AsksMethod, analysis.RoleConsequence)},
-	{Name: "askedTermIsDefined", Measure: measureRole(analysis.AsksDefinition, analysis.RoleDefined)},
 	{Name: "conditionCoverage", Measure: func(c *candidate) float64 {
 		return c.computeCoverage(func(a alignment) float64 { return a.strength * scoring.Indicate(a.roles.Has(analysis.RoleCondition)) })
 	}},
@@ -20,10 +17,7 @@ var roleFeatures = features{
 		return c.computeCoverage(func(a alignment) float64 { return a.strength * scoring.Indicate(a.roles.Has(a.term.roles)) })
 	}},
 	{Name: "unaskedCondition", Measure: measureUnaskedCondition},
-	{Name: "firstMention", Measure: measureFirstMention},
-	{Name: "definitionGetsFirstMention", Measure: func(c *candidate) float64 {
-		return measureFirstMention(c) * scoring.Indicate(c.query.Cues.Has(analysis.AsksDefinition))
-	}},
+	{Name: "unaskedName", Measure: func(c *candidate) float64 { return c.query.findUnaskedRarity(c.terms, analysis.RoleName) }},
 }
 
 func measureRole(questionCues analysis.Cues, roles analysis.Roles) func(*candidate) float64 {
@@ -48,9 +42,14 @@ func measureUnaskedCondition(c *candidate) float64 {
 	return divideOrZero(unasked, total)
 }
 
-// measureFirstMention is the share of the question whose terms the sentence is the first in its rulebook to use.
-func measureFirstMention(c *candidate) float64 {
-	return c.computeCoverage(func(a alignment) float64 {
-		return a.strength * scoring.Indicate(a.roles.Has(analysis.RoleFirstMention))
-	})
+// findUnaskedRarity returns the highest rarity among those of occurrences that have all of roles, and that neither the query
+// nor the lexicon has. It is high for a rule about one card or character that the question does not name.
+func (q *Query) findUnaskedRarity(occurrences []occurrence, roles analysis.Roles) float64 {
+	rarity := 0.0
+	for _, token := range occurrences {
+		if term := &q.collection.vocabulary.terms[token.termID]; token.roles&roles == roles && token.class == analysis.ClassContent && !term.isTableTalk {
+			rarity = max(rarity, term.rarity*(1-q.getBestStrength(token.termID)))
+		}
+	}
+	return rarity
 }

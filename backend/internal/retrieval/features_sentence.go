@@ -1,34 +1,31 @@
 package retrieval
 
 import (
-	"math"
-
 	"quibble/backend/internal/retrieval/analysis"
 	"quibble/backend/internal/retrieval/scoring"
 )
+
+// maxPairDistance is the number of tokens within which two matches count as a pair.
+const maxPairDistance = 4
 
 // sentenceMatchFeatures measure how the words of the sentence itself match the question.
 var sentenceMatchFeatures = features{
 	{Name: "exactCoverage", Measure: measureLinkCoverage(linkExact)},
 	{Name: "synonymCoverage", Measure: measureLinkCoverage(linkSynonym)},
 	{Name: "relatedTermCoverage", Measure: measureLinkCoverage(linkRelated)},
-	{Name: "derivationCoverage", Measure: measureLinkCoverage(linkDerivation)},
-	{Name: "nearVectorCoverage", Measure: measureLinkCoverage(linkVector)},
-	{Name: "vectorSimilarity", Measure: func(c *candidate) float64 {
-		return c.computeCoverage(func(a alignment) float64 { return max(a.strength, a.similarity) })
+	{Name: "weakLinkCoverage", Measure: func(c *candidate) float64 {
+		return c.computeCoverage(func(a alignment) float64 {
+			return (1 - a.strength) * scoring.Indicate(a.kind != linkNone && a.kind != linkVector)
+		})
 	}},
 	{Name: "unweightedCoverage", Measure: func(c *candidate) float64 {
 		return c.computeMean(func(term *QueryTerm) float64 { return term.factor }, getStrength)
 	}},
-	{Name: "gameTermCoverage", Measure: func(c *candidate) float64 { return c.computeMean(getGameTermWeight, getStrength) }},
 	{Name: "phraseCoverage", Measure: func(c *candidate) float64 {
 		return c.computeCoverage(func(a alignment) float64 { return a.strength * scoring.Indicate(a.term.isPhrase()) })
 	}},
 	{Name: "numberCoverage", Measure: func(c *candidate) float64 {
 		return c.computeCoverage(func(a alignment) float64 { return a.strength * scoring.Indicate(a.term.HasNumber()) })
-	}},
-	{Name: "lightWordCoverage", Measure: func(c *candidate) float64 {
-		return c.computeCoverage(func(a alignment) float64 { return a.strength * scoring.Indicate(a.term.Class == analysis.ClassLight) })
 	}},
 	{Name: "matchedRarity", Measure: func(c *candidate) float64 {
 		sum := 0.0
@@ -39,7 +36,7 @@ var sentenceMatchFeatures = features{
 	}},
 	{Name: "sentencePrecision", Measure: func(c *candidate) float64 { return c.query.computePrecision(c.terms) }},
 	{Name: "bigramCoverage", Measure: measureBigramCoverage},
-	{Name: "termProximity", Measure: measureTermProximity},
+	{Name: "orderedPairCoverage", Measure: measureOrderedPairCoverage},
 	{Name: "earlyMatch", Measure: func(c *candidate) float64 {
 		return c.computeCoverage(func(a alignment) float64 { return a.strength / (1 + float64(a.position)/4) })
 	}},
@@ -72,17 +69,14 @@ func measureBigramCoverage(c *candidate) float64 {
 	return divideOrZero(matchCount, float64(len(queryIDs)-1))
 }
 
-// measureTermProximity is high when terms that are near each other in the question are so in the sentence.
-func measureTermProximity(c *candidate) float64 {
-	sum, totalWeight := 0.0, 0.0
-	for index, first := range c.alignments {
-		for offset, second := range c.alignments[index+1:] {
-			weight := math.Sqrt(first.term.Weight*second.term.Weight) / float64(offset+1)
-			totalWeight += weight
-			if distance := max(first.position-second.position, second.position-first.position); distance > 0 {
-				sum += weight * first.strength * second.strength / math.Sqrt(float64(distance))
-			}
+// measureOrderedPairCoverage is the share of the question's successive terms that the sentence has close together and in that order.
+func measureOrderedPairCoverage(c *candidate) float64 {
+	sum := 0.0
+	for index := 1; index < len(c.alignments); index++ {
+		first, second := c.alignments[index-1], c.alignments[index]
+		if distance := second.position - first.position; distance > 0 && distance <= maxPairDistance {
+			sum += first.strength * second.strength
 		}
 	}
-	return divideOrZero(sum, totalWeight)
+	return divideOrZero(sum, float64(len(c.alignments)-1))
 }

@@ -42,9 +42,7 @@ const (
 // link says how well a rulebook's term stands for a question's term.
 type link struct {
 	strength float32
-	// similarity is the cosine between the two terms' word vectors.
-	similarity float32
-	kind       linkKind
+	kind     linkKind
 }
 
 // termLinks connects a query term to the vocabulary.
@@ -83,15 +81,17 @@ func (c *Collection) linkTerm(term *QueryTerm) {
 	term.weighLinks(vocabulary)
 }
 
+// linkSimilarWords links the words that share the term's root and, if no rulebook has the term, those of similar meaning.
+// Comparing vectors is the largest cost of a query, and gains no accuracy for a term that has exact matches.
 func (t *QueryTerm) linkSimilarWords(vocabulary *vocabulary, factor float64) {
+	isInRulebook := vocabulary.hasTerm(t.Text)
 	vector := vocabulary.vectors[t.Text].Vector
 	for id := range int32(len(vocabulary.terms)) {
 		other := &vocabulary.terms[id]
-		if !other.isWord {
+		if !other.isWord || (isInRulebook && !mayShareRoot(t.Text, other.text)) {
 			continue
 		}
 		similarity := wordvector.ComputeSimilarity(vector, other.entry.Vector)
-		t.links[id].similarity = float32(similarity)
 		hasVectors := vector != nil && other.entry.Vector != nil
 		t.addLink(id, linkDerivation, factor*getDerivationStrength(t.Text, other.text, similarity, hasVectors))
 		t.addLink(id, linkVector, factor*getVectorStrength(similarity))

@@ -18,6 +18,8 @@ type Query struct {
 	collection *Collection
 	// tokenIDs has the term of each token of the question, function words included, or -1 if no rulebook has it.
 	tokenIDs []int32
+	// bestStrengths has the strongest link from any of Terms, by term ID.
+	bestStrengths []float32
 }
 
 // AnalyzeQuestion returns the tokens, phrases and cues of text, with its typos repaired.
@@ -29,7 +31,7 @@ func (c *Collection) AnalyzeQuestion(text string) analysis.Text {
 // ParseQuery matches text against the collection. contextText is a question that text refers to, or empty.
 func (c *Collection) ParseQuery(text, contextText string) *Query {
 	analyzed := c.AnalyzeQuestion(text)
-	query := &Query{Cues: analyzed.Cues, collection: c}
+	query := &Query{Cues: analyzed.Cues, collection: c, bestStrengths: make([]float32, len(c.vocabulary.terms))}
 	terms := c.listQueryTerms(analyzed, text)
 	// A long text tells a story first and asks last.
 	for _, term := range terms[max(0, len(terms)-maxTermCount):] {
@@ -57,6 +59,9 @@ func (q *Query) addTerm(term *QueryTerm) {
 	q.collection.matchTerm(term)
 	if term.Class == analysis.ClassLight && term.BestStrength < relatedStrength {
 		term.factor *= absentLightWordFactor
+	}
+	for _, id := range term.linkedTermIDs {
+		q.bestStrengths[id] = max(q.bestStrengths[id], term.links[id].strength)
 	}
 	q.Terms = append(q.Terms, term)
 }

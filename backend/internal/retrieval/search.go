@@ -61,7 +61,7 @@ func (q *Query) selectCandidates() []Hit {
 		}
 		for _, parent := range section.Passages {
 			for _, sentence := range parent.Sentences {
-				if score := q.ComputeCoverage(sentence) + sectionCoverageFactor*sectionCoverage; score > minScore {
+				if score := q.ComputeCoverage(sentence) + sectionCoverageFactor*sectionCoverage; score > minScore && sentence.WordCount > 1 {
 					hits = append(hits, Hit{Sentence: sentence, Score: score})
 				}
 			}

@@ -10,7 +10,11 @@ import (
 	"quibble/backend/internal/retrieval/scoring"
 )
 
-const gradientTolerance = 0.02
+const (
+	gradientTolerance = 0.02
+	// everyLabelShare is the part of the loss that asks for every correct option to be probable. The rest asks for any one.
+	everyLabelShare = 0.5
+)
 
 // choice is a training example: the features of several options, of which at least one is correct.
 type choice struct {
@@ -59,14 +63,19 @@ func computeLoss(choices []choice, penalty float64, weights scoring.Weights, gra
 			probabilities = append(probabilities, weights.ComputeScore(option))
 		}
 		scoring.ApplySoftmax(probabilities)
-		correctProbability := math.SmallestNonzeroFloat64
+		correctProbability, correctCount := math.SmallestNonzeroFloat64, 0.0
 		for index, probability := range probabilities {
 			correctProbability += probability * scoring.Indicate(choice.isCorrect[index])
+			correctCount += scoring.Indicate(choice.isCorrect[index])
 		}
-		loss -= choice.weight * math.Log(correctProbability)
+		loss -= choice.weight * (1 - everyLabelShare) * math.Log(correctProbability)
 		for index, probability := range probabilities {
-			posterior := probability * scoring.Indicate(choice.isCorrect[index]) / correctProbability
-			floats.AddScaled(gradient, choice.weight*(probability-posterior), choice.options[index])
+			target := 0.0
+			if choice.isCorrect[index] {
+				loss -= choice.weight * everyLabelShare / correctCount * math.Log(probability+math.SmallestNonzeroFloat64)
+				target = (1-everyLabelShare)*probability/correctProbability + everyLabelShare/correctCount
+			}
+			floats.AddScaled(gradient, choice.weight*(probability-target), choice.options[index])
 		}
 	}
 	return loss

@@ -24,14 +24,12 @@ const (
 	AsksMethod
 	AsksVictory
 	AsksSetup
-	AsksEnd
 
 	// What a sentence states.
 	StatesPoints
 	StatesCost
 	StatesTime
 	StatesPerson
-	StatesCriterion
 	StatesLocation
 	StatesDirection
 	StatesPermission
@@ -42,6 +40,8 @@ const (
 	StatesEmphasis
 	StatesVictory
 	StatesLimit
+	// StatesTurnOutline marks a sentence such as "On your turn, take one action".
+	StatesTurnOutline
 
 	// Text that is not a rule of the standard game.
 	MarksExample
@@ -51,7 +51,6 @@ const (
 	MarksVariant
 
 	// What a heading introduces.
-	TitlesComponents
 	TitlesSetup
 	TitlesTurn
 	TitlesScoring
@@ -67,13 +66,15 @@ const (
 	NamesOption
 	// NamesAnswerType marks a word such as "size", which asks for a value and need not occur in the answer.
 	NamesAnswerType
+	// NamesAmount marks a number or a word such as "twice", which a limit answers.
+	NamesAmount
+	// NamesTie marks a question or a rule about a tie.
+	NamesTie
 
 	// How text connects to the text before it.
 	OpensFollowUp
 	OpensQuestion
 	OpensCondition
-	DefinesNext
-	DefinesPrevious
 	JoinsClauses
 	RefersBack
 	RefersToNothing
@@ -99,12 +100,10 @@ var cuesByName = map[string]Cues{
 	"asksMethod":        AsksMethod,
 	"asksVictory":       AsksVictory,
 	"asksSetup":         AsksSetup,
-	"asksEnd":           AsksEnd,
 	"statesPoints":      StatesPoints,
 	"statesCost":        StatesCost,
 	"statesTime":        StatesTime,
 	"statesPerson":      StatesPerson,
-	"statesCriterion":   StatesCriterion,
 	"statesLocation":    StatesLocation,
 	"statesDirection":   StatesDirection,
 	"statesPermission":  StatesPermission,
@@ -115,12 +114,12 @@ var cuesByName = map[string]Cues{
 	"statesEmphasis":    StatesEmphasis,
 	"statesVictory":     StatesVictory,
 	"statesLimit":       StatesLimit,
+	"statesTurnOutline": StatesTurnOutline,
 	"marksExample":      MarksExample,
 	"marksCredits":      MarksCredits,
 	"marksReference":    MarksReference,
 	"marksAdvice":       MarksAdvice,
 	"marksVariant":      MarksVariant,
-	"titlesComponents":  TitlesComponents,
 	"titlesSetup":       TitlesSetup,
 	"titlesTurn":        TitlesTurn,
 	"titlesScoring":     TitlesScoring,
@@ -130,11 +129,11 @@ var cuesByName = map[string]Cues{
 	"namesNonRule":      NamesNonRule,
 	"namesOption":       NamesOption,
 	"namesAnswerType":   NamesAnswerType,
+	"namesAmount":       NamesAmount,
+	"namesTie":          NamesTie,
 	"opensFollowUp":     OpensFollowUp,
 	"opensQuestion":     OpensQuestion,
 	"opensCondition":    OpensCondition,
-	"definesNext":       DefinesNext,
-	"definesPrevious":   DefinesPrevious,
 	"joinsClauses":      JoinsClauses,
 	"refersBack":        RefersBack,
 	"refersToNothing":   RefersToNothing,

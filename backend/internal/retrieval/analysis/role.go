@@ -1,6 +1,10 @@
 package analysis
 
-import "strings"
+import (
+	"strings"
+	"unicode"
+	"unicode/utf8"
+)
 
 // Roles is a set of grammatical positions of a word, estimated from the cues around it.
 type Roles uint8
@@ -15,10 +19,8 @@ const (
 	RolePermitted
 	RoleRequired
 	RoleNegated
-	// RoleDefined is the word after "called" or before "is".
-	RoleDefined
-	// RoleFirstMention is the first use of a term in the body of a rulebook. The index assigns it.
-	RoleFirstMention
+	// RoleName is a capitalized word other than the first.
+	RoleName
 )
 
 // maxScopeLength is the number of tokens that a modal verb or negation applies to, as in "may never be passed".
@@ -44,14 +46,11 @@ func (t Text) AssignRoles(source string) []Roles {
 				t.markClause(source, roles, match.End, maxScopeLength, scoped.role)
 			}
 		}
-		if match.Cues.Has(DefinesNext) {
-			t.markClause(source, roles, match.End, 2, RoleDefined)
-		}
-		if match.Cues.Has(DefinesPrevious) && match.Start <= maxScopeLength {
-			t.markClause(source, roles, 0, match.Start, RoleDefined)
-		}
 	}
-	for index := range roles {
+	for index, token := range t.Tokens {
+		if initial, _ := utf8.DecodeRuneInString(source[token.Start:]); token.Start > 0 && unicode.IsUpper(initial) {
+			roles[index] |= RoleName
+		}
 		if t.Cues.Has(OpensCondition) && !roles[index].Has(RoleCondition) {
 			roles[index] |= RoleConsequence
 		}
