@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"quibble/backend/internal/account"
 	"quibble/backend/internal/answer"
@@ -78,12 +79,14 @@ func (a *Attempt) streamAnswer(ctx context.Context, emit func(answer.Token) erro
 }
 
 // storeAnswer changes nothing once a later attempt has taken the question over.
+// Of a question that was erased meanwhile, it stores only the status.
 func (a *Attempt) storeAnswer(ctx context.Context, outcome Outcome) error {
 	return a.service.deps.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		update := tx.Model(&Question{}).
+		var stored Question
+		update := tx.Model(&stored).Clauses(clause.Returning{Columns: []clause.Column{{Name: "text"}}}).
 			Where("id = ? AND attempt_id = ?", a.question.ID, a.question.AttemptID).
-			Updates(map[string]any{"status": outcome.Status, "answer_text": a.question.AnswerText})
-		if update.Error != nil || update.RowsAffected == 0 {
+			Updates(map[string]any{"status": outcome.Status, "answer_text": omitIfErased(a.question.AnswerText)})
+		if update.Error != nil || stored.Text == "" {
 			return update.Error
 		}
 		if a.question.hasAnswer() {

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 )
 
 // EraseTexts removes the text, answer and sources of those of questionIDs that belong to userID.
@@ -26,4 +27,9 @@ func EraseTexts(db *gorm.DB, userID uuid.UUID, questionIDs []uuid.UUID) error {
 // EraseText applies EraseTexts to one question.
 func (s *Service) EraseText(ctx context.Context, userID, questionID uuid.UUID) error {
 	return EraseTexts(s.deps.DB.WithContext(ctx), userID, []uuid.UUID{questionID})
+}
+
+// omitIfErased returns the value for the column answer_text, which stays empty in an erased question.
+func omitIfErased(answerText string) clause.Expr {
+	return gorm.Expr("CASE WHEN text = '' THEN '' ELSE ? END", answerText)
 }

@@ -36,7 +36,7 @@ func releaseQuestion(tx *gorm.DB, question Question, status answer.Status) error
 	var released Question
 	err := tx.Model(&released).Clauses(clause.Returning{}).
 		Where("id = ? AND attempt_id = ? AND status = ?", question.ID, question.AttemptID, StatusStreaming).
-		Updates(map[string]any{"status": status, "answer_text": question.AnswerText}).Error
+		Updates(map[string]any{"status": status, "answer_text": omitIfErased(question.AnswerText)}).Error
 	if err != nil {
 		return fmt.Errorf("set status of question %s to %s: %w", question.ID, status, err)
 	}
