@@ -31,6 +31,10 @@ const (
 	Compute Priority = "compute"
 	// Throttled is for work that spends minutes waiting on the rate limit of an outside service.
 	Throttled Priority = "throttled"
+	// Download is for work that a slow website can prolong for minutes.
+	Download Priority = "download"
+	// Periodic is for the jobs of HandlePeriodic, which resume the work of the other pools.
+	Periodic Priority = "periodic"
 )
 
 // Type describes a kind of job. Payload is its argument, and is stored as JSON.

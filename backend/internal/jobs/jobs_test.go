@@ -21,9 +21,9 @@ func receiveValue[Value any](t *testing.T, values chan Value) Value {
 	return <-values
 }
 
-func getInteractiveQueueInfo(t *testing.T, redis *redisdb.Client) *asynq.QueueInfo {
+func getQueueInfo(t *testing.T, redis *redisdb.Client, priority jobs.Priority) *asynq.QueueInfo {
 	t.Helper()
-	info, err := asynq.NewInspectorFromRedisClient(redis.Client).GetQueueInfo(redis.BuildKey(string(jobs.Interactive)))
+	info, err := asynq.NewInspectorFromRedisClient(redis.Client).GetQueueInfo(redis.BuildKey(string(priority)))
 	require.NoError(t, err)
 	return info
 }
@@ -80,7 +80,7 @@ func TestUniqueJobIsEnqueuedOncePerPayload(t *testing.T) {
 		require.NoError(t, uniqueJob.Enqueue(t.Context(), queue, payload))
 	}
 
-	assert.Equal(t, 2, getInteractiveQueueInfo(t, redis).Pending)
+	assert.Equal(t, 2, getQueueInfo(t, redis, jobs.Interactive).Pending)
 }
 
 func TestCompletedPeriodicJobIsNotEnqueuedByAnotherServer(t *testing.T) {
@@ -91,12 +91,12 @@ func TestCompletedPeriodicJobIsNotEnqueuedByAnotherServer(t *testing.T) {
 	stopWorkers, err := firstQueue.StartWorkers()
 	require.NoError(t, err)
 	require.NoError(t, firstQueue.EnqueueDueJobs(t.Context(), noon))
-	testsupport.WaitUntil(t, "the job has completed", func() bool { return getInteractiveQueueInfo(t, redis).ProcessedTotal == 1 })
+	testsupport.WaitUntil(t, "the job has completed", func() bool { return getQueueInfo(t, redis, jobs.Periodic).ProcessedTotal == 1 })
 	stopWorkers()
 
 	require.NoError(t, newQueueWithDailyJob(t, redis).EnqueueDueJobs(t.Context(), noon.Add(11*time.Hour)))
 
-	assert.Zero(t, getInteractiveQueueInfo(t, redis).Pending)
+	assert.Zero(t, getQueueInfo(t, redis, jobs.Periodic).Pending)
 }
 
 func TestDailyJobIsDueAgainAtMidnightUTC(t *testing.T) {
@@ -108,5 +108,5 @@ func TestDailyJobIsDueAgainAtMidnightUTC(t *testing.T) {
 
 	require.NoError(t, queue.EnqueueDueJobs(t.Context(), noon.Add(12*time.Hour)))
 
-	assert.Equal(t, 2, getInteractiveQueueInfo(t, redis).Pending)
+	assert.Equal(t, 2, getQueueInfo(t, redis, jobs.Periodic).Pending)
 }

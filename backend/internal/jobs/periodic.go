@@ -22,7 +22,7 @@ type periodicJob struct {
 // HandlePeriodic registers a job that runs once per interval, however many servers there are.
 // Intervals are aligned to UTC, so a 24-hour job runs at midnight, or as soon after it as a server is up.
 func (q *Queue) HandlePeriodic(name string, interval time.Duration, handler func(context.Context) error) {
-	jobType := Type[struct{}]{Name: name, Timeout: periodicJobTimeout, MaxRetries: periodicJobMaxRetries}
+	jobType := Type[struct{}]{Name: name, Priority: Periodic, Timeout: periodicJobTimeout, MaxRetries: periodicJobMaxRetries}
 	jobType.Handle(q, func(ctx context.Context, _ struct{}) error { return handler(ctx) })
 	q.periodicJobs = append(q.periodicJobs, periodicJob{jobType: jobType, interval: interval})
 }

@@ -18,7 +18,7 @@ const (
 	shutdownTimeout    = 5 * time.Second
 )
 
-var workerCounts = map[Priority]int{Interactive: 10, Background: 2, Compute: 2, Throttled: 4}
+var workerCounts = map[Priority]int{Interactive: 10, Background: 2, Compute: 2, Throttled: 4, Download: 10, Periodic: 4}
 
 // Queue holds the handlers of this process and its connection to the jobs of all processes.
 type Queue struct {

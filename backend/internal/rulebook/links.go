@@ -21,7 +21,7 @@ import (
 const downloadTimeout = 2 * time.Minute
 
 var downloadJob = jobs.Type[uuid.UUID]{
-	Name: "rulebook:download", Timeout: 2 * downloadTimeout, MaxRetries: 1, UniqueFor: 2 * downloadTimeout,
+	Name: "rulebook:download", Priority: jobs.Download, Timeout: 2 * downloadTimeout, MaxRetries: 1, UniqueFor: 2 * downloadTimeout,
 }
 
 // AddLink starts downloading rawURL as a rulebook that only userID can see. An empty title is derived from rawURL.

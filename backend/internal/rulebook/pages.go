@@ -34,9 +34,9 @@ func (p pageReference) buildKey() string {
 }
 
 var (
-	renderAheadJob  = jobs.Type[uuid.UUID]{Name: "rulebook:render-ahead", Priority: jobs.Background, Timeout: 10 * time.Minute, MaxRetries: 2}
-	renderCitedJob  = jobs.Type[pageReference]{Name: "rulebook:render-cited", Timeout: pageRenderTimeout}
-	renderRateLimit = ratelimit.Rule{Name: "rulebook-render", Count: 1000, Period: 10 * time.Minute}
+	renderAheadJob  = jobs.Type[uuid.UUID]{Name: "rulebook:renderAhead", Priority: jobs.Background, Timeout: 10 * time.Minute, MaxRetries: 2}
+	renderCitedJob  = jobs.Type[pageReference]{Name: "rulebook:renderCited", Timeout: pageRenderTimeout}
+	renderRateLimit = ratelimit.Rule{Name: "pageRenders", Count: 1000, Period: 10 * time.Minute}
 )
 
 // GetPageImage returns the 1-based page as a JPEG image, and renders it first when it is missing.

@@ -16,7 +16,7 @@ import (
 // MaxRulebooksPerUser is how many rulebooks of their own a player can keep.
 const MaxRulebooksPerUser = 200
 
-var addRateLimit = ratelimit.Rule{Name: "rulebook-add", Count: 60, Period: time.Hour}
+var addRateLimit = ratelimit.Rule{Name: "rulebookAdditions", Count: 60, Period: time.Hour}
 
 // ReceiveUpload streams a file of userID to disk, for AddUpload. Before reading content it returns an
 // apperror.RateLimited error or one with the code tooManyRulebooks, and while reading one with the code fileTooLarge.

@@ -36,8 +36,8 @@ const (
 )
 
 var (
-	searchJob       = jobs.Type[searchKey]{Name: "rulebook:search", Timeout: crawlTimeout + time.Minute, MaxRetries: 1, UniqueFor: 2 * crawlTimeout}
-	searchRateLimit = ratelimit.Rule{Name: "rulebook-search", Count: 120, Period: time.Hour}
+	searchJob       = jobs.Type[searchKey]{Name: "rulebook:search", Priority: jobs.Download, Timeout: crawlTimeout + time.Minute, MaxRetries: 1, UniqueFor: 2 * crawlTimeout}
+	searchRateLimit = ratelimit.Rule{Name: "rulebookSearches", Count: 120, Period: time.Hour}
 )
 
 type searchKey struct {

@@ -62,7 +62,7 @@ func NewService(deps Dependencies) *Service {
 	renderCitedJob.Handle(deps.Queue, s.renderCitedPage)
 	searchJob.Handle(deps.Queue, s.runSearch)
 	deps.Queue.HandlePeriodic("rulebook:resume", time.Minute, s.ResumeUnfinishedWork)
-	deps.Queue.HandlePeriodic("rulebook:collect-garbage", time.Hour, s.CollectGarbage)
+	deps.Queue.HandlePeriodic("rulebook:collectGarbage", time.Hour, s.CollectGarbage)
 	return s
 }
 
