@@ -10,6 +10,7 @@ import (
 	"strconv"
 
 	"github.com/gin-gonic/gin"
+	"gorm.io/gorm"
 
 	"quibble/backend/api"
 	"quibble/backend/internal/apperror"
@@ -62,7 +63,7 @@ func writeErrors(c *gin.Context) {
 	c.JSON(statusByKind[appError.Kind], api.Error{Code: appError.Code, Message: appError.Message})
 }
 
-// classifyError reports a timeout or an outage of PostgreSQL as Unavailable, so that the client tries again.
+// classifyError tells a timeout, an outage and a concurrent deletion apart from an internal error.
 func classifyError(err error) *apperror.Error {
 	switch appError := apperror.From(err); {
 	case appError.Kind != apperror.Internal:
@@ -71,6 +72,8 @@ func classifyError(err error) *apperror.Error {
 		return apperror.New(apperror.Unavailable, "the request timed out")
 	case database.IsUnavailable(err):
 		return apperror.New(apperror.Unavailable, "a store is unreachable")
+	case errors.Is(err, gorm.ErrForeignKeyViolated):
+		return apperror.New(apperror.Conflict, "a record that the request refers to was deleted meanwhile")
 	default:
 		return appError
 	}

@@ -1,6 +1,8 @@
 package httpapi
 
 import (
+	"context"
+	"database/sql/driver"
 	"errors"
 	"log/slog"
 	"net/http"
@@ -11,6 +13,7 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"quibble/backend/internal/logging"
 )
@@ -45,6 +48,19 @@ func TestUnexpectedFailureIsLoggedButNotSent(t *testing.T) {
 		assert.Equal(t, http.StatusInternalServerError, response.Code, name)
 		assert.JSONEq(t, `{"code": "internal", "message": "internal server error"}`, response.Body.String(), name)
 		assert.Contains(t, log, "internal detail", name)
+	}
+}
+
+func TestTransientFailureIsNoInternalError(t *testing.T) {
+	t.Parallel()
+	for err, expectedStatus := range map[error]int{
+		context.DeadlineExceeded:   http.StatusServiceUnavailable,
+		driver.ErrBadConn:          http.StatusServiceUnavailable,
+		gorm.ErrForeignKeyViolated: http.StatusConflict,
+	} {
+		response, _ := serveTestRoute(t, newGetRequest(t, "/test/1"), func(c *gin.Context) { AbortWithError(c, err) })
+
+		assert.Equal(t, expectedStatus, response.Code, "error: %v", err)
 	}
 }
 
