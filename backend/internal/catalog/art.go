@@ -29,7 +29,7 @@ func (s *Service) ReadArt(ctx context.Context, gameID string, size ArtSize) (dat
 	if err != nil {
 		return nil, "", err
 	}
-	data, err = s.options.Bucket.ReadAll(ctx, buildArtKey(gameID, size))
+	data, err = s.deps.Bucket.ReadAll(ctx, buildArtKey(gameID, size))
 	if blobstore.IsNotFound(err) {
 		return nil, "", apperror.New(apperror.NotFound, "game %s has no box art", gameID)
 	}
@@ -44,7 +44,7 @@ func (s *Service) hasArt(ctx context.Context, game Game, version string) bool {
 	if game.ArtVersion != version {
 		return false
 	}
-	exists, err := s.options.Bucket.Exists(ctx, buildArtKey(game.ID, ArtHeader))
+	exists, err := s.deps.Bucket.Exists(ctx, buildArtKey(game.ID, ArtHeader))
 	return err == nil && exists
 }
 
@@ -60,7 +60,7 @@ func (s *Service) storeArt(ctx context.Context, gameID, version string, data []b
 		if err != nil {
 			return fmt.Errorf("encode %s art of game %s: %w", size, gameID, err)
 		}
-		if err := s.options.Bucket.WriteAll(ctx, buildArtKey(gameID, size), rendition, nil); err != nil {
+		if err := s.deps.Bucket.WriteAll(ctx, buildArtKey(gameID, size), rendition, nil); err != nil {
 			return fmt.Errorf("write %s art of game %s: %w", size, gameID, err)
 		}
 	}

@@ -32,7 +32,7 @@ func (s *Service) getDescription(ctx context.Context, gameID, languageTag string
 		return description, false, err
 	}
 	description, err = s.loadDescription(ctx, gameID, sourceLanguage)
-	if err != nil || description.Text == "" || s.options.Translator == nil {
+	if err != nil || description.Text == "" || s.deps.Translator == nil {
 		return description, false, err
 	}
 	return description, s.requestRefresh(ctx, refreshTranslation, gameID+":"+base.String()), nil
@@ -72,7 +72,7 @@ func (s *Service) translateDescription(ctx context.Context, gameID, languageCode
 	if err != nil {
 		return err
 	}
-	text, err := s.options.Translator.TranslateText(ctx, source.Text, sourceLanguage, languageCode)
+	text, err := s.deps.Translator.TranslateText(ctx, source.Text, sourceLanguage, languageCode)
 	if err != nil {
 		return fmt.Errorf("translate description of game %s to %s: %w", gameID, languageCode, err)
 	}

@@ -30,7 +30,7 @@ func (s *Service) AddGames(ctx context.Context, summaries []bgg.GameSummary) err
 }
 
 // RefreshGames fetches and stores the details and art of gameIDs, and returns when that is done.
-// It needs Options.BGG. A batch that fails does not stop the others.
+// It needs Dependencies.BGG. A batch that fails does not stop the others.
 func (s *Service) RefreshGames(ctx context.Context, gameIDs []string) error {
 	var errs []error
 	for batch := range slices.Chunk(gameIDs, bgg.MaxGamesPerRequest) {
@@ -41,11 +41,11 @@ func (s *Service) RefreshGames(ctx context.Context, gameIDs []string) error {
 
 // requestDetails reports whether the details of any of gameIDs are being fetched.
 func (s *Service) requestDetails(ctx context.Context, gameIDs ...string) bool {
-	return s.options.BGG != nil && s.requestRefresh(ctx, refreshDetails, gameIDs...)
+	return s.deps.BGG != nil && s.requestRefresh(ctx, refreshDetails, gameIDs...)
 }
 
 func (s *Service) fetchSearchResults(ctx context.Context, text string) error {
-	summaries, err := s.options.BGG.SearchGames(ctx, text)
+	summaries, err := s.deps.BGG.SearchGames(ctx, text)
 	if err != nil {
 		return err
 	}
@@ -53,7 +53,7 @@ func (s *Service) fetchSearchResults(ctx context.Context, text string) error {
 }
 
 func (s *Service) fetchDetails(ctx context.Context, gameIDs []string) error {
-	remoteGames, err := s.options.BGG.GetGames(ctx, gameIDs)
+	remoteGames, err := s.deps.BGG.GetGames(ctx, gameIDs)
 	if err != nil {
 		return err
 	}
@@ -92,14 +92,14 @@ func (s *Service) storeRemoteContent(ctx context.Context, remoteGame bgg.Game) e
 	if remoteGame.ImageURL == "" || s.hasArt(ctx, game, artVersion) {
 		return nil
 	}
-	data, err := s.options.BGG.DownloadImage(ctx, remoteGame.ImageURL)
+	data, err := s.deps.BGG.DownloadImage(ctx, remoteGame.ImageURL)
 	if err != nil {
 		return err
 	}
 	err = s.storeArt(ctx, game.ID, artVersion, data)
 	if errors.Is(err, media.ErrInvalidImage) || errors.Is(err, media.ErrImageTooLarge) {
 		// Another attempt would download the same file.
-		s.options.Logger.WarnContext(ctx, "skipping unusable box art", "gameId", game.ID, "error", err)
+		s.deps.Logger.WarnContext(ctx, "skipping unusable box art", "gameId", game.ID, "error", err)
 		return nil
 	}
 	return err

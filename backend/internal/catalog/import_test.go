@@ -25,14 +25,14 @@ func (f fixture) seedStarterGame(name string) {
 
 func TestARepeatedImportChangesNothing(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{})
+	f := newFixture(t, catalog.Dependencies{})
 
 	assert.Equal(t, []int{20, 0}, []int{f.importCSV(searchCSV), f.importCSV(searchCSV)})
 }
 
 func TestANewerImportUpdatesTheSearchIndex(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{})
+	f := newFixture(t, catalog.Dependencies{})
 	f.importCSV(searchCSV)
 
 	f.importCSV(strings.Replace(searchCSV, "Catnip", "Valerian", 1))
@@ -42,7 +42,7 @@ func TestANewerImportUpdatesTheSearchIndex(t *testing.T) {
 
 func TestAnImportAcceptsARepeatedIDAndANameWithoutLetters(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{})
+	f := newFixture(t, catalog.Dependencies{})
 
 	f.importCSV("id,name\n1,???\n1,!!!")
 
@@ -61,7 +61,7 @@ func TestAnOlderImportLeavesFetchedDetailsUnchanged(t *testing.T) {
 
 func TestAnImportAddsOnlyItsRatingToAStarterGame(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{})
+	f := newFixture(t, catalog.Dependencies{})
 	f.seedStarterGame("Chess")
 	expected := f.getPage(chessID, "")
 	expected.Rating, expected.RatingCount = 7.2, 40000
@@ -73,7 +73,7 @@ func TestAnImportAddsOnlyItsRatingToAStarterGame(t *testing.T) {
 
 func TestAnImportNeitherRenamesNorDatesAStarterGame(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{})
+	f := newFixture(t, catalog.Dependencies{})
 	f.seedStarterGame("Dominoes")
 
 	f.importCSV("id,name,yearpublished\n2394,Tile Game,1500")
@@ -85,7 +85,7 @@ func TestAnImportNeitherRenamesNorDatesAStarterGame(t *testing.T) {
 
 func TestSeedingAgainChangesNothing(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{})
+	f := newFixture(t, catalog.Dependencies{})
 	f.seedStarterGame("Chess")
 	f.importCSV("id,name,average,usersrated\n171,Western Chess,7.2,40000")
 	expected := f.getPage(chessID, "")
@@ -97,9 +97,9 @@ func TestSeedingAgainChangesNothing(t *testing.T) {
 
 func TestSeedingRestoresArtThatTheBlobStoreLost(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{})
+	f := newFixture(t, catalog.Dependencies{})
 	f.seedStarterGame("Chess")
-	require.NoError(t, blobstore.DeletePrefix(t.Context(), f.options.Bucket, "games/"))
+	require.NoError(t, blobstore.DeletePrefix(t.Context(), f.deps.Bucket, "games/"))
 
 	f.seedStarterGame("Chess")
 

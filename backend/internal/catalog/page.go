@@ -26,7 +26,7 @@ type GamePage struct {
 // apperror.NotFound error or, when the site does not answer, an apperror.Unavailable error.
 func (s *Service) GetGamePage(ctx context.Context, gameID, languageTag string) (GamePage, error) {
 	_, err := s.GetGame(ctx, gameID)
-	if err != nil && apperror.From(err).Kind == apperror.NotFound && s.options.BGG != nil && catalogIDPattern.MatchString(gameID) {
+	if err != nil && apperror.From(err).Kind == apperror.NotFound && s.deps.BGG != nil && catalogIDPattern.MatchString(gameID) {
 		err = s.fetchUnknownGame(ctx, gameID)
 	}
 	if err != nil {
@@ -53,9 +53,9 @@ func (s *Service) fetchUnknownGame(ctx context.Context, gameID string) error {
 		return apperror.New(apperror.Unavailable, "game %s is not stored, and too many requests await BoardGameGeek", gameID)
 	}
 	defer s.refreshSlots.Release(1)
-	remoteGames, err := s.options.BGG.GetGames(fetchCtx, []string{gameID})
+	remoteGames, err := s.deps.BGG.GetGames(fetchCtx, []string{gameID})
 	if err != nil {
-		s.options.Logger.WarnContext(ctx, "cannot look up an unknown game", "gameId", gameID, "error", err)
+		s.deps.Logger.WarnContext(ctx, "cannot look up an unknown game", "gameId", gameID, "error", err)
 		return apperror.New(apperror.Unavailable, "game %s is not stored, and BoardGameGeek did not answer", gameID)
 	}
 	if err := s.saveRemoteGames(ctx, remoteGames); err != nil {

@@ -115,7 +115,7 @@ func TestConcurrentRequestsShareOneRefresh(t *testing.T) {
 
 func TestADescriptionIsTranslatedIntoTheBaseLanguageOfTheTag(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{BGG: bggsite.Start(t, bggsite.Options{}).NewClient(), Translator: prefixTranslator{}})
+	f := newFixture(t, catalog.Dependencies{BGG: bggsite.Start(t, bggsite.Options{}).NewClient(), Translator: prefixTranslator{}})
 	f.startWorkers()
 
 	description := f.pollPage(bggsite.NoArtGameID, "de-AT").Description

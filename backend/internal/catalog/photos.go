@@ -21,7 +21,7 @@ func (s *Service) ListPhotos(ctx context.Context, gameID string) (photos []bgg.P
 	if _, err := s.GetGame(ctx, gameID); err != nil {
 		return nil, false, err
 	}
-	isRefreshing = s.options.BGG != nil && s.requestRefresh(ctx, refreshPhotos, gameID)
+	isRefreshing = s.deps.BGG != nil && s.requestRefresh(ctx, refreshPhotos, gameID)
 	var gallery gameGallery
 	if err := s.getDB(ctx).Find(&gallery, "game_id = ?", gameID).Error; err != nil {
 		return nil, false, fmt.Errorf("load photos of game %s: %w", gameID, err)
@@ -30,7 +30,7 @@ func (s *Service) ListPhotos(ctx context.Context, gameID string) (photos []bgg.P
 }
 
 func (s *Service) fetchPhotos(ctx context.Context, gameID string) error {
-	photos, err := s.options.BGG.ListPhotos(ctx, gameID)
+	photos, err := s.deps.BGG.ListPhotos(ctx, gameID)
 	if err != nil {
 		return err
 	}

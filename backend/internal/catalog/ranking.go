@@ -79,14 +79,14 @@ func (s *Service) GetRanking(ctx context.Context) (Ranking, error) {
 }
 
 // UpdateRanking stores today's snapshot unless it exists: the site's hot list or, without
-// Options.BGG, this server's activity. When the site fails, the previous snapshot stays the latest.
+// Dependencies.BGG, this server's activity. When the site fails, the previous snapshot stays the latest.
 func (s *Service) UpdateRanking(ctx context.Context) error {
 	latest, _, err := s.loadSnapshots(ctx)
 	if err != nil {
 		return err
 	}
 	switch isCurrent := latest.Date.Equal(s.getToday()); {
-	case s.options.BGG != nil && (!isCurrent || latest.Source != RankingFromBGG):
+	case s.deps.BGG != nil && (!isCurrent || latest.Source != RankingFromBGG):
 		return s.storeHotRanking(ctx)
 	case !isCurrent:
 		return s.storeActivityRanking(ctx)
@@ -96,7 +96,7 @@ func (s *Service) UpdateRanking(ctx context.Context) error {
 }
 
 func (s *Service) storeHotRanking(ctx context.Context) error {
-	summaries, err := s.options.BGG.ListHotGames(ctx)
+	summaries, err := s.deps.BGG.ListHotGames(ctx)
 	if err != nil {
 		return err
 	}
@@ -112,15 +112,15 @@ func (s *Service) storeHotRanking(ctx context.Context) error {
 	}
 	// Phones cache the ranking, so its art comes first. A ranking without some of it is still of use.
 	if err := s.RefreshGames(ctx, gameIDs); err != nil {
-		s.options.Logger.WarnContext(ctx, "cannot fetch the details of the hot list", "error", err)
+		s.deps.Logger.WarnContext(ctx, "cannot fetch the details of the hot list", "error", err)
 	}
 	return s.saveSnapshot(ctx, RankingFromBGG, gameIDs)
 }
 
 func (s *Service) storeActivityRanking(ctx context.Context) (err error) {
 	var userCountByGameID map[string]int
-	if s.options.CountUsersByGame != nil {
-		if userCountByGameID, err = s.options.CountUsersByGame(ctx, s.options.Now().Add(-activityWindow)); err != nil {
+	if s.deps.CountUsersByGame != nil {
+		if userCountByGameID, err = s.deps.CountUsersByGame(ctx, s.deps.Now().Add(-activityWindow)); err != nil {
 			return fmt.Errorf("count active users: %w", err)
 		}
 	}
@@ -153,5 +153,5 @@ func (s *Service) saveSnapshot(ctx context.Context, source RankingSource, gameID
 }
 
 func (s *Service) getToday() time.Time {
-	return s.options.Now().UTC().Truncate(day)
+	return s.deps.Now().UTC().Truncate(day)
 }

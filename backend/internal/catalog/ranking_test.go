@@ -30,7 +30,7 @@ func (f fixture) rankNextDay(site *bggsite.Site, hotGameIDs ...string) error {
 
 func TestANewServerHasARankingWithoutMovement(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{})
+	f := newFixture(t, catalog.Dependencies{})
 
 	f.seedStarterGame("Chess")
 
@@ -39,7 +39,7 @@ func TestANewServerHasARankingWithoutMovement(t *testing.T) {
 
 func TestTheActivityRankingPutsActiveGamesBeforePopularOnes(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{CountUsersByGame: func(context.Context, time.Time) (map[string]int, error) {
+	f := newFixture(t, catalog.Dependencies{CountUsersByGame: func(context.Context, time.Time) (map[string]int, error) {
 		return map[string]int{"3": 1, "8": 2, "custom-1": 9}, nil
 	}})
 	f.importCSV(searchCSV)

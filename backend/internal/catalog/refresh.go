@@ -67,12 +67,12 @@ func (k refreshKind) getJobType() jobs.Type[refreshPayload] {
 // being fetched. It only logs a failure, since the caller still has stored data to return.
 func (s *Service) requestRefresh(ctx context.Context, kind refreshKind, subjects ...string) bool {
 	isDue, isPending, err := s.getRefreshState(ctx, kind, subjects)
-	if isDue {
+	if isDue = isDue && s.isRefreshAllowed(ctx, kind); isDue {
 		// A client that disconnects must not leave a claim without its job.
 		err = s.enqueueRefresh(context.WithoutCancel(ctx), kind, subjects)
 	}
 	if err != nil && ctx.Err() == nil {
-		s.options.Logger.WarnContext(ctx, "cannot request a catalogue refresh", "kind", kind, "error", err)
+		s.deps.Logger.WarnContext(ctx, "cannot request a catalogue refresh", "kind", kind, "error", err)
 	}
 	return err == nil && (isDue || isPending)
 }
@@ -81,7 +81,7 @@ func (s *Service) requestRefresh(ctx context.Context, kind refreshKind, subjects
 func (s *Service) getRefreshState(ctx context.Context, kind refreshKind, subjects []string) (isDue, isPending bool, err error) {
 	var pendingFlags []bool
 	err = s.getDB(ctx).Model(&catalogRefresh{}).
-		Where("kind = ? AND subject IN ? AND expires_at > ?", kind, subjects, s.options.Now()).Pluck("is_pending", &pendingFlags).Error
+		Where("kind = ? AND subject IN ? AND expires_at > ?", kind, subjects, s.deps.Now()).Pluck("is_pending", &pendingFlags).Error
 	if err != nil {
 		return false, false, fmt.Errorf("load %s refreshes: %w", kind, err)
 	}
@@ -96,7 +96,7 @@ func (s *Service) enqueueRefresh(ctx context.Context, kind refreshKind, subjects
 		ON CONFLICT (kind, subject) DO UPDATE SET is_pending = true, expires_at = excluded.expires_at
 		WHERE catalog_refreshes.expires_at <= ?
 		RETURNING subject`
-	jobType, now := kind.getJobType(), s.options.Now()
+	jobType, now := kind.getJobType(), s.deps.Now()
 	// The claim expires, so a refresh whose job was lost is requested again.
 	expiresAt := now.Add(2 * jobType.Timeout)
 	var claimedSubjects []string
@@ -106,7 +106,7 @@ func (s *Service) enqueueRefresh(ctx context.Context, kind refreshKind, subjects
 	if len(claimedSubjects) == 0 {
 		return nil
 	}
-	return jobType.Enqueue(ctx, s.options.Queue, refreshPayload{kind, claimedSubjects})
+	return jobType.Enqueue(ctx, s.deps.Queue, refreshPayload{kind, claimedSubjects})
 }
 
 func (s *Service) runFetchJob(ctx context.Context, payload refreshPayload) error {
@@ -126,7 +126,7 @@ func (s *Service) refreshSubjects(ctx context.Context, payload refreshPayload) e
 }
 
 func (s *Service) fetchSubjects(ctx context.Context, payload refreshPayload) error {
-	hasSite := s.options.BGG != nil
+	hasSite := s.deps.BGG != nil
 	switch kind := payload.Kind; {
 	case kind == refreshDetails && hasSite:
 		return s.fetchDetails(ctx, payload.Subjects)
@@ -134,7 +134,7 @@ func (s *Service) fetchSubjects(ctx context.Context, payload refreshPayload) err
 		return s.fetchPhotos(ctx, payload.Subjects[0])
 	case kind == refreshSearch && hasSite:
 		return s.fetchSearchResults(ctx, payload.Subjects[0])
-	case kind == refreshTranslation && s.options.Translator != nil:
+	case kind == refreshTranslation && s.deps.Translator != nil:
 		gameID, language, _ := strings.Cut(payload.Subjects[0], ":")
 		return s.translateDescription(ctx, gameID, language)
 	default:
@@ -145,9 +145,9 @@ func (s *Service) fetchSubjects(ctx context.Context, payload refreshPayload) err
 // finishRefresh makes the subjects of payload due again after lifetime, even when ctx has timed out.
 func (s *Service) finishRefresh(ctx context.Context, payload refreshPayload, lifetime time.Duration) error {
 	var refreshes []catalogRefresh
-	// Locking rows in the same order as claimRefresh prevents a deadlock.
+	// Locking rows in the same order as enqueueRefresh prevents a deadlock.
 	for _, subject := range slices.Compact(slices.Sorted(slices.Values(payload.Subjects))) {
-		refreshes = append(refreshes, catalogRefresh{Kind: payload.Kind, Subject: subject, ExpiresAt: s.options.Now().Add(lifetime)})
+		refreshes = append(refreshes, catalogRefresh{Kind: payload.Kind, Subject: subject, ExpiresAt: s.deps.Now().Add(lifetime)})
 	}
 	if err := s.getDB(context.WithoutCancel(ctx)).Clauses(clause.OnConflict{UpdateAll: true}).Create(refreshes).Error; err != nil {
 		return fmt.Errorf("finish %s refresh: %w", payload.Kind, err)
@@ -156,7 +156,7 @@ func (s *Service) finishRefresh(ctx context.Context, payload refreshPayload, lif
 }
 
 func (s *Service) deleteExpiredRefreshes(ctx context.Context) error {
-	if err := s.getDB(ctx).Delete(&catalogRefresh{}, "expires_at <= ?", s.options.Now()).Error; err != nil {
+	if err := s.getDB(ctx).Delete(&catalogRefresh{}, "expires_at <= ?", s.deps.Now()).Error; err != nil {
 		return fmt.Errorf("delete expired refreshes: %w", err)
 	}
 	return nil

@@ -52,7 +52,7 @@ func (s *Service) searchGameIDs(ctx context.Context, text string, limit int) (ga
 	if len(query) == 0 {
 		return nil, false, nil
 	}
-	canSearchSite := s.options.BGG != nil && len(text) >= minRemoteQueryBytes
+	canSearchSite := s.deps.BGG != nil && len(text) >= minRemoteQueryBytes
 	if canSearchSite {
 		// A search of the site that finishes during findGameIDs must still count as pending.
 		if _, isSearching, err = s.getRefreshState(ctx, refreshSearch, []string{text}); err != nil {
@@ -69,10 +69,10 @@ func (s *Service) searchGameIDs(ctx context.Context, text string, limit int) (ga
 }
 
 func (s *Service) listFeaturedGames(ctx context.Context, limit int) ([]Game, error) {
-	if s.options.ListFeaturedGameIDs == nil {
+	if s.deps.ListFeaturedGameIDs == nil {
 		return s.listPopularGames(ctx, nil, limit)
 	}
-	featuredIDs, err := s.options.ListFeaturedGameIDs(ctx, limit)
+	featuredIDs, err := s.deps.ListFeaturedGameIDs(ctx, limit)
 	if err != nil {
 		return nil, fmt.Errorf("list featured games: %w", err)
 	}

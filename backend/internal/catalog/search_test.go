@@ -37,7 +37,7 @@ const searchCSV = `id,name,usersrated,is_expansion
 
 func TestSearchPutsTheExpectedGameFirst(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{})
+	f := newFixture(t, catalog.Dependencies{})
 	f.importCSV(searchCSV)
 
 	for query, expectedName := range map[string]string{
@@ -59,7 +59,7 @@ func TestSearchPutsTheExpectedGameFirst(t *testing.T) {
 
 func TestSearchFindsNothingForUnrelatedOrHostileText(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{})
+	f := newFixture(t, catalog.Dependencies{})
 	f.importCSV(searchCSV)
 
 	for _, query := range []string{"1831", "xylophone", "%_", `':*|!(\`, "🎲", strings.Repeat("ﷺ", 200), strings.Repeat("zq ", 66)} {
@@ -69,7 +69,7 @@ func TestSearchFindsNothingForUnrelatedOrHostileText(t *testing.T) {
 
 func TestSearchFindsAnUnratedExactNameAmongManyMatches(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{})
+	f := newFixture(t, catalog.Dependencies{})
 	rows := []string{"id,name,usersrated", "1,War,0"}
 	for index := range 200 {
 		rows = append(rows, fmt.Sprintf("%d,Warlords %d,100", index+2, index))
@@ -81,7 +81,7 @@ func TestSearchFindsAnUnratedExactNameAmongManyMatches(t *testing.T) {
 
 func TestABlankSearchListsFeaturedGamesThenPopularOnes(t *testing.T) {
 	t.Parallel()
-	f := newFixture(t, catalog.Options{
+	f := newFixture(t, catalog.Dependencies{
 		ListFeaturedGameIDs: func(context.Context, int) ([]string, error) { return []string{"3", "custom-1", "4"}, nil },
 	})
 	f.importCSV(searchCSV)

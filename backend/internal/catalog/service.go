@@ -14,6 +14,7 @@ import (
 
 	"quibble/backend/internal/bgg"
 	"quibble/backend/internal/jobs"
+	"quibble/backend/internal/ratelimit"
 )
 
 // Translator translates descriptions. Languages are ISO 639-1 codes.
@@ -21,13 +22,14 @@ type Translator interface {
 	TranslateText(ctx context.Context, text, sourceLanguage, targetLanguage string) (string, error)
 }
 
-// Options holds the dependencies of a Service. BGG and the fields after it may be nil.
-type Options struct {
-	DB     *gorm.DB
-	Bucket *blob.Bucket
-	Queue  *jobs.Queue
-	Logger *slog.Logger
-	Now    func() time.Time
+// Dependencies holds what a Service uses. BGG and the fields after it may be nil.
+type Dependencies struct {
+	DB      *gorm.DB
+	Bucket  *blob.Bucket
+	Queue   *jobs.Queue
+	Limiter *ratelimit.Limiter
+	Logger  *slog.Logger
+	Now     func() time.Time
 
 	// BGG supplies further games, details, art, photos and the ranking.
 	BGG        *bgg.Client
@@ -41,21 +43,21 @@ type Options struct {
 
 // Service is the catalogue.
 type Service struct {
-	options      Options
+	deps         Dependencies
 	refreshSlots *semaphore.Weighted
 }
 
-// NewService returns a Service and registers its jobs with options.Queue.
-func NewService(options Options) *Service {
-	s := &Service{options: options, refreshSlots: semaphore.NewWeighted(maxConcurrentRefreshes)}
-	fetchJob.Handle(options.Queue, s.runFetchJob)
-	translateJob.Handle(options.Queue, s.refreshSubjects)
+// NewService returns a Service and registers its jobs with deps.Queue.
+func NewService(deps Dependencies) *Service {
+	s := &Service{deps: deps, refreshSlots: semaphore.NewWeighted(maxConcurrentRefreshes)}
+	fetchJob.Handle(deps.Queue, s.runFetchJob)
+	translateJob.Handle(deps.Queue, s.refreshSubjects)
 	// The ranking changes once a day. The other runs make up for one that the site failed.
-	options.Queue.HandlePeriodic("catalog:update-ranking", time.Hour, s.UpdateRanking)
-	options.Queue.HandlePeriodic("catalog:delete-expired-refreshes", day, s.deleteExpiredRefreshes)
+	deps.Queue.HandlePeriodic("catalog:updateRanking", time.Hour, s.UpdateRanking)
+	deps.Queue.HandlePeriodic("catalog:deleteExpiredRefreshes", day, s.deleteExpiredRefreshes)
 	return s
 }
 
 func (s *Service) getDB(ctx context.Context) *gorm.DB {
-	return s.options.DB.WithContext(ctx)
+	return s.deps.DB.WithContext(ctx)
 }

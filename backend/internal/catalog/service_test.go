@@ -13,36 +13,36 @@ import (
 
 type fixture struct {
 	*catalog.Service
-	tb      testing.TB
-	options catalog.Options
-	clock   *testsupport.Clock
+	tb    testing.TB
+	deps  catalog.Dependencies
+	clock *testsupport.Clock
 }
 
-// newFixture completes options with stores of the test's own. No job runs until startWorkers.
-func newFixture(tb testing.TB, options catalog.Options) fixture {
+// newFixture completes deps with stores of the test's own. No job runs until startWorkers.
+func newFixture(tb testing.TB, deps catalog.Dependencies) fixture {
 	tb.Helper()
 	clock := testsupport.NewClock()
-	options.DB, options.Bucket = testsupport.NewDatabase(tb), testsupport.NewBucket(tb)
-	options.Queue, options.Logger, options.Now = testsupport.NewQueue(tb), testsupport.NewLogger(tb), clock.Now
-	return fixture{catalog.NewService(options), tb, options, clock}
+	deps.DB, deps.Bucket = testsupport.NewDatabase(tb), testsupport.NewBucket(tb)
+	deps.Queue, deps.Logger, deps.Now = testsupport.NewQueue(tb), testsupport.NewLogger(tb), clock.Now
+	return fixture{catalog.NewService(deps), tb, deps, clock}
 }
 
 // newSiteFixture returns a catalogue whose jobs run against a stand-in site.
 func newSiteFixture(t *testing.T) (fixture, *bggsite.Site) {
 	t.Helper()
 	site := bggsite.Start(t, bggsite.Options{})
-	f := newFixture(t, catalog.Options{BGG: site.NewClient()})
+	f := newFixture(t, catalog.Dependencies{BGG: site.NewClient()})
 	f.startWorkers()
 	return f, site
 }
 
-func (f fixture) startWorkers() { testsupport.StartWorkers(f.tb, f.options.Queue) }
+func (f fixture) startWorkers() { testsupport.StartWorkers(f.tb, f.deps.Queue) }
 
 func (f fixture) importCSV(text string) (changedCount int) {
 	f.tb.Helper()
 	games, err := catalog.ReadRanksCSV(strings.NewReader(text))
 	require.NoError(f.tb, err)
-	changedCount, err = catalog.ImportGames(f.tb.Context(), f.options.DB, games, func(int) {})
+	changedCount, err = catalog.ImportGames(f.tb.Context(), f.deps.DB, games, func(int) {})
 	require.NoError(f.tb, err)
 	return changedCount
 }

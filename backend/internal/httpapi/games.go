@@ -3,6 +3,7 @@ package httpapi
 import (
 	"bytes"
 	"cmp"
+	"context"
 	"fmt"
 	"net/http"
 	"time"
@@ -12,6 +13,7 @@ import (
 	"quibble/backend/api"
 	"quibble/backend/internal/bgg"
 	"quibble/backend/internal/catalog"
+	"quibble/backend/internal/optional"
 )
 
 const defaultGameLimit = 25
@@ -20,29 +22,29 @@ const defaultGameLimit = 25
 const artCacheControl = "public, max-age=31536000, immutable"
 
 func (h *handlers) SearchGames(c *gin.Context, params api.SearchGamesParams) {
-	limit := cmp.Or(fromOptional(params.Limit), defaultGameLimit)
-	result, err := h.Catalog.SearchGames(c.Request.Context(), fromOptional(params.Q), limit)
+	limit := cmp.Or(optional.GetValue(params.Limit), defaultGameLimit)
+	result, err := h.Catalog.SearchGames(buildCatalogContext(c), optional.GetValue(params.Q), limit)
 	if err != nil {
 		AbortWithError(c, err)
 		return
 	}
-	c.JSON(http.StatusOK, api.GameList{Items: mapSlice(result.Games, toAPIGame), IsRefreshing: toOptional(result.IsRefreshing)})
+	c.JSON(http.StatusOK, api.GameList{Items: mapSlice(result.Games, toAPIGame), IsRefreshing: optional.OmitZero(result.IsRefreshing)})
 }
 
 func (h *handlers) GetGame(c *gin.Context, gameID api.GameID, params api.GetGameParams) {
-	page, err := h.Catalog.GetGamePage(c.Request.Context(), gameID, fromOptional(params.Language))
+	page, err := h.Catalog.GetGamePage(buildCatalogContext(c), gameID, optional.GetValue(params.Language))
 	if err != nil {
 		AbortWithError(c, err)
 		return
 	}
 	game := toAPIGame(page.Game)
 	game.Description, game.DescriptionLang = page.Description.Text, page.Description.Language
-	game.IsRefreshing = toOptional(page.IsRefreshing)
+	game.IsRefreshing = optional.OmitZero(page.IsRefreshing)
 	c.JSON(http.StatusOK, game)
 }
 
 func (h *handlers) GetGameArt(c *gin.Context, gameID api.GameID, params api.GetGameArtParams) {
-	data, version, err := h.Catalog.ReadArt(c.Request.Context(), gameID, catalog.ArtSize(params.Size))
+	data, version, err := h.Catalog.ReadArt(buildCatalogContext(c), gameID, catalog.ArtSize(params.Size))
 	if err != nil {
 		AbortWithError(c, err)
 		return
@@ -53,29 +55,33 @@ func (h *handlers) GetGameArt(c *gin.Context, gameID api.GameID, params api.GetG
 }
 
 func (h *handlers) ListGamePhotos(c *gin.Context, gameID api.GameID) {
-	photos, isRefreshing, err := h.Catalog.ListPhotos(c.Request.Context(), gameID)
+	photos, isRefreshing, err := h.Catalog.ListPhotos(buildCatalogContext(c), gameID)
 	if err != nil {
 		AbortWithError(c, err)
 		return
 	}
-	c.JSON(http.StatusOK, api.GamePhotoList{Items: mapSlice(photos, toAPIGamePhoto), IsRefreshing: toOptional(isRefreshing)})
+	c.JSON(http.StatusOK, api.GamePhotoList{Items: mapSlice(photos, toAPIGamePhoto), IsRefreshing: optional.OmitZero(isRefreshing)})
+}
+
+func buildCatalogContext(c *gin.Context) context.Context {
+	return catalog.WithClientNetwork(c.Request.Context(), getClientNetwork(c))
 }
 
 func toAPIGame(game catalog.Game) api.Game {
 	return api.Game{
 		ID:             game.ID,
 		Name:           game.Name,
-		Year:           toOptional(game.Year),
+		Year:           optional.OmitZero(game.Year),
 		ImageURL:       buildArtPath(game, catalog.ArtHeader),
 		ThumbnailURL:   buildArtPath(game, catalog.ArtThumbnail),
 		ThemeColor:     game.ThemeColor,
-		Complexity:     toOptional(game.Complexity),
-		Rating:         toOptional(game.Rating),
+		Complexity:     optional.OmitZero(game.Complexity),
+		Rating:         optional.OmitZero(game.Rating),
 		SoundtrackID:   &game.ID,
-		MinPlayers:     toOptional(game.MinPlayers),
-		MaxPlayers:     toOptional(game.MaxPlayers),
-		PlayingTimeMin: toOptional(game.PlayingTimeMin),
-		MinAge:         toOptional(game.MinAge),
+		MinPlayers:     optional.OmitZero(game.MinPlayers),
+		MaxPlayers:     optional.OmitZero(game.MaxPlayers),
+		PlayingTimeMin: optional.OmitZero(game.PlayingTimeMin),
+		MinAge:         optional.OmitZero(game.MinAge),
 		IsExpansion:    game.IsExpansion,
 	}
 }

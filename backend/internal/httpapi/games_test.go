@@ -16,7 +16,7 @@ import (
 	"quibble/backend/internal/testsupport"
 )
 
-func TestCatalogWithoutASession(t *testing.T) {
+func TestCatalogIsServedWithoutASession(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
 	require.NoError(t, server.Catalog.SeedCatalog(t.Context(), starter.Games()[:1]))

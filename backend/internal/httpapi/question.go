@@ -11,6 +11,7 @@ import (
 
 	"quibble/backend/api"
 	"quibble/backend/internal/answer"
+	"quibble/backend/internal/optional"
 	"quibble/backend/internal/passage"
 	"quibble/backend/internal/question"
 )
@@ -22,13 +23,13 @@ func (h *handlers) AskQuestion(c *gin.Context) {
 	}
 	ctx := c.Request.Context()
 	attempt, err := h.Questions.StartAttempt(ctx, GetCaller(c), question.Request{
-		ID:                  fromOptional(body.ID),
+		ID:                  optional.GetValue(body.ID),
 		GameID:              body.GameID,
 		Text:                body.Text,
-		PreviousText:        fromOptional(body.PreviousText),
+		PreviousText:        optional.GetValue(body.PreviousText),
 		Language:            body.Language,
-		ExcludedRulebookIDs: fromOptional(body.ExcludedRulebookIds),
-		ViaVoice:            fromOptional(body.ViaVoice),
+		ExcludedRulebookIDs: optional.GetValue(body.ExcludedRulebookIds),
+		ViaVoice:            optional.GetValue(body.ViaVoice),
 	})
 	if err != nil {
 		AbortWithError(c, err)
@@ -54,7 +55,7 @@ func sendOutcome(c *gin.Context, outcome question.Outcome) error {
 		errs = append(errs, sendEvent(c, "sources", api.SourceList{Items: mapSlice(outcome.Sources, toAPISource)}))
 	}
 	if outcome.Status == answer.StatusPartial || outcome.Status == answer.StatusConflicting {
-		flag := api.FlagEvent{Status: api.FlagEventStatus(outcome.Status), UncoveredText: toOptional(outcome.UncoveredText)}
+		flag := api.FlagEvent{Status: api.FlagEventStatus(outcome.Status), UncoveredText: optional.OmitZero(outcome.UncoveredText)}
 		errs = append(errs, sendEvent(c, "flag", flag))
 	}
 	done := api.DoneEvent{ID: outcome.QuestionID, Status: api.QuestionStatus(outcome.Status), User: new(toAPIUser(outcome.User))}

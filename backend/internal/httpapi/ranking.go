@@ -11,7 +11,7 @@ import (
 )
 
 func (h *handlers) GetRanking(c *gin.Context) {
-	ranking, err := h.Catalog.GetRanking(c.Request.Context())
+	ranking, err := h.Catalog.GetRanking(buildCatalogContext(c))
 	if err != nil {
 		AbortWithError(c, err)
 		return

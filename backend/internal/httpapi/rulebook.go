@@ -6,6 +6,7 @@ import (
 	"github.com/gin-gonic/gin"
 
 	"quibble/backend/api"
+	"quibble/backend/internal/optional"
 	"quibble/backend/internal/rulebook"
 )
 
@@ -48,7 +49,7 @@ func (h *handlers) AddRulebookLink(c *gin.Context, gameID api.GameID) {
 	if !ok {
 		return
 	}
-	added, err := h.Rulebooks.AddLink(c.Request.Context(), GetCaller(c).ID, gameID, fromOptional(body.Title), body.URL)
+	added, err := h.Rulebooks.AddLink(c.Request.Context(), GetCaller(c).ID, gameID, optional.GetValue(body.Title), body.URL)
 	if err != nil {
 		AbortWithError(c, err)
 		return
@@ -61,7 +62,7 @@ func (h *handlers) UpdateRulebook(c *gin.Context, rulebookID api.RulebookID) {
 	if !ok {
 		return
 	}
-	changes := rulebook.Changes{Title: fromOptional(body.Title), GameID: fromOptional(body.GameID)}
+	changes := rulebook.Changes{Title: optional.GetValue(body.Title), GameID: optional.GetValue(body.GameID)}
 	updated, err := h.Rulebooks.Update(c.Request.Context(), GetCaller(c).ID, rulebookID, changes)
 	if err != nil {
 		AbortWithError(c, err)
@@ -106,9 +107,9 @@ func toAPIRulebook(source rulebook.Rulebook) api.Rulebook {
 		GameID:             source.GameID,
 		Title:              source.Title,
 		Status:             api.RulebookStatus(source.Status),
-		Failure:            toOptional(api.RulebookFailure(source.Failure)),
+		Failure:            optional.OmitZero(api.RulebookFailure(source.Failure)),
 		Origin:             api.RulebookOrigin(source.Origin),
-		SourceURL:          toOptional(source.SourceURL),
+		SourceURL:          optional.OmitZero(source.SourceURL),
 		Lang:               source.Language,
 		PageCount:          source.PageCount,
 		ProcessedPageCount: source.ProcessedPageCount,
