@@ -72,8 +72,8 @@ func New(deps Dependencies) *App {
 
 	a.Accounts = a.newAccountService()
 	a.Billing = billing.NewService(billing.Dependencies{DB: deps.DB, Now: deps.Now, Settings: deps.Billing})
-	a.Catalog = catalog.NewService(catalog.Options{
-		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Logger: deps.Logger, Now: deps.Now, BGG: deps.BGG,
+	a.Catalog = catalog.NewService(catalog.Dependencies{
+		DB: deps.DB, Bucket: deps.Bucket, Queue: a.Queue, Limiter: deps.Limiter, Logger: deps.Logger, Now: deps.Now, BGG: deps.BGG,
 		Translator: deps.Translator, CountUsersByGame: a.countUsersByGame, ListFeaturedGameIDs: a.listFeaturedGameIDs,
 	})
 	var rulebookGames rulebook.GameSource

@@ -56,7 +56,7 @@ func newFixture(tb testing.TB, member bggsite.Account) *fixture {
 		DB: db, Queue: queue, Limiter: ratelimit.NewLimiter(redis, rateLimitMultiplier), Logger: logger, Now: clock.Now,
 		Secret: "secret of the community tests", BGG: site.NewClient(),
 		Records:  devicesync.NewService(devicesync.Dependencies{DB: db, Queue: queue, Now: clock.Now, ValidateSchema: httpapi.ValidateSchema}),
-		AddGames: catalog.NewService(catalog.Options{DB: db, Queue: queue, Logger: logger, Now: clock.Now}).AddGames,
+		AddGames: catalog.NewService(catalog.Dependencies{DB: db, Queue: queue, Logger: logger, Now: clock.Now}).AddGames,
 	}
 	return &fixture{tb: tb, deps: deps, service: community.NewService(deps), site: site, clock: clock, user: user}
 }
