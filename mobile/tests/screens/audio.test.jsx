@@ -103,7 +103,7 @@ describe('music', () => {
 
   test.each([
     ['radio', 'Calm, with Pro'],
-    ['button', 'Play with the screen locked, with Pro'],
+    ['button', /^Play with the screen locked/],
   ])('opens the Paywall when a free user presses the %s "%s"', async (role, name) => {
     const { getPathname } = await openPlayer();
 

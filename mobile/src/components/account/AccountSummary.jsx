@@ -9,7 +9,7 @@ export function AccountSummary({ email }) {
   return (
     <View style={styles.summary}>
       <AccountAvatar name={email} size={88} />
-      <Text variant="sectionTitle" align="center" style={styles.email}>
+      <Text variant="button" align="center" style={styles.email}>
         {email ?? t('account.appleAccount')}
       </Text>
       <Text variant="detail" color="textSecondary" align="center">
@@ -20,6 +20,6 @@ export function AccountSummary({ email }) {
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: spacing.xs, padding: spacing.lg },
+  summary: { gap: spacing.xs, paddingVertical: spacing.lg },
   email: { marginTop: spacing.md },
 });

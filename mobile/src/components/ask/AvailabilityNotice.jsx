@@ -6,16 +6,18 @@ import { AddRulebookSheet } from '../rulebooks/AddRulebookSheet.jsx';
 import { EmptyState } from '../ui/EmptyState.jsx';
 import { Notice } from '../ui/Notice.jsx';
 import { Skeleton } from '../ui/Skeleton.jsx';
+import { useIsNarrow } from '../ui/useIsNarrow.js';
 import { useSheet } from '../ui/useSheet.js';
 
 function MissingRulebook({ game }) {
   const { t } = useTranslation();
   const addSheet = useSheet();
+  const isNarrow = useIsNarrow();
   const upload = useRulebookUpload(game.id);
   if (upload && !upload.error) return null;
   return (
     <EmptyState
-      icon="book-outline"
+      icon={!isNarrow && !upload && 'book-outline'}
       title={t('ask.noRulebook.title')}
       message={t('ask.noRulebook.message', { name: game.name })}
       action={{ label: t('rulebooks.add.title'), icon: 'add', onPress: addSheet.open }}

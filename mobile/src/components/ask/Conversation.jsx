@@ -72,7 +72,7 @@ export function Conversation({ game, onChangeGame }) {
         <RulebookActivity gameId={game.id} rulebooks={rulebooks} />
         <AvailabilityNotice game={game} availability={availability} />
       </ScrollView>
-      <QueryNotice query={query} offlineMessage={t('ask.offline')} style={styles.notice} />
+      <QueryNotice query={query} offlineMessage={t('ask.offline')} isDocked />
       <Composer gameId={game.id} />
     </KeyboardAvoidingView>
   );
@@ -86,5 +86,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
   },
-  notice: { marginHorizontal: spacing.screen, marginTop: spacing.sm },
 });

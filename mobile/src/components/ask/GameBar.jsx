@@ -4,9 +4,11 @@ import { createThemedStyles, radii, sizes, spacing } from '../../theme/index.js'
 import { GameCover } from '../games/GameCover.jsx';
 import { GameRulebooks } from '../rulebooks/GameRulebooks.jsx';
 import { Icon } from '../ui/Icon.jsx';
+import { IconButton } from '../ui/IconButton.jsx';
 import { PressableScale } from '../ui/PressableScale.jsx';
 import { Sheet } from '../ui/Sheet.jsx';
 import { Text } from '../ui/Text.jsx';
+import { useIsLargeText } from '../ui/useIsLargeText.js';
 import { useSheet } from '../ui/useSheet.js';
 
 /** The chosen game, and the way to its rulebooks. */
@@ -14,6 +16,9 @@ export function GameBar({ game, rulebookCount, onChangeGame }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const rulebookSheet = useSheet();
+  const isLargeText = useIsLargeText();
+  const rulebookLabel =
+    rulebookCount > 0 ? t('rulebooks.count', { count: rulebookCount }) : t('rulebooks.title');
   return (
     <View style={styles.bar}>
       <PressableScale
@@ -27,14 +32,16 @@ export function GameBar({ game, rulebookCount, onChangeGame }) {
         </Text>
         <Icon name="chevron-down" size={16} />
       </PressableScale>
-      <PressableScale onPress={rulebookSheet.open} style={styles.rulebooks}>
-        <Icon name="book-outline" size={15} color="textSecondary" />
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.3}>
-          {rulebookCount > 0
-            ? t('rulebooks.count', { count: rulebookCount })
-            : t('rulebooks.title')}
-        </Text>
-      </PressableScale>
+      {isLargeText ? (
+        <IconButton icon="book-outline" label={rulebookLabel} onPress={rulebookSheet.open} />
+      ) : (
+        <PressableScale onPress={rulebookSheet.open} style={styles.rulebooks}>
+          <Icon name="book-outline" size={15} color="textSecondary" />
+          <Text variant="caption" color="textSecondary">
+            {rulebookLabel}
+          </Text>
+        </PressableScale>
+      )}
       <Sheet {...rulebookSheet.props} title={t('rulebooks.title')} subtitle={game.name}>
         <GameRulebooks gameId={game.id} />
       </Sheet>

@@ -9,11 +9,13 @@ import { GameCover } from '../games/GameCover.jsx';
 import { Card } from '../ui/Card.jsx';
 import { SwipeToDelete } from '../ui/SwipeToDelete.jsx';
 import { Text } from '../ui/Text.jsx';
+import { useIsLargeText } from '../ui/useIsLargeText.js';
 
 export function HistoryRow({ question, onDelete }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { id, game, text, status, viaVoice, createdAt } = question;
+  const lineCount = useIsLargeText() ? 2 : 1;
   const isPlainAnswer = status === 'answered';
 
   return (
@@ -23,13 +25,13 @@ export function HistoryRow({ question, onDelete }) {
           <Card onPress={() => router.push(`/question/${id}`)} style={styles.row} {...rowProps}>
             <GameCover game={game} />
             <View style={styles.content}>
-              <Text variant="bodyStrong" numberOfLines={2}>
+              <Text variant="bodyStrong" numberOfLines={2 * lineCount}>
                 {text}
               </Text>
               <Text
                 variant="detail"
                 color={isPlainAnswer ? 'textSecondary' : 'warning'}
-                numberOfLines={1}
+                numberOfLines={isPlainAnswer ? lineCount : undefined}
               >
                 {isPlainAnswer ? getAnswerText(question) : t(`ask.status.${status}`)}
               </Text>

@@ -6,6 +6,7 @@ import { useIsPro, useUser } from '../../state/session.js';
 import { createThemedStyles, radii, spacing } from '../../theme/index.js';
 import { PressableScale } from '../ui/PressableScale.jsx';
 import { Text } from '../ui/Text.jsx';
+import { useIsNarrow } from '../ui/useIsNarrow.js';
 
 /** The number of questions that a free user has left this week. */
 export function QuotaBadge() {
@@ -14,16 +15,21 @@ export function QuotaBadge() {
   const { clock } = useServices();
   const user = useUser();
   const isPro = useIsPro();
+  const isNarrow = useIsNarrow();
   if (!user || isPro) return null;
+
+  const count = countRemainingQuestions(user, clock.now());
+  const label = t('ask.remaining', { count });
 
   return (
     <PressableScale
+      aria-label={label}
       hitSlop={spacing.xs}
       onPress={() => router.push('/paywall?benefit=questions')}
       style={styles.badge}
     >
       <Text variant="label" color="primary" align="center" maxFontSizeMultiplier={1.3}>
-        {t('ask.remaining', { count: countRemainingQuestions(user, clock.now()) })}
+        {isNarrow ? t('ask.remainingShort', { count }) : label}
       </Text>
     </PressableScale>
   );
@@ -33,7 +39,7 @@ const useStyles = createThemedStyles((colors) => ({
   badge: {
     justifyContent: 'center',
     minHeight: 40,
-    maxWidth: '42%',
+    maxWidth: '52%',
     paddingHorizontal: 14,
     borderRadius: radii.sheet,
     backgroundColor: colors.primarySubtle,

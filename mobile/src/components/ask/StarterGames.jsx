@@ -5,6 +5,7 @@ import { radii, spacing } from '../../theme/index.js';
 import { GameCover } from '../games/GameCover.jsx';
 import { PressableScale } from '../ui/PressableScale.jsx';
 import { Text } from '../ui/Text.jsx';
+import { useIsLargeText } from '../ui/useIsLargeText.js';
 
 const GAME_COUNT = 4;
 
@@ -12,6 +13,7 @@ const GAME_COUNT = 4;
 export function StarterGames({ onSelect }) {
   const { t } = useTranslation();
   const games = useCatalogSearch('').games.slice(0, GAME_COUNT);
+  const width = useIsLargeText() ? '50%' : '25%';
   const saveRecentGame = useSaveRecentGame();
   const selectGame = (game) => saveRecentGame.mutate(game, { onSuccess: () => onSelect(game) });
 
@@ -24,7 +26,11 @@ export function StarterGames({ onSelect }) {
       )}
       <View style={styles.games}>
         {games.map((game) => (
-          <PressableScale key={game.id} onPress={() => selectGame(game)} style={styles.game}>
+          <PressableScale
+            key={game.id}
+            onPress={() => selectGame(game)}
+            style={[styles.game, { width }]}
+          >
             <GameCover game={game} size={60} radius={radii.input} />
             <Text variant="caption" numberOfLines={1}>
               {game.name}
@@ -39,6 +45,6 @@ export function StarterGames({ onSelect }) {
 const styles = StyleSheet.create({
   // The height is reserved so that the screen does not jump when the games arrive.
   section: { alignSelf: 'stretch', gap: spacing.md, minHeight: 112, marginTop: spacing.xl },
-  games: { flexDirection: 'row', gap: spacing.xs },
-  game: { flex: 1, alignItems: 'center', gap: 6 },
+  games: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: spacing.md },
+  game: { alignItems: 'center', gap: 6 },
 });

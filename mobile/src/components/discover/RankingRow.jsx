@@ -22,9 +22,7 @@ export function RankingRow({ entry: { rank, movement, game }, onPress }) {
       </Text>
       <GameCover game={game} size={60} />
       <View style={styles.details}>
-        <Text variant="bodyStrong" numberOfLines={3}>
-          {game.name}
-        </Text>
+        <Text variant="bodyStrong">{game.name}</Text>
         <RatingLine rating={facts.rating} details={[facts.playerCount ?? facts.year]} />
       </View>
       <RankMovement movement={movement} />

@@ -8,6 +8,7 @@ import { useGameFacts } from '../games/useGameFacts.js';
 import { useSelectionMarker } from '../panes/useSelectionMarker.js';
 import { PressableScale } from '../ui/PressableScale.jsx';
 import { Text } from '../ui/Text.jsx';
+import { useIsNarrow } from '../ui/useIsNarrow.js';
 import { RankMovement } from './RankMovement.jsx';
 
 const MAX_LARGE_NAME_LENGTH = 9;
@@ -16,6 +17,7 @@ const MAX_LARGE_NAME_LENGTH = 9;
 export function TopGameCard({ entry: { rank, movement, game }, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const coverSize = useIsNarrow() ? 88 : 116;
   const facts = useGameFacts(game);
   const marker = useSelectionMarker('game', game.id);
   return (
@@ -30,7 +32,7 @@ export function TopGameCard({ entry: { rank, movement, game }, onPress }) {
         end={{ x: 1, y: 1 }}
         style={styles.card}
       >
-        <GameCover game={game} size={116} style={styles.cover} />
+        <GameCover game={game} size={coverSize} style={styles.cover} />
         <View style={styles.details}>
           <View style={styles.rank}>
             <Text variant="caption" color="primary">

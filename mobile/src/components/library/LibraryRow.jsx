@@ -44,9 +44,7 @@ export function LibraryRow({ recordType, game, status, note, trailing, onRemove 
             >
               <GameCover game={game} size={60} />
               <View style={styles.details}>
-                <Text variant="bodyStrong" numberOfLines={3}>
-                  {game.name}
-                </Text>
+                <Text variant="bodyStrong">{game.name}</Text>
                 {details !== '' && (
                   <Text variant="caption" color="textSecondary">
                     {details}

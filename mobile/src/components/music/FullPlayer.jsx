@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { describeError } from '../../i18n/describeError.js';
 import { useMusicPlayer } from '../../state/music/player.js';
 import { useIsPro } from '../../state/session.js';
 import { radii, shadows, spacing, typography, useTheme } from '../../theme/index.js';
 import { GameCover } from '../games/GameCover.jsx';
+import { usePane } from '../panes/paneContexts.js';
 import { IconButton } from '../ui/IconButton.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
 import { Notice } from '../ui/Notice.jsx';
@@ -60,7 +61,7 @@ function FailureNotice({ error }) {
 export function FullPlayer({ music, onChangeGame, onStop }) {
   const { t } = useTranslation();
   const isPro = useIsPro();
-  const coverSize = Math.round(useWindowDimensions().height * COVER_HEIGHT_RATIO);
+  const coverSize = Math.round(usePane().height * COVER_HEIGHT_RATIO);
   return (
     <>
       {music.error ? (
@@ -81,7 +82,7 @@ export function FullPlayer({ music, onChangeGame, onStop }) {
       {!isPro && (
         <ListRow
           title={t('music.background')}
-          aria-label={t('music.lockedLabel', { label: t('music.background') })}
+
           trailing={<ProLock />}
           onPress={() => router.navigate('/paywall?benefit=backgroundMusic')}
         />

@@ -39,7 +39,7 @@ export function MiniPlayer() {
           <Text variant="label" {...LINE_PROPS}>
             {music.game.name}
           </Text>
-          <Text variant="caption" color="textSecondary" {...LINE_PROPS}>
+          <Text variant="caption" color="textSecondary" {...LINE_PROPS} numberOfLines={2}>
             {status}
           </Text>
         </View>

@@ -70,5 +70,5 @@ export function MoodPicker({ selectedMood }) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   options: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  option: { flexGrow: 1, alignItems: 'center', gap: spacing.xs, minWidth: '19%' },
+  option: { minWidth: '19%' },
 });

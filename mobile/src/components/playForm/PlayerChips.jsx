@@ -74,6 +74,7 @@ export function PlayerChips({ lineup, onChange }) {
         items={unseatedPlayers}
         searchProps={{
           label: t('plays.players.name'),
+          placeholder: t('plays.players.name'),
           autoFocus: true,
           autoCapitalize: 'words',
           returnKeyType: 'next',

@@ -18,7 +18,7 @@ export function MergePlayerSheet({ isOpen, onClose, source, targets }) {
         onClose={onClose}
         title={t('plays.merge.chooseTarget', names)}
         items={targets}
-        searchProps={{ label: t('plays.filter.search') }}
+        searchProps={{ label: t('common.search') }}
         renderLeading={(player) => <PlayerAvatar player={player} />}
         onSelect={setTarget}
       />

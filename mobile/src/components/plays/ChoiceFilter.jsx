@@ -21,7 +21,7 @@ export function ChoiceFilter({ label, sheet, items = [], selectedId, renderLeadi
         title={label}
         items={items}
         selectedId={selectedId}
-        searchProps={{ label: t('plays.filter.search') }}
+        searchProps={{ label: t('common.search') }}
         renderLeading={renderLeading}
         onSelect={(item) => selectId(item.id)}
         footer={

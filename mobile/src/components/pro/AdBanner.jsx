@@ -9,15 +9,17 @@ import { Card } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Skeleton } from '../ui/Skeleton.jsx';
 import { Text } from '../ui/Text.jsx';
+import { useIsNarrow } from '../ui/useIsNarrow.js';
 
 // Two lines at this scale fit the fixed height, which keeps the layout still while an ad loads.
-const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 function FreeTierBanner() {
   const { t, i18n } = useTranslation();
   const styles = useStyles();
   const openWebPage = useOpenWebPage();
   const { ad, isLoading } = useAd(i18n.resolvedLanguage);
+  const hasText = !useIsNarrow() && Boolean(ad?.text);
 
   if (isLoading) {
     return (
@@ -38,10 +40,10 @@ function FreeTierBanner() {
         </Text>
       </View>
       <View style={styles.lines}>
-        <Text variant="label" {...LINE_PROPS}>
+        <Text variant="label" {...LINE_PROPS} numberOfLines={hasText ? 1 : 2}>
           {ad?.title ?? t('pro.ad.fallback')}
         </Text>
-        {Boolean(ad?.text) && (
+        {hasText && (
           <Text variant="caption" color="textSecondary" {...LINE_PROPS}>
             {ad.text}
           </Text>

@@ -40,7 +40,12 @@ export function ZoomablePage({ uri, label, rects }) {
       {page ? (
         <ResumableZoom ref={zoomRef} maxScale={MAX_PAGE_SCALE} extendGestures>
           <View accessible role="img" aria-label={label} style={page} onLayout={focusPassage}>
-            <Image source={uri} alt="" allowDownscaling={false} style={styles.fill} />
+            <Image
+              source={uri}
+              accessibilityLabel=""
+              allowDownscaling={false}
+              style={styles.fill}
+            />
             {rects.map((rect, index) => (
               <View key={index} testID="highlight" style={[styles.highlight, getRectStyle(rect)]} />
             ))}
@@ -49,7 +54,7 @@ export function ZoomablePage({ uri, label, rects }) {
       ) : (
         <Image
           source={uri}
-          alt=""
+          accessibilityLabel=""
           onLoad={({ source }) => setAspectRatio(source.width / source.height)}
           style={styles.measuring}
         />

@@ -3,12 +3,14 @@ import { createThemedStyles, spacing } from '../../theme/index.js';
 import { Card } from '../ui/Card.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
+import { useIsLargeText } from '../ui/useIsLargeText.js';
 
 const MIN_TILE_WIDTH = 86;
 
 /** An icon above its label, inside ActionTiles. `isInset` suits a tile on a sheet. */
 export function ActionTile({ icon, label, isInset = false, style, ...pressableProps }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { fontScale } = useWindowDimensions();
   return (
     <Card
@@ -18,11 +20,12 @@ export function ActionTile({ icon, label, isInset = false, style, ...pressablePr
         isInset && styles.inset,
         { flexBasis: MIN_TILE_WIDTH * fontScale },
         style,
+        isLargeText && styles.row,
       ]}
       {...pressableProps}
     >
       <Icon name={icon} size={26} color="primary" />
-      <Text variant="label" align="center">
+      <Text variant="label" align={isLargeText ? 'left' : 'center'} style={styles.label}>
         {label}
       </Text>
     </Card>
@@ -43,5 +46,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
+  row: { flexDirection: 'row', gap: spacing.md, minWidth: '100%', paddingHorizontal: spacing.lg },
+  label: { flexShrink: 1 },
   inset: { backgroundColor: colors.background },
 }));

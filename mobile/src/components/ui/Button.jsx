@@ -3,6 +3,7 @@ import { createThemedStyles, sizes, spacing, useTheme } from '../../theme/index.
 import { Icon } from './Icon.jsx';
 import { PressableScale } from './PressableScale.jsx';
 import { Text } from './Text.jsx';
+import { useIsNarrow } from './useIsNarrow.js';
 
 const CONTENT_COLORS = {
   primary: 'textOnPrimary',
@@ -27,6 +28,9 @@ export function Button({
   ...pressableProps
 }) {
   const styles = useStyles();
+  // The label takes precedence over the icon for the width of a line.
+  const isNarrow = useIsNarrow();
+  const hasIcon = Boolean(icon) && !isLoading && (isCompact || !isNarrow);
   const contentColor = useTheme().colors[CONTENT_COLORS[variant]];
   return (
     <PressableScale
@@ -37,7 +41,7 @@ export function Button({
       {...pressableProps}
     >
       {isLoading && <ActivityIndicator aria-hidden color={contentColor} />}
-      {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 20} color={contentColor} />}
+      {hasIcon && <Icon name={icon} size={isCompact ? 18 : 20} color={contentColor} />}
       <Text variant={isCompact ? 'label' : 'button'} color={contentColor} style={styles.label}>
         {label}
       </Text>

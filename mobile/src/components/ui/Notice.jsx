@@ -10,10 +10,20 @@ import { Text } from './Text.jsx';
  * @param {object} props
  * @param {string} [props.tone] The theme colour of the icon.
  * @param {object} [props.action] The props of its Button.
+ * @param {boolean} [props.isDocked] Spans the screen under scrolling cards, instead of being one.
  */
-export function Notice({ icon, tone = 'textSecondary', title, message, action, style, children }) {
+export function Notice({
+  icon,
+  tone = 'textSecondary',
+  title,
+  message,
+  action,
+  isDocked = false,
+  style,
+  children,
+}) {
   return (
-    <Card style={[styles.notice, style]}>
+    <Card style={[styles.notice, isDocked && styles.docked, style]}>
       <Icon name={icon} size={22} color={tone} />
       <View style={styles.content}>
         <Text variant="bodyStrong">{title}</Text>
@@ -31,6 +41,15 @@ export function Notice({ icon, tone = 'textSecondary', title, message, action, s
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.md },
+  docked: {
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xs,
+    borderRadius: 0,
+    borderWidth: 0,
+    borderTopWidth: 1,
+    backgroundColor: 'transparent',
+  },
   content: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-start', marginTop: spacing.sm },
 });

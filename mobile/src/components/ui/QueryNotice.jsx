@@ -4,7 +4,7 @@ import { useIsOnline } from '../../state/queries.js';
 import { Notice } from './Notice.jsx';
 
 /** Says that the device is offline or that `query` failed, above content that still works. */
-export function QueryNotice({ query, offlineMessage, style }) {
+export function QueryNotice({ query, offlineMessage, ...noticeProps }) {
   const { t } = useTranslation();
   if (!useIsOnline()) {
     return (
@@ -12,7 +12,7 @@ export function QueryNotice({ query, offlineMessage, style }) {
         icon="cloud-offline-outline"
         title={t('common.offline.title')}
         message={offlineMessage}
-        style={style}
+        {...noticeProps}
       />
     );
   }
@@ -24,7 +24,7 @@ export function QueryNotice({ query, offlineMessage, style }) {
       title={t('common.loadFailed')}
       message={describeError(t, query.error)}
       action={{ label: t('common.retry'), onPress: () => query.refetch() }}
-      style={style}
+      {...noticeProps}
     />
   );
 }

@@ -2,7 +2,7 @@ import { Text as NativeText } from 'react-native';
 import { MAX_FONT_SCALE, typography, useTheme } from '../../theme/index.js';
 
 // Body text doubles, and headings grow less, as they do in the systems' own text styles.
-const MAX_SCALED_SIZE = 34;
+const MAX_SCALED_SIZE = 32;
 
 /**
  * @param {object} props

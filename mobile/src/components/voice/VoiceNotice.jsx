@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useServices } from '../../state/runtime.js';
 import { useVoiceMode } from '../../state/voice/voiceMode.js';
 import { spacing } from '../../theme/index.js';
@@ -36,26 +36,28 @@ export function VoiceNotice({ problem, onRetry }) {
   }[problem];
 
   return (
-    <Notice
-      {...PROBLEM_APPEARANCES[problem]}
-      title={title}
-      message={t(`voice.problems.${problem}.message`)}
-      style={styles.notice}
-    >
-      <View style={styles.actions}>
-        {action && <Button variant="secondary" isCompact {...action} />}
-        <Button
-          variant={action ? 'plain' : 'secondary'}
-          isCompact
-          label={t('common.close')}
-          onPress={cancelExchange}
-        />
-      </View>
-    </Notice>
+    <ScrollView style={styles.notice}>
+      <Notice
+        {...PROBLEM_APPEARANCES[problem]}
+        title={title}
+        message={t(`voice.problems.${problem}.message`)}
+        isDocked
+      >
+        <View style={styles.actions}>
+          {action && <Button variant="secondary" isCompact {...action} />}
+          <Button
+            variant={action ? 'plain' : 'secondary'}
+            isCompact
+            label={t('common.close')}
+            onPress={cancelExchange}
+          />
+        </View>
+      </Notice>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.screen, marginTop: spacing.sm },
+  notice: { flexGrow: 0, flexShrink: 0, maxHeight: '60%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
 });
