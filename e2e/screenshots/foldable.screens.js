@@ -1,3 +1,4 @@
+import { createEmail, signIn } from '../support/account.js';
 import { getButton, getText, openTab, pickGame } from '../support/app.js';
 import { getSourceChip, submitQuestion } from '../support/ask.js';
 import { UNFOLDED_VIEWPORTS } from '../support/fold.js';
@@ -56,6 +57,25 @@ for (const [orientation, viewport] of Object.entries(UNFOLDED_VIEWPORTS)) {
       await openTab(page, 'Profile');
       await getText(detailPane, 'Backgammon').waitFor();
       await captureScreen(`fold-${orientation}-profile`);
+    });
+
+    test('music, a toast and a room', async ({ page, captureScreen }) => {
+      await signIn(page, createEmail());
+      await page.goto(`/discover?fold=${orientation}`);
+      await getButton(page, 'Music').click();
+      await getText(page.getByRole('dialog'), /^(Composing|Original) ·/).waitFor();
+      await captureScreen(`fold-${orientation}-music`);
+      await getButton(page, 'Close').click();
+      await page.getByRole('checkbox', { name: 'Collection' }).click();
+      await page.getByRole('checkbox', { name: 'Owned' }).click();
+      await getButton(page, 'Undo').hover();
+      await captureScreen(`fold-${orientation}-toast`);
+
+      await openTab(page, 'Table');
+      await getButton(page, 'Open room').click();
+      await getButton(page, 'Play as Player 1').click();
+      await getButton(page, 'Share link').waitFor();
+      await captureScreen(`fold-${orientation}-room`);
     });
   });
 }

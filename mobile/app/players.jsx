@@ -22,7 +22,11 @@ export default function PlayersScreen() {
               icon="people"
               title={t('plays.players.emptyTitle')}
               message={t('plays.players.emptyMessage')}
-              action={{ label: t('plays.logPlay'), onPress: () => router.push('/play/new') }}
+              action={{
+                icon: 'add',
+                label: t('plays.logPlay'),
+                onPress: () => router.push('/play/new'),
+              }}
             />
           )
         }

@@ -12,6 +12,9 @@ export function listTextDefects() {
   /** Whatever lies beyond a scroll view's edge can be reached, so the search ends at one. */
   function isOverflowing(element, { start, end, overflow }) {
     const bounds = element.getBoundingClientRect();
+    // A negative margin marks the empty part of a line, as around a life numeral.
+    const margin = parseFloat(getComputedStyle(element.parentElement).marginTop);
+    const maxExcess = TOLERANCE_PX - Math.min(0, margin);
     let hasBackground = false;
     for (let parent = element.parentElement; parent; parent = parent.parentElement) {
       const style = getComputedStyle(parent);
@@ -20,7 +23,7 @@ export function listTextDefects() {
       hasBackground ||= isBackground;
       const limits = parent.getBoundingClientRect();
       const excess = Math.max(limits[start] - bounds[start], bounds[end] - limits[end]);
-      if ((isBackground || style[overflow] === 'hidden') && excess > TOLERANCE_PX) return true;
+      if ((isBackground || style[overflow] === 'hidden') && excess > maxExcess) return true;
     }
     return false;
   }

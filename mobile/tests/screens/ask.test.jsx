@@ -128,7 +128,7 @@ describe('the Ask tab', () => {
   test('shows a Pro user no question count', async () => {
     await renderAsk({ user: buildUser({ isPro: true }) });
 
-    await screen.findByText('1 rulebook');
+    await screen.findByRole('button', { name: '1 rulebook' });
     expect(screen.queryByText(/left this week/)).not.toBeOnTheScreen();
   });
 

@@ -64,7 +64,7 @@ test('shares a play as text, with the winner first', async () => {
   await pressButton('Share');
 
   expect(services.sharing.shareText).toHaveBeenCalledWith(
-    'Backgammon · Benny won\n9 Jan 2027 · 55 min · Home\n🏆 Benny · 7\nAda · 3',
+    'Backgammon · Benny won\n9 Jan 2027 · 55\u00a0min · Home\n🏆 Benny · 7\nAda · 3',
   );
 });
 

@@ -5,26 +5,28 @@ import { spacing } from '../../theme/index.js';
 import { Button } from '../ui/Button.jsx';
 import { Card } from '../ui/Card.jsx';
 import { ConfirmSheet } from '../ui/ConfirmSheet.jsx';
+import { useIsNarrow } from '../ui/useIsNarrow.js';
 import { useSheet } from '../ui/useSheet.js';
 import { RecordHeading } from './RecordHeading.jsx';
 import { VersionComparison } from './VersionComparison.jsx';
 
-function ChoiceButton({ conflict, choice }) {
+function ChoiceButton({ conflict, choice, isStacked }) {
   const { t } = useTranslation();
   const confirmation = useSheet();
   const resolution = useResolveConflict(conflict);
   const isLocal = choice === 'local';
   const source = isLocal ? 'local' : conflict.source;
   const isDeletion = (isLocal ? conflict.localData : conflict.otherData) === null;
+  const fullLabel = `${t('sync.conflict.choose')}: ${t(`sync.source.${source}`)}`;
   return (
     <>
       <Button
         variant="secondary"
         isCompact
-        label={t('sync.conflict.choose')}
-        aria-label={`${t('sync.conflict.choose')}: ${t(`sync.source.${source}`)}`}
+        label={isStacked ? fullLabel : t('sync.conflict.choose')}
+        aria-label={fullLabel}
         onPress={confirmation.open}
-        style={styles.choice}
+        style={!isStacked && styles.choice}
       />
       <ConfirmSheet
         {...confirmation.props}
@@ -41,13 +43,14 @@ function ChoiceButton({ conflict, choice }) {
 
 /** A record that was changed in two places, with a button under each version to keep it. */
 export function ConflictCard({ conflict }) {
+  const isStacked = useIsNarrow();
   return (
     <Card style={styles.card}>
       <RecordHeading record={conflict} />
-      <VersionComparison conflict={conflict} />
-      <View style={styles.choices}>
-        <ChoiceButton conflict={conflict} choice="local" />
-        <ChoiceButton conflict={conflict} choice="other" />
+      <VersionComparison conflict={conflict} isStacked={isStacked} />
+      <View style={[styles.choices, !isStacked && styles.row]}>
+        <ChoiceButton conflict={conflict} isStacked={isStacked} choice="local" />
+        <ChoiceButton conflict={conflict} isStacked={isStacked} choice="other" />
       </View>
     </Card>
   );
@@ -55,6 +58,7 @@ export function ConflictCard({ conflict }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, padding: spacing.md },
-  choices: { flexDirection: 'row', gap: spacing.sm },
+  choices: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   choice: { flex: 1 },
 });

@@ -16,42 +16,50 @@ const SOURCE_ICONS = {
 /** The card's heading conveys these fields while the versions agree on them. */
 const HEADING_FIELDS = ['presence', 'game', 'playedAt', 'name', 'text'];
 
-function FieldRow({ field, isDifferent, texts, sources }) {
+function FieldRow({ field, isDifferent, texts, sources, isStacked }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const title = joinDetails([t(`sync.field.${field}`), isDifferent && t('sync.conflict.differs')]);
   const values = texts.map((text) => text || t('sync.conflict.empty'));
-  const spokenValues = isDifferent
+  const labelledValues = isDifferent
     ? sources.map((source, index) => `${t(`sync.source.${source}`)}: ${values[index]}`)
     : [values[0]];
   return (
     <View
       accessible
       role="group"
-      aria-label={joinDetails([title, ...spokenValues])}
+      aria-label={joinDetails([title, ...labelledValues])}
       style={[styles.field, isDifferent && styles.differentField]}
     >
       <Text variant="caption" color={isDifferent ? 'warning' : 'textSecondary'}>
         {title}
       </Text>
-      <View style={styles.columns}>
-        {sources.map((source, index) => (
-          <Text
-            key={source}
-            variant={isDifferent && texts[index] ? 'label' : 'detail'}
-            color={texts[index] ? 'textPrimary' : 'textSecondary'}
-            style={styles.column}
-          >
-            {values[index]}
+      {isStacked ? (
+        labelledValues.map((value) => (
+          <Text key={value} variant="detail">
+            {value}
           </Text>
-        ))}
-      </View>
+        ))
+      ) : (
+        <View style={styles.columns}>
+          {sources.map((source, index) => (
+            <Text
+              key={source}
+              variant={isDifferent && texts[index] ? 'label' : 'detail'}
+              color={texts[index] ? 'textPrimary' : 'textSecondary'}
+              style={styles.column}
+            >
+              {values[index]}
+            </Text>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
-/** The two versions of a conflict side by side, with the fields that differ marked. */
-export function VersionComparison({ conflict }) {
+/** The two versions of a conflict side by side or stacked, with the fields that differ marked. */
+export function VersionComparison({ conflict, isStacked }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const describeField = useFieldText();
@@ -63,18 +71,20 @@ export function VersionComparison({ conflict }) {
     .filter(({ texts }) => texts.some(Boolean));
   return (
     <View style={styles.table}>
-      <View style={[styles.columns, styles.header]}>
-        {sources.map((source) => (
-          <View key={source} style={[styles.column, styles.source]}>
-            <Icon name={SOURCE_ICONS[source]} size={16} color="primary" />
-            <Text variant="label" color="primary" style={styles.column}>
-              {t(`sync.source.${source}`)}
-            </Text>
-          </View>
-        ))}
-      </View>
+      {!isStacked && (
+        <View style={[styles.columns, styles.header]}>
+          {sources.map((source) => (
+            <View key={source} style={[styles.column, styles.source]}>
+              <Icon name={SOURCE_ICONS[source]} size={16} color="primary" />
+              <Text variant="label" color="primary" style={styles.column}>
+                {t(`sync.source.${source}`)}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
       {rows.map((row) => (
-        <FieldRow key={row.field} sources={sources} {...row} />
+        <FieldRow key={row.field} sources={sources} isStacked={isStacked} {...row} />
       ))}
     </View>
   );

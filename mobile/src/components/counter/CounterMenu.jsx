@@ -138,9 +138,7 @@ export function CounterMenu({
         </ActionTiles>
         {(editableSeats?.length ?? summary.playerCount) > 1 && <UprightSwitch />}
       </Sheet>
-      <Sheet title={t('table.history.title')} isFullHeight {...historySheet.props}>
-        <LifeHistory counter={counter} onClose={historySheet.close} />
-      </Sheet>
+      <LifeHistory counter={counter} {...historySheet.props} />
       <MusicSheet {...musicSheet.props} />
       <ConfirmSheet
         title={t('table.restart.title')}

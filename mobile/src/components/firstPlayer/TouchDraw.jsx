@@ -84,7 +84,12 @@ export function TouchDraw({ teamCount, onUseNames }) {
             />
           ) : (
             <View style={styles.status}>
-              <Text aria-live="polite" variant="sectionTitle" align="center">
+              <Text
+                aria-live="polite"
+                variant="sectionTitle"
+                align="center"
+                maxFontSizeMultiplier={1.3}
+              >
                 {describeRound(t, round, teamCount)}
               </Text>
             </View>

@@ -16,7 +16,7 @@ export function RenameGameButton({ game }) {
   const saveGame = useSaveGameSummary();
   return (
     <>
-      <IconButton icon="pencil" label={t('games.rename.action')} onPress={sheet.open} />
+      <IconButton icon="create-outline" label={t('games.rename.action')} onPress={sheet.open} />
       <Sheet {...sheet.props} title={t('games.rename.action')}>
         <SingleFieldForm
           label={t('games.rename.label')}

@@ -46,7 +46,7 @@ export function LibraryList({ view, searchLabel, emptyState, onAdd, ...listProps
             message={t('collection.noMatchesMessage')}
             action={{
               label: t('common.clearFilters'),
-              variant: 'secondary',
+
               onPress: view.clearFilters,
             }}
           />
@@ -58,7 +58,7 @@ export function LibraryList({ view, searchLabel, emptyState, onAdd, ...listProps
         }
         {...listProps}
       />
-      <FloatingButton {...addAction} />
+      {view.items.length > 0 && <FloatingButton {...addAction} />}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { IconButton } from '../ui/IconButton.jsx';
 import { PressableScale } from '../ui/PressableScale.jsx';
 import { Text } from '../ui/Text.jsx';
 import { TextInput } from '../ui/TextInput.jsx';
+import { useIsNarrow } from '../ui/useIsNarrow.js';
 
 // The plain number pads lack the minus and plus signs.
 const SCORE_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', android: 'phone-pad' });
@@ -19,6 +20,7 @@ const SCORE_KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', android
 function SeatIdentity({ player, hasTeams, onChangeTeam }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { name, team } = player;
   const teamName = team ? t('plays.team', { number: team }) : t('plays.form.noTeam');
   const Container = hasTeams ? PressableScale : View;
@@ -28,7 +30,7 @@ function SeatIdentity({ player, hasTeams, onChangeTeam }) {
   };
   return (
     <Container style={styles.identity} {...buttonProps}>
-      <PlayerAvatar player={player} />
+      {!isNarrow && <PlayerAvatar player={player} />}
       <View style={styles.names}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {name}
@@ -117,7 +119,7 @@ const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.xs },
   identity: {
     flexGrow: 1,
-    flexBasis: 124,
+    flexBasis: 88,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

@@ -9,6 +9,7 @@ import { FormTextField } from '../playForm/FormTextField.jsx';
 import { Button } from '../ui/Button.jsx';
 import { Chip } from '../ui/Chip.jsx';
 import { Sheet } from '../ui/Sheet.jsx';
+import { useIsLargeText } from '../ui/useIsLargeText.js';
 import { useSheet } from '../ui/useSheet.js';
 import { FilterChip } from './FilterChip.jsx';
 
@@ -20,7 +21,10 @@ const PRESET_RANGES = [
   { minDurationMin: 120, maxDurationMin: null },
 ];
 
+const useCellStyle = () => (useIsLargeText() ? styles.fullCell : styles.halfCell);
+
 function RangeForm({ range, onSubmit }) {
+  const cellStyle = useCellStyle();
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     defaultValues: {
@@ -33,7 +37,7 @@ function RangeForm({ range, onSubmit }) {
     <>
       <View style={styles.row}>
         {Object.keys(EMPTY_RANGE).map((name) => (
-          <View key={name} style={styles.bound}>
+          <View key={name} style={cellStyle}>
             <FormTextField
               control={control}
               name={name}
@@ -53,6 +57,7 @@ export function DurationFilter({ range, onChange }) {
   const { t } = useTranslation();
   const { formatDuration } = useFormatters();
   const sheet = useSheet();
+  const cellStyle = useCellStyle();
 
   function describeRange({ minDurationMin, maxDurationMin }) {
     const min = minDurationMin && formatDuration(minDurationMin);
@@ -80,7 +85,7 @@ export function DurationFilter({ range, onChange }) {
               label={describeRange(preset)}
               isSelected={describeRange(preset) === selectedLabel}
               onPress={() => selectRange(preset)}
-              style={styles.preset}
+              style={[cellStyle, styles.preset]}
             />
           ))}
         </View>
@@ -99,6 +104,7 @@ export function DurationFilter({ range, onChange }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  preset: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
-  bound: { flexGrow: 1, flexBasis: 130 },
+  preset: { flexBasis: 'auto', minWidth: '45%' },
+  halfCell: { flexGrow: 1, flexBasis: '45%' },
+  fullCell: { width: '100%', maxWidth: '100%' },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { PLAYER_COLORS } from '../../lib/playerStyles.js';
-import { useTheme } from '../../theme/index.js';
+import { darkColors, useTheme } from '../../theme/index.js';
 import { Icon } from '../ui/Icon.jsx';
 
 const WIDTH = 280;
@@ -45,7 +45,7 @@ export function ProArt({ icon }) {
           <Path
             key={x}
             d={SPARKLE_PATH}
-            fill={colors.highlight}
+            fill={darkColors.highlight}
             transform={`translate(${x} ${y}) scale(${scale})`}
           />
         ))}

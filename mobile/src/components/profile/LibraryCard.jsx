@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
+    paddingVertical: spacing.sm,
   },
   title: { flex: 1, alignItems: 'center' },
   add: { alignSelf: 'flex-start', marginTop: spacing.md },

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsOnline } from '../../state/queries.js';
 import { useSavedRulebooks } from '../../state/rulebooks/preferences.js';
 import { useRulebookList } from '../../state/rulebooks/rulebookList.js';
 import { spacing } from '../../theme/index.js';
@@ -7,6 +8,7 @@ import { Card } from '../ui/Card.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
 import { QueryNotice } from '../ui/QueryNotice.jsx';
 import { Skeleton } from '../ui/Skeleton.jsx';
+import { Text } from '../ui/Text.jsx';
 import { useSheet } from '../ui/useSheet.js';
 import { AddRulebookSheet } from './AddRulebookSheet.jsx';
 import { RulebookActivity } from './RulebookActivity.jsx';
@@ -15,6 +17,7 @@ import { RulebookRow } from './RulebookRow.jsx';
 /** Lists a game's rulebooks, or those saved to the phone when the server is out of reach. */
 export function GameRulebooks({ gameId }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const addSheet = useSheet();
   const query = useRulebookList(gameId);
   const savedRulebooks = useSavedRulebooks(gameId);
@@ -26,7 +29,13 @@ export function GameRulebooks({ gameId }) {
 
   return (
     <View style={styles.section}>
-      <QueryNotice query={query} offlineMessage={t('rulebooks.offline')} />
+      {isOnline ? (
+        <QueryNotice query={query} />
+      ) : (
+        <Text variant="detail" color="textSecondary">
+          {t('rulebooks.offline')}
+        </Text>
+      )}
       <RulebookActivity gameId={gameId} rulebooks={listedRulebooks} />
       <Card style={styles.card}>
         {query.isLoading && <Skeleton width="60%" style={styles.skeleton} />}

@@ -21,7 +21,7 @@ export function OwnRulebookActions({ rulebook }) {
   return (
     <>
       <ListRow
-        icon="pencil-outline"
+        icon="create-outline"
         title={t('rulebooks.rename.title')}
         onPress={renameSheet.open}
       />
