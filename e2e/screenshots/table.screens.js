@@ -51,6 +51,14 @@ test('counter', async ({ page, captureScreen }) => {
   await captureScreen('table-logged');
 });
 
+test('recent games', async ({ page, captureScreen }) => {
+  await page.goto('/table?demo');
+  await getButton(page, 'Hearts').waitFor();
+  await captureScreen('table-recent-games');
+  await getButton(page, 'Hearts').click();
+  await getText(page, 'Change game').waitFor();
+});
+
 test('seat layouts', async ({ page, captureScreen }) => {
   await page.goto('/table');
   await getButton(page, 'Remove the last player').click();

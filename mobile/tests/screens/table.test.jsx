@@ -123,6 +123,15 @@ describe('counter', () => {
     expect(getPanel('Ben')).toHaveAccessibilityValue({ now: 20 });
   });
 
+  test('lists a change in the life history', async () => {
+    await openCounter();
+    await tapZone('minus-0');
+
+    await chooseMenuAction('Life history');
+
+    expect(await screen.findByText(/^20 to 19/)).toBeOnTheScreen();
+  });
+
   test('restarts after a confirmation', async () => {
     await openCounter();
     await tapZone('minus-0');

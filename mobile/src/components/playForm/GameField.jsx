@@ -1,14 +1,11 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useRecentGames } from '../../state/games.js';
-import { radii, spacing } from '../../theme/index.js';
-import { GameCover } from '../games/GameCover.jsx';
+import { spacing } from '../../theme/index.js';
 import { GamePickerSheet } from '../games/GamePickerSheet.jsx';
 import { GameRow } from '../games/GameRow.jsx';
+import { RecentGameChips } from '../games/RecentGameChips.jsx';
 import { Card } from '../ui/Card.jsx';
-import { Chip } from '../ui/Chip.jsx';
-import { ChipRow } from '../ui/ChipRow.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
 import { useSheet } from '../ui/useSheet.js';
 import { FieldGroup } from './FieldGroup.jsx';
@@ -16,7 +13,6 @@ import { FieldGroup } from './FieldGroup.jsx';
 export function GameField({ control, onSelect }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'game' });
-  const { data: recentGames = [] } = useRecentGames();
   const picker = useSheet();
   const game = field.value;
 
@@ -38,19 +34,7 @@ export function GameField({ control, onSelect }) {
           <ListRow icon="dice-outline" title={t('games.picker.title')} onPress={picker.open} />
         )}
       </Card>
-      {!game && recentGames.length > 0 && (
-        <ChipRow isInsideMargin>
-          {recentGames.map((recentGame) => (
-            <Chip
-              key={recentGame.id}
-              label={recentGame.name}
-              leading={<GameCover game={recentGame} size={28} radius={radii.pill} />}
-              onPress={() => selectGame(recentGame)}
-              style={styles.chip}
-            />
-          ))}
-        </ChipRow>
-      )}
+      {!game && <RecentGameChips onSelect={selectGame} />}
       <GamePickerSheet {...picker.props} onSelect={selectGame} />
     </FieldGroup>
   );
@@ -58,5 +42,4 @@ export function GameField({ control, onSelect }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
-  chip: { paddingLeft: 5 },
 });

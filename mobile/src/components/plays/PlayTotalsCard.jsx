@@ -13,7 +13,10 @@ export function PlayTotalsCard() {
   const { formatNumber, formatPercent, formatTotalTime } = useStatFormatters();
   const { data: totals } = usePlayTotals();
   const stats = [
-    { label: t('stats.total.plays'), value: totals && formatNumber(totals.playCount) },
+    {
+      label: t('stats.total.plays', { count: totals?.playCount ?? 0 }),
+      value: totals && formatNumber(totals.playCount),
+    },
     { label: t('stats.total.time'), value: totals && formatTotalTime(totals.durationMin) },
     {
       label: t('stats.total.won'),

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { listPreferredRulebooks } from '../../lib/rulebooks.js';
 import { useIsOnline } from '../../state/queries.js';
 import { useSavedRulebooks } from '../../state/rulebooks/preferences.js';
 import { useRulebookList } from '../../state/rulebooks/rulebookList.js';
@@ -14,9 +15,14 @@ import { AddRulebookSheet } from './AddRulebookSheet.jsx';
 import { RulebookActivity } from './RulebookActivity.jsx';
 import { RulebookRow } from './RulebookRow.jsx';
 
+/** Moves the rulebooks in the language of `languageTag` to the front. */
+const sortRulebooksByLanguage = (rulebooks, languageTag) => [
+  ...new Set([...listPreferredRulebooks(rulebooks, languageTag), ...rulebooks]),
+];
+
 /** Lists a game's rulebooks, or those saved to the phone when the server is out of reach. */
 export function GameRulebooks({ gameId }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const isOnline = useIsOnline();
   const addSheet = useSheet();
   const query = useRulebookList(gameId);
@@ -39,7 +45,7 @@ export function GameRulebooks({ gameId }) {
       <RulebookActivity gameId={gameId} rulebooks={listedRulebooks} />
       <Card style={styles.card}>
         {query.isLoading && <Skeleton width="60%" style={styles.skeleton} />}
-        {readyRulebooks.map((rulebook) => (
+        {sortRulebooksByLanguage(readyRulebooks, i18n.language).map((rulebook) => (
           <RulebookRow key={rulebook.id} rulebook={rulebook} />
         ))}
         <ListRow

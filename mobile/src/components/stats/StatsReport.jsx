@@ -14,12 +14,19 @@ import { WinRateCard } from './WinRateCard.jsx';
 export function StatsReport({ stats: { games, players, timeline }, gameId }) {
   const { t } = useTranslation();
   const { formatNumber, formatTotalTime } = useStatFormatters();
+  const playCount = sumField(games, 'playCount');
   const totals = [
-    { label: t('stats.total.plays'), value: formatNumber(sumField(games, 'playCount')) },
+    { label: t('stats.total.plays', { count: playCount }), value: formatNumber(playCount) },
     { label: t('stats.total.time'), value: formatTotalTime(sumField(games, 'durationMin')) },
     gameId
-      ? { label: t('plays.players.title'), value: formatNumber(players.length) }
-      : { label: t('stats.total.games'), value: formatNumber(games.length) },
+      ? {
+          label: t('stats.total.players', { count: players.length }),
+          value: formatNumber(players.length),
+        }
+      : {
+          label: t('stats.total.games', { count: games.length }),
+          value: formatNumber(games.length),
+        },
   ];
   return (
     <ScrollBody>

@@ -5,6 +5,7 @@ import { useSetupField } from '../../state/table/setup.js';
 import { spacing } from '../../theme/index.js';
 import { GameCover } from '../games/GameCover.jsx';
 import { GamePickerSheet } from '../games/GamePickerSheet.jsx';
+import { RecentGameChips } from '../games/RecentGameChips.jsx';
 import { Card } from '../ui/Card.jsx';
 import { IconButton } from '../ui/IconButton.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
@@ -17,42 +18,47 @@ export function TableOptions() {
   const [gameId, setGameId] = useSetupField('gameId');
   const { data: game } = useStoredGame(gameId);
   const picker = useSheet();
+  const selectGame = ({ id }) => setGameId(id);
 
   return (
-    <Card style={styles.card}>
-      {game ? (
-        <View style={styles.gameRow}>
-          <View style={styles.game}>
-            <ListRow
-              leading={<GameCover game={game} size={40} />}
-              title={game.name}
-              subtitle={t('table.setup.changeGame')}
-              trailing={null}
-              onPress={picker.open}
+    <View style={styles.options}>
+      {!gameId && <RecentGameChips onSelect={selectGame} />}
+      <Card style={styles.card}>
+        {game ? (
+          <View style={styles.gameRow}>
+            <View style={styles.game}>
+              <ListRow
+                leading={<GameCover game={game} size={40} />}
+                title={game.name}
+                subtitle={t('table.setup.changeGame')}
+                trailing={null}
+                onPress={picker.open}
+              />
+            </View>
+            <IconButton
+              icon="close"
+              variant="plain"
+              label={t('table.setup.clearGame')}
+              onPress={() => setGameId(null)}
             />
           </View>
-          <IconButton
-            icon="close"
-            variant="plain"
-            label={t('table.setup.clearGame')}
-            onPress={() => setGameId(null)}
+        ) : (
+          <ListRow
+            icon="dice-outline"
+            title={t('games.picker.title')}
+            subtitle={t('table.setup.gameHint')}
+            onPress={picker.open}
           />
-        </View>
-      ) : (
-        <ListRow
-          icon="dice-outline"
-          title={t('games.picker.title')}
-          subtitle={t('table.setup.gameHint')}
-          onPress={picker.open}
-        />
-      )}
-      <UprightSwitch />
-      <GamePickerSheet onSelect={({ id }) => setGameId(id)} {...picker.props} />
-    </Card>
+        )}
+        <UprightSwitch />
+        <GamePickerSheet onSelect={selectGame} {...picker.props} />
+      </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  options: { gap: spacing.sm },
   card: { paddingVertical: spacing.xs },
   gameRow: { flexDirection: 'row', alignItems: 'center' },
   game: { flex: 1 },
