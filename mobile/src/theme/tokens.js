@@ -1,8 +1,8 @@
 /** Colours that are the same in both themes. */
 const FIXED_COLORS = {
-  scrim: 'rgba(8, 6, 14, 0.66)',
   textOnPlayer: '#16131F',
   switchThumb: '#FFFFFF',
+  switchTrack: '#8A869E',
   passageHighlight: 'rgba(242, 182, 60, 0.38)',
 };
 
@@ -12,6 +12,7 @@ export const darkColors = {
   surface: '#252031',
   surfaceInset: '#0F0D16',
   border: '#3D3550',
+  scrim: 'rgba(8, 6, 14, 0.66)',
   textPrimary: '#F3F1F8',
   textSecondary: '#ABA7C0',
   primary: '#45AEB5',
@@ -30,6 +31,7 @@ export const lightColors = {
   surface: '#FFFFFF',
   surfaceInset: '#EAE8F1',
   border: '#DCD9E7',
+  scrim: 'rgba(23, 20, 31, 0.45)',
   textPrimary: '#17141F',
   textSecondary: '#524E68',
   primary: '#156C76',

@@ -20,7 +20,7 @@ export function SwitchRow({ title, value, onValueChange, disabled, ...rowProps }
           value={value}
           disabled={disabled}
           onValueChange={onValueChange}
-          trackColor={{ false: colors.textSecondary, true: colors.primary }}
+          trackColor={{ false: colors.switchTrack, true: colors.primary }}
           thumbColor={colors.switchThumb}
           style={styles.switch}
         />
