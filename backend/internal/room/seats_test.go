@@ -1,11 +1,14 @@
 package room_test
 
 import (
+	"errors"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"quibble/backend/internal/account"
 	"quibble/backend/internal/apperror"
 	"quibble/backend/internal/room"
 )
@@ -91,6 +94,21 @@ func TestGuessLimitAlsoRefusesTheRightCode(t *testing.T) {
 	exhaustGuesses(t, f, outsider)
 
 	_, err := f.JoinRoom(t.Context(), outsider, f.room.Code, nil)
+
+	assert.Equal(t, apperror.RateLimited, apperror.From(err).Kind)
+}
+
+func TestGuessLimitOfANetworkCoversAllItsUsers(t *testing.T) {
+	f := newFixture(t)
+	var err error
+
+	// The limit is 300, and it restores one guess every two seconds.
+	for range 350 {
+		caller := room.Caller{User: account.User{ID: uuid.New()}, Network: "192.0.2.2"}
+		if _, err = f.GetRoom(t.Context(), caller, "AAAAAA"); !errors.Is(err, room.ErrNotFound) {
+			break
+		}
+	}
 
 	assert.Equal(t, apperror.RateLimited, apperror.From(err).Kind)
 }

@@ -23,6 +23,9 @@ var (
 	changeRateLimit       = ratelimit.Rule{Name: "roomChanges", Count: 1200, Period: time.Minute}
 )
 
+// guessTimeout bounds the time for which a join holds the room's row lock while Redis does not answer.
+const guessTimeout = 2 * time.Second
+
 // access says who may send a request for a room.
 type access int
 
@@ -72,6 +75,8 @@ func (s *Service) loadRoom(ctx context.Context, db *gorm.DB, caller Caller, code
 func orderBySeat(db *gorm.DB) *gorm.DB { return db.Order("seat") }
 
 func (s *Service) countGuess(ctx context.Context, caller Caller) error {
+	ctx, cancel := context.WithTimeout(ctx, guessTimeout)
+	defer cancel()
 	if err := s.deps.Limiter.Allow(ctx, userGuessRateLimit, caller.ID.String()); err != nil {
 		return err
 	}
