@@ -20,7 +20,7 @@ type localPlay struct {
 
 // pairPlays returns a pair for each of entries, and for each board game play of listing that none of them stands for.
 func (r *run) pairPlays(snapshots snapshotsByKey, entries []playEntry, listing []bgg.Play) []*pair {
-	listedPlays := make(map[string]bgg.Play, len(listing))
+	listedPlays, boardGamePlays := indexListing(listing)
 	var plays []localPlay
 	isUsedID := map[string]bool{}
 	addPlay := func(entry playEntry, listingIndex int) localPlay {
@@ -35,15 +35,7 @@ func (r *run) pairPlays(snapshots snapshotsByKey, entries []playEntry, listing [
 	}
 
 	playsByRemoteID, playsByFingerprint := indexByRemoteID(plays), indexByFingerprint(plays)
-	for listingIndex, listed := range listing {
-		_, isRepeated := listedPlays[listed.ID]
-		if isRepeated {
-			continue
-		}
-		listedPlays[listed.ID] = listed
-		if !listed.Item.IsBoardGame() {
-			continue
-		}
+	for listingIndex, listed := range boardGamePlays {
 		play, isFound := playsByRemoteID[listed.ID]
 		if !isFound {
 			play, isFound = playsByFingerprint.takePlay(listed)
@@ -64,6 +56,21 @@ func (r *run) pairPlays(snapshots snapshotsByKey, entries []playEntry, listing [
 		pairs[index] = play.pair
 	}
 	return pairs
+}
+
+// indexListing returns every play of listing by id, and its board game plays in order and without repetitions.
+func indexListing(listing []bgg.Play) (playsByID map[string]bgg.Play, boardGamePlays []bgg.Play) {
+	playsByID = make(map[string]bgg.Play, len(listing))
+	for _, listed := range listing {
+		if _, isRepeated := playsByID[listed.ID]; isRepeated {
+			continue
+		}
+		playsByID[listed.ID] = listed
+		if listed.Item.IsBoardGame() {
+			boardGamePlays = append(boardGamePlays, listed)
+		}
+	}
+	return playsByID, boardGamePlays
 }
 
 // buildImportID derives a record's id from remoteID, so that an import after a database restore repeats it.

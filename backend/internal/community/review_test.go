@@ -128,3 +128,19 @@ func TestEditsToThreePlaysWaitForTheUser(t *testing.T) {
 	assert.Zero(t, f.countSiteWrites())
 	assert.Equal(t, 3, f.getReview(community.ReviewBulkUpload).Counts[devicesync.TypePlay].EditedCount)
 }
+
+func TestNewPlaysWaitForTheUserFromACountOfTwenty(t *testing.T) {
+	t.Parallel()
+	for playCount, expectedWriteCount := range map[int]int{19: 19, 20: 0} {
+		t.Run(strconv.Itoa(playCount), func(t *testing.T) {
+			f := newSyncedFixture(t, bggsite.Account{})
+			for index := range playCount {
+				saveValue(f, buildLocalPlay(goID, strconv.Itoa(index)))
+			}
+
+			f.syncNow()
+
+			assert.Equal(t, expectedWriteCount, f.countSiteWrites())
+		})
+	}
+}

@@ -89,6 +89,25 @@ func TestUploadRefusesAnythingButAWholeJPEGWithinLimits(t *testing.T) {
 	}
 }
 
+func TestUploadPastThePhotoLimitStoresNothing(t *testing.T) {
+	t.Parallel()
+	const storedCount = 8
+	d := startDevice(t)
+	addPhoto := func() apitest.Response {
+		play := buildPlay(uuid.NewString())
+		d.pushPlay(play, 0)
+		return d.uploadFirstPhoto(play, d.buildJPEG(8))
+	}
+	for range storedCount {
+		addPhoto().RequireStatus(http.StatusNoContent)
+	}
+	d.execSQL(fmt.Sprintf("UPDATE play_photos SET byte_count = %d", devicesync.MaxTotalPhotoBytes/storedCount))
+
+	addPhoto().RequireError(http.StatusConflict, "backupFull")
+
+	assert.Equal(t, storedCount, d.countBlobs())
+}
+
 func TestEditingAPlayKeepsItsPhoto(t *testing.T) {
 	t.Parallel()
 	d, play := startWithPhoto(t)

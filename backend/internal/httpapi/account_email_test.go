@@ -103,6 +103,19 @@ func TestCodeWorksOnceUnderConcurrentRequests(t *testing.T) {
 	assert.EqualValues(t, 1, successCount.Load())
 }
 
+func TestResentCodeHasItsOwnTenMinutes(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	client := server.NewClient(t)
+	client.RequestCode(playerEmail)
+	server.Clock.Advance(9 * time.Minute)
+
+	resentCode := client.RequestCode(playerEmail)
+	server.Clock.Advance(9 * time.Minute)
+
+	client.VerifyCode(playerEmail, resentCode).RequireStatus(http.StatusOK)
+}
+
 func TestCodeExpiresAfterTenMinutes(t *testing.T) {
 	t.Parallel()
 	server := apitest.StartServer(t)
