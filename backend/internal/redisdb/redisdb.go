@@ -25,6 +25,8 @@ func Open(ctx context.Context, settings config.Redis) (*Client, error) {
 		// err is left out because it quotes the URL, password included.
 		return nil, errors.New("REDIS_URL must have the form redis://[user:password@]host:port[/database]")
 	}
+	// By default, go-redis ignores a context's deadline while it waits for a reply.
+	options.ContextTimeoutEnabled = true
 	client := redis.NewClient(options)
 	if err := client.Ping(ctx).Err(); err != nil {
 		return nil, errors.Join(fmt.Errorf("cannot connect to Redis (REDIS_URL sets its address): %w", err), client.Close())
