@@ -95,7 +95,7 @@ func (p *process) readLog(t *testing.T) string {
 // killChildren sends SIGKILL to the child processes of the program.
 func (p *process) killChildren(t *testing.T) {
 	t.Helper()
-	for _, field := range strings.Fields(runCommand(t, "pgrep", "-P", strconv.Itoa(p.command.Process.Pid))) {
+	for field := range strings.FieldsSeq(runCommand(t, "pgrep", "-P", strconv.Itoa(p.command.Process.Pid))) {
 		childID, err := strconv.Atoi(field)
 		require.NoError(t, err)
 		_ = syscall.Kill(childID, syscall.SIGKILL) // fails only when the child has exited
