@@ -42,25 +42,30 @@ export function planImport(dataset, stored) {
     ...player,
     playerId: storedIdsByImportedId.get(player.playerId) ?? player.playerId,
   });
+  const resolvePlayers = (play) =>
+    play.players.some(({ playerId }) => storedIdsByImportedId.has(playerId))
+      ? { ...play, players: play.players.map(resolveSeat) }
+      : play;
   const listPlayKeys = (play) => [play.id, play.remoteId, ...play.photoIds];
   const records = {
-    plays: selectNewRecords(dataset.plays, stored.playKeys, listPlayKeys).map((play) => ({
-      ...play,
-      players: play.players.map(resolveSeat),
-    })),
+    plays: selectNewRecords(dataset.plays, stored.playKeys, listPlayKeys).map(resolvePlayers),
     collection: selectNewRecords(dataset.collection, stored.ownedIds, (item) => [item.gameId]),
     wishlist: selectNewRecords(dataset.wishlist, stored.wishedIds, (item) => [item.gameId]),
     questions: selectNewRecords(dataset.questions, stored.questionIds, ({ id }) => [id]),
   };
 
   const gameIds = collectGameIds(records);
-  const seatedIds = new Set(records.plays.flatMap((play) => play.players.map((seat) => seat.playerId)));
+  const seatedIds = new Set(
+    records.plays.flatMap((play) => play.players.map((seat) => seat.playerId)),
+  );
   const storedPlayerIds = stored.players.map((player) => player.id);
   const hasOwnPlayer = stored.players.some((player) => player.isMe);
   const ownId = hasOwnPlayer ? undefined : dataset.players.find((player) => player.isMe)?.id;
   return {
     ...records,
-    games: selectNewRecords(dataset.games, stored.gameIds, ({ id }) => [id]).filter(({ id }) => gameIds.has(id)),
+    games: selectNewRecords(dataset.games, stored.gameIds, ({ id }) => [id]).filter(({ id }) =>
+      gameIds.has(id),
+    ),
     players: selectNewRecords(dataset.players, storedPlayerIds, ({ id }) => [id])
       .filter(({ id }) => seatedIds.has(id))
       .map((player) => ({ ...player, isMe: false })),
