@@ -20,6 +20,12 @@ test.each([1, 1440])('accepts a duration of %d minutes', (durationMin) => {
   expect(fields.durationMin).toBe(durationMin);
 });
 
+test.each(['0', '-5', '1.5', '1e2'])('refuses the typed duration %j', (duration) => {
+  const { error } = createPlayFormSchema({ today }).safeParse({ ...buildValues(), duration });
+
+  expect(error.issues).toMatchObject([{ message: 'plays.form.invalidDuration' }]);
+});
+
 test.each(RULE_VIOLATIONS)('refuses a new play with %j', (overrides, expectedMessage) => {
   const { error } = createPlayFormSchema({ today }).safeParse(buildValues(overrides));
 

@@ -14,6 +14,15 @@ test('gives eight touches different colours', () => {
   expect(new Set(touches.map((touch) => touch.color)).size).toBe(8);
 });
 
+test('restarts the countdown when a finger lifts', () => {
+  const round = { ...buildRound(3), remainingSeconds: 1 };
+
+  expect(liftTouches(round, [{ id: 0 }])).toMatchObject({
+    remainingSeconds: 2,
+    changeCount: round.changeCount + 1,
+  });
+});
+
 test('follows a moving finger without restarting the countdown', () => {
   const round = buildRound(2);
 

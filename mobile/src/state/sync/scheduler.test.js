@@ -44,6 +44,27 @@ test('syncs 30 seconds after the last edit', async () => {
   expect(app.isPlayBackedUp()).toBe(true);
 });
 
+test('syncs within two minutes while the edits continue', async () => {
+  const app = await launchApp();
+  await jest.advanceTimersByTimeAsync(30_000);
+
+  for (let editIndex = 0; editIndex < 6; editIndex += 1) {
+    await app.logPlay({ note: `Edit ${editIndex}` });
+    await jest.advanceTimersByTimeAsync(20_000);
+  }
+
+  expect(app.isPlayBackedUp()).toBe(true);
+});
+
+test('syncs on returning to the foreground', async () => {
+  const app = await launchApp();
+
+  app.services.appState.emit(true);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(app.countRequests()).toBe(2);
+});
+
 test('syncs on reconnecting', async () => {
   const app = await launchApp();
   app.services.network.emit(false);
