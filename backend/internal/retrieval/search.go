@@ -10,6 +10,8 @@ import (
 const (
 	// maxCandidateCount is the number of sentences whose features are measured for one query.
 	maxCandidateCount = 80
+	// minCandidateWordCount leaves out a label such as "Setup", which matches a question fully and states nothing.
+	minCandidateWordCount = 2
 	// sectionCoverageFactor weighs a section's coverage against a sentence's in the choice of candidates.
 	sectionCoverageFactor = 0.25
 )
@@ -61,7 +63,7 @@ func (q *Query) selectCandidates() []Hit {
 		}
 		for _, parent := range section.Passages {
 			for _, sentence := range parent.Sentences {
-				if score := q.ComputeCoverage(sentence) + sectionCoverageFactor*sectionCoverage; score > minScore && sentence.WordCount > 1 {
+				if score := q.ComputeCoverage(sentence) + sectionCoverageFactor*sectionCoverage; score > minScore && sentence.WordCount >= minCandidateWordCount {
 					hits = append(hits, Hit{Sentence: sentence, Score: score})
 				}
 			}
