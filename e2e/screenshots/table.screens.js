@@ -1,4 +1,5 @@
 import { getButton, getText, pickGame, sendApiRequest } from '../support/app.js';
+import { savePlay } from '../support/backup.js';
 import { test } from '../support/screenshots.js';
 import {
   chooseMenuAction,
@@ -46,7 +47,7 @@ test('counter', async ({ page, captureScreen }) => {
   await captureScreen('table-ask');
   await getButton(page, 'Back').click();
   await chooseMenuAction(page, 'End game');
-  await getButton(page, 'Save play').click();
+  await savePlay(page);
   await getButton(page, 'Rematch').waitFor();
   await captureScreen('table-logged');
 });

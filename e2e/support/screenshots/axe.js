@@ -9,6 +9,8 @@ const AXE_OPTIONS = {
     [LABEL_RULE]: { enabled: true },
     // VoiceOver, TalkBack and Switch Control scroll a native scroll view without focusing it.
     'scrollable-region-focusable': { enabled: false },
+    // A browser keeps inactive tabs in the Tab order. A phone detaches their native views.
+    'aria-hidden-focus': { enabled: false },
   },
 };
 
