@@ -1,5 +1,4 @@
 import Toast from 'react-native-toast-message';
-import { accessibility } from './accessibility.js';
 
 const DURATION_MS = 4000;
 const ACTION_DURATION_MS = 7000;
@@ -17,6 +16,5 @@ export const toast = {
       props: { message, tone, action },
       visibilityTime: action ? ACTION_DURATION_MS : DURATION_MS,
     });
-    accessibility.announceText(message);
   },
 };

@@ -94,6 +94,17 @@ describe('Collection', () => {
     expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
   });
 
+  test('announces the toast of a removal', async () => {
+    const { services } = await renderCollection();
+
+    await removeRow(/Hearts/);
+
+    await screen.findByRole('button', { name: 'Undo' });
+    expect(services.accessibility.announceText.mock.calls).toEqual([
+      ['Removed from your collection'],
+    ]);
+  });
+
   test('restores a removed game on Undo', async () => {
     await renderCollection();
     await removeRow(/Hearts/);

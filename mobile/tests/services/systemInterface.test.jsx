@@ -119,15 +119,15 @@ describe('sharing', () => {
   });
 });
 
-describe('toast', () => {
-  test('is announced after what the screen reader is saying', () => {
-    toast.show({ message: 'Saved' });
+test('an announcement follows what the screen reader is saying', () => {
+  accessibility.announceText('Saved');
 
-    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Saved', {
-      queue: true,
-    });
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Saved', {
+    queue: true,
   });
+});
 
+describe('toast', () => {
   test('stays longer when it has an action', () => {
     toast.show({ message: 'Saved' });
     toast.show({ message: 'Deleted', action: { label: 'Undo' } });

@@ -17,6 +17,7 @@ import { usePane } from '../panes/paneContexts.js';
 import { Button } from '../ui/Button.jsx';
 import { Icon } from '../ui/Icon.jsx';
 import { Text } from '../ui/Text.jsx';
+import { useAnnouncement } from '../ui/useAnnouncement.js';
 
 const TONE_ICONS = { success: 'checkmark-circle', danger: 'alert-circle' };
 
@@ -25,6 +26,7 @@ const CONTROL_CLEARANCE = sizes.button + spacing.xxxl;
 
 function ToastMessage({ message, tone, action }) {
   const styles = useStyles();
+  useAnnouncement(message);
 
   function handleActionPress() {
     Toast.hide();
