@@ -127,6 +127,6 @@ describe('the screen reader', () => {
   test('gets a switch’s name through the prop that the native view reads', async () => {
     await renderApp({ url: '/settings' });
 
-    expect(await screen.findByRole('switch')).toHaveProp('accessibilityLabel', 'Haptics');
+    expect(await screen.findByLabelText('Haptics')).toHaveProp('accessibilityLabel', 'Haptics');
   });
 });

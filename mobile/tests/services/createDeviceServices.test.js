@@ -3,6 +3,7 @@ import { createFakeServer } from '../support/fakeServer.js';
 import { createTestServices } from '../support/testServices.js';
 
 // These packages throw on import without their native modules.
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-alternate-app-icons', () => ({}));
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-speech-recognition', () => ({}));
