@@ -63,9 +63,9 @@ test('acceptance 8: plays filter by place and sort by duration', async ({ page }
     rows.evaluateAll((elements) =>
       elements
         .sort((first, second) => first.getBoundingClientRect().y - second.getBoundingClientRect().y)
-        .map((element) => element.ariaLabel.match(/\d+ min/)[0]),
+        .map((element) => Number(element.ariaLabel.match(/(\d+)\smin/)[1])),
     );
-  await expect.poll(listDurations).toEqual(['45 min', '20 min', '5 min']);
+  await expect.poll(listDurations).toEqual([45, 20, 5]);
 });
 
 test('a player’s row in the stats opens their plays in the Log tab', async ({ page }) => {
