@@ -13,7 +13,7 @@ const GAME_COUNT = 4;
 export function StarterGames({ onSelect }) {
   const { t } = useTranslation();
   const games = useCatalogSearch('').games.slice(0, GAME_COUNT);
-  const width = useIsLargeText() ? '50%' : '25%';
+  const minWidth = useIsLargeText() ? '50%' : '23%';
   const saveRecentGame = useSaveRecentGame();
   const selectGame = (game) => saveRecentGame.mutate(game, { onSuccess: () => onSelect(game) });
 
@@ -29,7 +29,7 @@ export function StarterGames({ onSelect }) {
           <PressableScale
             key={game.id}
             onPress={() => selectGame(game)}
-            style={[styles.game, { width }]}
+            style={[styles.game, { minWidth }]}
           >
             <GameCover game={game} size={60} radius={radii.input} />
             <Text variant="caption" numberOfLines={1}>
@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   // The height is reserved so that the screen does not jump when the games arrive.
   section: { alignSelf: 'stretch', gap: spacing.md, minHeight: 112, marginTop: spacing.xl },
   games: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', rowGap: spacing.md },
-  game: { alignItems: 'center', gap: 6 },
+  game: { flexGrow: 1, maxWidth: '100%', alignItems: 'center', gap: 6 },
 });

@@ -6,9 +6,11 @@ import { useGameFacts } from '../games/useGameFacts.js';
 import { useSelectionMarker } from '../panes/useSelectionMarker.js';
 import { PressableScale } from '../ui/PressableScale.jsx';
 import { Text } from '../ui/Text.jsx';
+import { useIsLargeText } from '../ui/useIsLargeText.js';
 import { RankMovement } from './RankMovement.jsx';
 
 export function RankingRow({ entry: { rank, movement, game }, onPress }) {
+  const isLargeText = useIsLargeText();
   const facts = useGameFacts(game);
   const marker = useSelectionMarker('game', game.id);
   return (
@@ -24,8 +26,9 @@ export function RankingRow({ entry: { rank, movement, game }, onPress }) {
       <View style={styles.details}>
         <Text variant="bodyStrong">{game.name}</Text>
         <RatingLine rating={facts.rating} details={[facts.playerCount ?? facts.year]} />
+        {isLargeText && <RankMovement movement={movement} />}
       </View>
-      <RankMovement movement={movement} />
+      {!isLargeText && <RankMovement movement={movement} />}
     </PressableScale>
   );
 }

@@ -7,6 +7,7 @@ import { useServices } from '../../state/runtime.js';
 import { useUser } from '../../state/session.js';
 import { Button } from '../ui/Button.jsx';
 import { ScrollBody } from '../ui/ScrollBody.jsx';
+import { useIsNarrow } from '../ui/useIsNarrow.js';
 import { BenefitGrid } from './BenefitGrid.jsx';
 import { BENEFIT_ICONS, BENEFITS } from './benefits.js';
 import { CheckoutStatus } from './CheckoutStatus.jsx';
@@ -36,6 +37,12 @@ export function ProOffer({ leadBenefit, checkout }) {
   const plan = offerQuery.data?.plans.find(({ id }) => id === planId);
   const isAwaitingPayment = checkout.outcome === 'paid';
 
+  // Where the benefits fill the screen they follow the plans, so that both prices stay in view.
+  const isNarrow = useIsNarrow();
+  const benefitGrid = (
+    <BenefitGrid benefits={BENEFITS.filter((benefit) => benefit !== leadBenefit)} />
+  );
+
   const footer = (
     <>
       <CheckoutStatus checkout={checkout} />
@@ -59,8 +66,9 @@ export function ProOffer({ leadBenefit, checkout }) {
         title={t(`pro.benefits.${leadBenefit}.headline`)}
         message={leadMessage}
       />
-      <BenefitGrid benefits={BENEFITS.filter((benefit) => benefit !== leadBenefit)} />
+      {!isNarrow && benefitGrid}
       <PlanPicker offerQuery={offerQuery} planId={planId} onChange={setPlanId} />
+      {isNarrow && benefitGrid}
     </ScrollBody>
   );
 }

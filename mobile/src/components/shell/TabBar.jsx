@@ -30,7 +30,12 @@ function Tab({ labelKey, icon, isSelected, onPress }) {
       onPress={onPress}
       style={styles.tab}
     >
-      <Icon name={isSelected ? icon : `${icon}-outline`} size={22} color={color} />
+      <Icon
+        name={isSelected ? icon : `${icon}-outline`}
+        size={22}
+        color={color}
+        allowFontScaling={false}
+      />
       <Text variant="caption" color={color} maxFontSizeMultiplier={1.1} style={styles.label}>
         {t(labelKey)}
       </Text>
@@ -106,8 +111,7 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: sizes.tabBar,
     marginVertical: spacing.sm,
     marginLeft: spacing.md,
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.md,
+    padding: spacing.sm,
   },
   pill: {
     borderRadius: radii.pill,

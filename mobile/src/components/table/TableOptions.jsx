@@ -6,9 +6,9 @@ import { spacing } from '../../theme/index.js';
 import { GameCover } from '../games/GameCover.jsx';
 import { GamePickerSheet } from '../games/GamePickerSheet.jsx';
 import { RecentGameChips } from '../games/RecentGameChips.jsx';
-import { Card } from '../ui/Card.jsx';
 import { IconButton } from '../ui/IconButton.jsx';
 import { ListRow } from '../ui/ListRow.jsx';
+import { RowCard } from '../ui/RowCard.jsx';
 import { useSheet } from '../ui/useSheet.js';
 import { UprightSwitch } from './UprightSwitch.jsx';
 
@@ -22,8 +22,7 @@ export function TableOptions() {
 
   return (
     <View style={styles.options}>
-      {!gameId && <RecentGameChips onSelect={selectGame} />}
-      <Card style={styles.card}>
+      <RowCard>
         {game ? (
           <View style={styles.gameRow}>
             <View style={styles.game}>
@@ -50,16 +49,18 @@ export function TableOptions() {
             onPress={picker.open}
           />
         )}
+      </RowCard>
+      {!gameId && <RecentGameChips onSelect={selectGame} />}
+      <RowCard>
         <UprightSwitch />
-        <GamePickerSheet onSelect={selectGame} {...picker.props} />
-      </Card>
+      </RowCard>
+      <GamePickerSheet onSelect={selectGame} {...picker.props} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
-  card: { paddingVertical: spacing.xs },
   gameRow: { flexDirection: 'row', alignItems: 'center' },
   game: { flex: 1 },
 });

@@ -6,7 +6,7 @@ const MAX_INLINE_SIZE = 22;
 const MAX_INLINE_SCALE = 1.35;
 
 /** A decorative Ionicons glyph. `color` is the name of a theme colour, or a literal colour. */
-export function Icon({ name, size = 20, color = 'textPrimary', style }) {
+export function Icon({ name, size = 20, color = 'textPrimary', ...textProps }) {
   const { colors } = useTheme();
   return (
     <Ionicons
@@ -16,7 +16,7 @@ export function Icon({ name, size = 20, color = 'textPrimary', style }) {
       color={colors[color] ?? color}
       allowFontScaling
       maxFontSizeMultiplier={size > MAX_INLINE_SIZE ? 1 : MAX_INLINE_SCALE}
-      style={style}
+      {...textProps}
     />
   );
 }

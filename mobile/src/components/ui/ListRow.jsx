@@ -3,6 +3,7 @@ import { sizes, spacing } from '../../theme/index.js';
 import { Icon } from './Icon.jsx';
 import { PressableScale } from './PressableScale.jsx';
 import { Text } from './Text.jsx';
+import { useIsLargeText } from './useIsLargeText.js';
 
 /**
  * A row in a card or a sheet. With `onPress` it ends in a chevron, unless `trailing` is given.
@@ -19,10 +20,11 @@ export function ListRow({
   isDestructive = false,
   ...props
 }) {
+  const isLargeText = useIsLargeText();
   const Container = props.onPress ? PressableScale : View;
   const hasChevron = Boolean(props.onPress) && trailing === undefined;
   return (
-    <Container style={styles.row} {...props}>
+    <Container style={[styles.row, isLargeText && styles.tightRow]} {...props}>
       {leading}
       {icon && <Icon name={icon} size={22} color={isDestructive ? 'danger' : 'primary'} />}
       <View style={styles.content}>
@@ -43,7 +45,9 @@ export function ListRow({
         )}
       </View>
       {trailing}
-      {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {hasChevron && (
+        <Icon name="chevron-forward" size={18} color="textSecondary" allowFontScaling={false} />
+      )}
     </Container>
   );
 }
@@ -56,6 +60,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
+  tightRow: { gap: spacing.sm },
   content: {
     flex: 1,
     flexDirection: 'row',

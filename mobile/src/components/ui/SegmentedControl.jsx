@@ -50,7 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     maxWidth: '100%',
     minHeight: sizes.touchTarget - 2 * spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: 'transparent',
