@@ -72,7 +72,7 @@ export function SheetFrame(props) {
           ) : (
             <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
           )}
-          {footer && <View style={styles.content}>{footer}</View>}
+          {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
@@ -110,4 +110,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.md,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingBottom: spacing.lg },
+  footer: { paddingTop: spacing.sm },
 }));
