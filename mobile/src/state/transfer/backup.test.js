@@ -130,7 +130,9 @@ test('keeps no play and no file when the last photo is damaged', async () => {
   const damagedArchive = Buffer.from(archive);
   damagedArchive.write('LOST', damagedArchive.indexOf('LAST'));
 
-  await expect(importContent(target, damagedArchive)).rejects.toMatchObject({ code: 'damagedFile' });
+  await expect(importContent(target, damagedArchive)).rejects.toMatchObject({
+    code: 'damagedFile',
+  });
 
   await sweepOrphanedPhotos(target.runtime);
   expect(await listStoredPlays(target)).toEqual([]);
