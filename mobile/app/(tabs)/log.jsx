@@ -33,7 +33,11 @@ export default function LogScreen() {
           message={t('plays.empty.message')}
           action={logPlayAction}
         >
-          <Button variant="plain" label={t('plays.empty.import')} onPress={() => router.push('/import-export')} />
+          <Button
+            variant="plain"
+            label={t('plays.empty.import')}
+            onPress={() => router.push('/import-export')}
+          />
         </EmptyState>
       );
     }

@@ -25,9 +25,7 @@ function LevelPreview({ levelName, items }) {
         <PressableScale key={game.id} onPress={() => navigateToGame(game.id)} style={styles.item}>
           <GameCover game={game} size={44} />
           <View style={styles.details}>
-            <Text variant="bodyStrong">
-              {game.name}
-            </Text>
+            <Text variant="bodyStrong">{game.name}</Text>
             {note !== '' && (
               <Text variant="caption" color="textSecondary" numberOfLines={2}>
                 {note}
