@@ -12,6 +12,7 @@ const STARTUP_TIMEOUT_MS = 15 * 60_000;
 
 module.exports = defineConfig({
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

@@ -23,6 +23,7 @@ function createPlatformProject(platform) {
 module.exports = {
   // The first screen test of a file also compiles the routes.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     { displayName: 'logic', testMatch: ['<rootDir>/{src,dev}/**/*.test.js'] },
     createPlatformProject('ios'),
