@@ -9,6 +9,7 @@ import (
 	"path/filepath"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/stretchr/testify/require"
@@ -24,7 +25,9 @@ import (
 func startProcessPair(b *testing.B) (processes [2]*apitest.Server, registrar *apitest.Server) {
 	b.Helper()
 	directory, secret, redis := b.TempDir(), rand.Text()+rand.Text(), testsupport.NewRedis(b)
-	registrar = apitest.StartServer(b, raiseRateLimits, func(deps *app.Dependencies) { deps.SessionSecret = secret })
+	registrar = apitest.StartServer(b, raiseRateLimits, func(deps *app.Dependencies) {
+		deps.SessionSecret, deps.Now = secret, time.Now
+	})
 	binaryPath := filepath.Join(directory, "quibble")
 	output, err := exec.CommandContext(b.Context(), "go", "build", "-o", binaryPath, "quibble/backend/cmd/quibble").CombinedOutput()
 	require.NoError(b, err, "%s", output)
