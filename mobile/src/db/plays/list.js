@@ -39,10 +39,8 @@ export async function findPlay(connection, playId) {
   return play;
 }
 
-/** Lists the ids of the plays that match `filters`. A negative `limit` lists all. */
-export async function listPlayIds(connection, filters, { offset = 0, limit = -1 } = {}) {
-  const { source, order } = SORTS[filters.sort ?? 'newest'];
-  const { sql, parameters } = await buildFilterCondition(connection, filters);
+async function selectPlayIds(connection, { sql, parameters }, { sort, offset = 0, limit }) {
+  const { source, order } = SORTS[sort ?? 'newest'];
   const rows = await connection.getAllAsync(
     `SELECT plays.id FROM ${source} WHERE ${sql} ORDER BY ${order} LIMIT ? OFFSET ?`,
     [...parameters, limit, offset],
@@ -50,13 +48,18 @@ export async function listPlayIds(connection, filters, { offset = 0, limit = -1 
   return rows.map((row) => row.id);
 }
 
-/** Lists the latest `limit` plays that match `filters`, each with its games. */
-export async function listLatestPlays(connection, filters, limit) {
-  return readPlaysWithGames(connection, await listPlayIds(connection, filters, { limit }));
+/** Lists the ids of the plays that match `filters`. A negative `limit` lists all. */
+export async function listPlayIds(connection, filters, limit = -1) {
+  const condition = await buildFilterCondition(connection, filters);
+  return selectPlayIds(connection, condition, { sort: filters.sort, limit });
 }
 
-async function readTotalsByDay(connection, filters, dates) {
-  const { sql, parameters } = await buildFilterCondition(connection, filters);
+/** Lists the latest `limit` plays that match `filters`, each with its games. */
+export async function listLatestPlays(connection, filters, limit) {
+  return readPlaysWithGames(connection, await listPlayIds(connection, filters, limit));
+}
+
+async function readTotalsByDay(connection, { sql, parameters }, dates) {
   const rows = await connection.getAllAsync(
     `SELECT playedAt, sum(quantity) AS playCount,
        total(durationMin) FILTER (WHERE quantity > 0) AS durationMin
@@ -74,10 +77,12 @@ async function readTotalsByDay(connection, filters, dates) {
  */
 export async function listPlayPage(connection, filters, cursor) {
   const offset = cursor ?? 0;
-  const playIds = await listPlayIds(connection, filters, { offset, limit: PAGE_SIZE + 1 });
+  const condition = await buildFilterCondition(connection, filters);
+  const range = { sort: filters.sort, offset, limit: PAGE_SIZE + 1 };
+  const playIds = await selectPlayIds(connection, condition, range);
   const plays = await readPlaysWithGames(connection, playIds.slice(0, PAGE_SIZE));
   const dates = plays.map((play) => play.playedAt);
-  const totalsByDay = await readTotalsByDay(connection, filters, dates);
+  const totalsByDay = await readTotalsByDay(connection, condition, dates);
   return {
     items: plays.map((play) => ({ ...play, dayTotals: totalsByDay.get(play.playedAt) })),
     nextCursor: playIds.length > PAGE_SIZE ? offset + PAGE_SIZE : undefined,

@@ -1,7 +1,7 @@
 import { findGame } from '../games.js';
 import { readSyncAccount } from './account.js';
 import { IS_PLAY_SYNCED, NEEDS_DOWNLOAD, NEEDS_UPLOAD, PLAY_PHOTO_STATES } from './photos.js';
-import { addLocalData, IS_STORED } from './recordData.js';
+import { addLocalData, IS_STORED, RECORD_TYPES } from './recordData.js';
 import { listConflictedRecords } from './trackedRecords.js';
 
 const PENDING_STATUS = { syncState: 'pendingUpload', errorCode: null };
@@ -64,11 +64,20 @@ async function addGames(connection, records) {
 
 /** Lists pending records, failed ones first, with `localData` and `game`. Either may be null. */
 export async function listPendingRecords(connection, limit) {
+  // Each source stops at the limit, so the sort is small even after an import.
+  const sources = [
+    `${SELECT_STATUSES} WHERE errorCode IS NOT NULL AND NOT hasConflict`,
+    ...RECORD_TYPES.map(
+      (type) => `${SELECT_STATUSES}
+        WHERE isUnsynced = 1 AND type = '${type}' AND errorCode IS NULL AND NOT hasConflict`,
+    ),
+    `${PLAYS_WITH_UNSENT_PHOTOS} ORDER BY max(errorCode) IS NULL`,
+  ].map((source) => `SELECT * FROM (${source} LIMIT ?1)`);
   const records = await connection.getAllAsync(
     `SELECT type, id, errorCode, iif(${IS_STORED}, 'pendingUpload', 'pendingDelete') AS syncState
      FROM (
-       SELECT * FROM (${SELECT_STATUSES} WHERE isUnsynced = 1 UNION ALL ${PLAYS_WITH_UNSENT_PHOTOS})
-       WHERE NOT hasConflict ORDER BY errorCode IS NULL, type <> 'play', type, id LIMIT ?
+       SELECT * FROM (${sources.join(' UNION ALL ')})
+       ORDER BY errorCode IS NULL, type <> 'play', type, id LIMIT ?1
      ) AS syncRecords`,
     [limit],
   );

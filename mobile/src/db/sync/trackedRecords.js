@@ -18,6 +18,8 @@ const COLUMNS = [
 
 const TYPE_INDEX = `CASE type ${RECORD_TYPES.map((type, index) => `WHEN '${type}' THEN ${index}`).join(' ')} END`;
 
+const IS_SENDABLE = 'isUnsynced = 1 AND isDirty AND errorCode IS NULL AND NOT hasConflict';
+
 /** @returns {Promise<TrackedRecord[]>} */
 async function selectRecords(connection, clauses, parameters = []) {
   const rows = await connection.getAllAsync(
@@ -53,13 +55,23 @@ export const listStagedRecords = (connection) =>
  * Lists the records that have an edit to send. A player or game comes before the records that refer
  * to it, and its deletion after them.
  */
-export const listSendableRecords = (connection, limit) =>
-  selectRecords(
-    connection,
-    `WHERE isUnsynced = 1 AND isDirty AND errorCode IS NULL AND NOT hasConflict
-     ORDER BY iif(${IS_STORED}, ${TYPE_INDEX}, ${2 * RECORD_TYPES.length} - ${TYPE_INDEX}) LIMIT ?`,
-    [limit],
+export async function listSendableRecords(connection, limit) {
+  const rows = await connection.getAllAsync(
+    'SELECT DISTINCT type FROM syncRecords WHERE isUnsynced = 1',
   );
+  const types = RECORD_TYPES.filter((type) => rows.some((row) => row.type === type));
+  const edits = types.map((type) => ({ type, condition: IS_STORED }));
+  const deletions = types.map((type) => ({ type, condition: `NOT ${IS_STORED}` })).reverse();
+
+  // One query for each group stops at the limit, where a sort would read every pending record.
+  const records = [];
+  for (const { type, condition } of [...edits, ...deletions]) {
+    const clauses = `WHERE ${IS_SENDABLE} AND type = ? AND ${condition} LIMIT ?`;
+    records.push(...(await selectRecords(connection, clauses, [type, limit - records.length])));
+    if (records.length === limit) break;
+  }
+  return records;
+}
 
 export const listConflictedRecords = (connection, limit) =>
   selectRecords(connection, 'WHERE hasConflict = 1 ORDER BY version LIMIT ?', [limit]);
