@@ -10,8 +10,12 @@ export function getQuotaResetTime(user) {
   return new Date(Date.parse(user.weekStart) + WEEK_MS);
 }
 
+/** Returns the number of questions that `user` has used in the week of `now`. */
+export function countUsedQuestions(user, now) {
+  return now < getQuotaResetTime(user) ? user.questionsUsedThisWeek : 0;
+}
+
 /** Returns the number of questions that a free user has left at `now`. */
 export function countRemainingQuestions(user, now) {
-  const usedCount = now < getQuotaResetTime(user) ? user.questionsUsedThisWeek : 0;
-  return Math.max(0, user.weeklyQuota - usedCount);
+  return Math.max(0, user.weeklyQuota - countUsedQuestions(user, now));
 }

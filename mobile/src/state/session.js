@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { Mutex } from 'async-mutex';
 import { useTranslation } from 'react-i18next';
-import { hasActivePro } from '../lib/entitlement.js';
+import { countUsedQuestions, hasActivePro } from '../lib/entitlement.js';
 import { useRuntime, useServices } from './runtime.js';
-import { defineStore, useStoreState } from './stores.js';
+import { definePersistentStore, defineStore, useStoreState } from './stores.js';
 
 const SESSION_KEY = 'session';
 const USER_QUERY_KEY = ['currentUser'];
@@ -13,6 +13,9 @@ export const getSessionStore = defineStore(EMPTY_SESSION);
 
 /** `refusedUser` is the signed-in user whose token the server refused, until Sign In has opened. */
 export const getRefusalStore = defineStore({ refusedUser: null });
+
+/** The weekly count of the account that last left this phone. The next anonymous user continues it. */
+const getCarriedQuotaStore = definePersistentStore('carriedQuota', { quota: null });
 
 export const isSignedIn = (user) => user?.isAnonymous === false;
 
@@ -28,6 +31,11 @@ export async function saveSession(runtime, session) {
 }
 
 export async function clearSession(runtime) {
+  const { user } = getSessionStore(runtime).getState();
+  if (isSignedIn(user)) {
+    const { questionsUsedThisWeek, weekStart } = user;
+    getCarriedQuotaStore(runtime).setState({ quota: { questionsUsedThisWeek, weekStart } });
+  }
   getSessionStore(runtime).setState(EMPTY_SESSION);
   await runtime.services.secureStore.deleteItem(SESSION_KEY);
 }
@@ -43,6 +51,12 @@ export async function updateSessionUser(runtime, user) {
   if (currentUser?.id === user.id) await saveSession(runtime, { token, user });
 }
 
+function createDeviceSession(runtime) {
+  const { quota } = getCarriedQuotaStore(runtime).getState();
+  const carriedQuestionCount = quota ? countUsedQuestions(quota, runtime.services.clock.now()) : 0;
+  return runtime.api.createDeviceSession({ query: { carriedQuestionCount } });
+}
+
 /** Supplies the API client's token. The first request that needs one creates an anonymous user. */
 export function createCredentials(runtime) {
   const store = getSessionStore(runtime);
@@ -52,7 +66,7 @@ export function createCredentials(runtime) {
 
   async function getToken() {
     if (!store.getState().token) {
-      const deviceSession = await runtime.api.createDeviceSession();
+      const deviceSession = await createDeviceSession(runtime);
       // A sign-in may have completed during the request.
       if (!store.getState().token) await saveSession(runtime, deviceSession);
     }

@@ -2,7 +2,7 @@ import { buildUser } from '../../tests/support/builders.js';
 import { buildErrorReply, dropConnection } from '../../tests/support/fakeServer.js';
 import { createTestRuntime } from '../../tests/support/testRuntime.js';
 import { createRuntime } from './createRuntime.js';
-import { getSessionStore, saveSession } from './session.js';
+import { clearSession, getSessionStore, saveSession } from './session.js';
 
 test('concurrent first requests create one anonymous user', async () => {
   const { runtime, server } = await createTestRuntime({ user: null });
@@ -70,3 +70,20 @@ test('a late anonymous session does not replace a sign-in', async () => {
 
   expect(getSessionStore(runtime).getState().token).toBe('account-token');
 });
+
+test.each([
+  ['this week', '2027-01-04', '7'],
+  ['last week', '2026-12-28', '0'],
+])(
+  'a sign-out after 7 questions %s (from %s) carries %s',
+  async (_week, weekStart, expectedCount) => {
+    const user = buildUser({ isAnonymous: false, questionsUsedThisWeek: 7, weekStart });
+    const { runtime, server } = await createTestRuntime({ user });
+    await clearSession(runtime);
+
+    await runtime.api.getCurrentUser();
+
+    const [request] = server.listRequests('POST /auth/device');
+    expect(request.query.carriedQuestionCount).toBe(expectedCount);
+  },
+);
