@@ -25,7 +25,7 @@ module.exports = {
   testTimeout: 180_000,
   maxWorkers: '100%',
   projects: [
-    { displayName: 'logic', testMatch: ['<rootDir>/{src,dev}/**/*.test.js'] },
+    { displayName: 'logic', testMatch: ['<rootDir>/{src,dev,tests/releases}/**/*.test.js'] },
     createPlatformProject('ios'),
     createPlatformProject('android'),
   ],
