@@ -56,3 +56,15 @@ test('every defined key is used', () => {
 
   expect(definedKeys.filter((key) => !isUsed(key))).toEqual([]);
 });
+
+// The server suggests a question only after checking that this wording gets an answer.
+test.each(SUPPORTED_LANGUAGES)(
+  'the server has the %s wording of each suggested question',
+  (language) => {
+    const topicsPath = path.join(__dirname, '../../../backend/internal/answer/topics.go');
+    const serverSource = readFileSync(topicsPath, 'utf8');
+    const texts = Object.values(i18n.getResourceBundle(language, 'translation').ask.topics);
+
+    expect(texts.filter((text) => !serverSource.includes(text.replace(/\s/g, ' ')))).toEqual([]);
+  },
+);
