@@ -9,6 +9,7 @@ import { QueryView } from '../src/components/ui/QueryView.jsx';
 import { Screen } from '../src/components/ui/Screen.jsx';
 import { ScreenHeader } from '../src/components/ui/ScreenHeader.jsx';
 import { SearchField } from '../src/components/ui/SearchField.jsx';
+import { useLoadNextPage } from '../src/components/ui/useLoadNextPage.js';
 import { useDeleteQuestion, useQuestionHistory } from '../src/state/ask/history.js';
 import { spacing } from '../src/theme/index.js';
 
@@ -16,6 +17,7 @@ export default function HistoryScreen() {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useQuestionHistory(searchText);
+  const loadNextPage = useLoadNextPage(query);
   const { mutate: deleteQuestion } = useDeleteQuestion();
   const isSearching = searchText !== '' || query.isPlaceholderData;
 
@@ -38,7 +40,7 @@ export default function HistoryScreen() {
             <List
               data={questions}
               renderItem={({ item }) => <HistoryRow question={item} onDelete={deleteQuestion} />}
-              onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
+              onEndReached={loadNextPage}
             />
           )
         }

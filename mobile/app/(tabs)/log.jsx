@@ -9,6 +9,7 @@ import { IconButton } from '../../src/components/ui/IconButton.jsx';
 import { QueryView } from '../../src/components/ui/QueryView.jsx';
 import { Screen } from '../../src/components/ui/Screen.jsx';
 import { ScreenHeader } from '../../src/components/ui/ScreenHeader.jsx';
+import { useLoadNextPage } from '../../src/components/ui/useLoadNextPage.js';
 import { EMPTY_FILTERS, hasActiveFilters } from '../../src/lib/plays/playList.js';
 import { usePlayFilters, usePlayList } from '../../src/state/plays/plays.js';
 
@@ -16,12 +17,13 @@ export default function LogScreen() {
   const { t } = useTranslation();
   const [filters, updateFilters] = usePlayFilters();
   const query = usePlayList(filters);
+  const loadNextPage = useLoadNextPage(query);
   const isLogEmpty =
     query.data?.length === 0 && !query.isPlaceholderData && !hasActiveFilters(filters);
   const logPlayAction = {
     icon: 'add',
     label: t('plays.logPlay'),
-    onPress: () => router.push('/play/new'),
+    onPress: () => router.navigate('/play/new'),
   };
 
   function renderPlays(plays) {
@@ -36,7 +38,7 @@ export default function LogScreen() {
           <Button
             variant="plain"
             label={t('plays.empty.import')}
-            onPress={() => router.push('/import-export')}
+            onPress={() => router.navigate('/import-export')}
           />
         </EmptyState>
       );
@@ -53,11 +55,7 @@ export default function LogScreen() {
     }
     return (
       <>
-        <PlayList
-          plays={plays}
-          filters={filters}
-          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-        />
+        <PlayList plays={plays} filters={filters} onEndReached={loadNextPage} />
         <FloatingButton {...logPlayAction} />
       </>
     );
@@ -69,7 +67,7 @@ export default function LogScreen() {
         <IconButton
           icon="stats-chart-outline"
           label={t('stats.title')}
-          onPress={() => router.push('/stats')}
+          onPress={() => router.navigate('/stats')}
         />
       </ScreenHeader>
       {!isLogEmpty && <PlayFilterBar filters={filters} onChange={updateFilters} />}

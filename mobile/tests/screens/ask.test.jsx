@@ -1,4 +1,5 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { List } from '../../src/components/ui/List.jsx';
 import {
   ANSWER_EVENTS,
   buildDoneEvent,
@@ -161,6 +162,26 @@ describe('History', () => {
     await enterText('Question, answer or game', 'dragons');
 
     expect(await screen.findByText('No matching questions')).toBeOnTheScreen();
+  });
+
+  test('loads the next page when its end is reached during a refetch', async () => {
+    const questions = Array.from({ length: 81 }, (_, index) =>
+      buildQuestion({ id: buildUuid(index), sources: [] }),
+    );
+    const { database } = await renderHistory({ questions });
+    await screen.findAllByText('Can I stack six?');
+    const list = screen.UNSAFE_getByType(List);
+    fireEvent(list, 'endReached');
+    await waitFor(() => expect(list.props.data).toHaveLength(80));
+    // The write starts a refetch, which waits for the slow read.
+    database.write(() => {});
+    database.read(() => new Promise((resolve) => setTimeout(resolve, 500)));
+    await act(() => jest.advanceTimersByTimeAsync(100));
+
+    fireEvent(list, 'endReached');
+    await act(() => jest.advanceTimersByTimeAsync(400));
+
+    await waitFor(() => expect(list.props.data).toHaveLength(81));
   });
 
   test('restores a deleted question on Undo', async () => {
