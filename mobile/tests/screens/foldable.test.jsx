@@ -1,7 +1,9 @@
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { saveGameDetails } from '../../src/db/games.js';
 import { buildRulebookList } from '../support/askBuilders.js';
 import { buildGame } from '../support/builders.js';
+import { CUSTOM_GAME } from '../support/libraryBuilders.js';
 import { CHESS, storePlays } from '../support/playBuilders.js';
 import { enterText, pressButton, pressControl, renderApp } from '../support/renderApp.jsx';
 import { renderAsk, submitQuestion } from '../support/renderAsk.js';
@@ -128,6 +130,28 @@ test('Discover replaces the top game with the pressed one', async () => {
   await pressButton(/Backgammon/);
 
   expect(await findDetailHeading('Backgammon')).toBeOnTheScreen();
+});
+
+test('Discover stays open when the game beside it is deleted', async () => {
+  const app = await renderApp({
+    url: '/discover',
+    routes: { [`GET /games/${CUSTOM_GAME.id}/rulebooks`]: buildRulebookList([]) },
+    prepare: ({ database }) =>
+      database.write((connection) => saveGameDetails(connection, CUSTOM_GAME)),
+  });
+  await unfoldDevice(app);
+  await enterText('Search games', 'Tavla');
+  await pressButton(/^Tavla/);
+
+  await pressButton('Delete game');
+  await pressButton('Delete');
+
+  await waitFor(() =>
+    expect(
+      screen.queryByRole('heading', { name: 'Tavla', includeHiddenElements: true }),
+    ).toBeNull(),
+  );
+  expect(app.getPathname()).toBe('/discover');
 });
 
 describe('Profile', () => {

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDeleteCustomGame, useIsGameUnused } from '../../state/deleteGame.js';
+import { useSelectDetail } from '../../state/detailPane.js';
+import { useIsInDetailPane } from '../panes/paneContexts.js';
 import { Button } from '../ui/Button.jsx';
 import { ConfirmSheet } from '../ui/ConfirmSheet.jsx';
 import { navigateBack } from '../ui/navigateBack.js';
@@ -10,7 +12,9 @@ export function DeleteGameButton({ game }) {
   const { t } = useTranslation();
   const sheet = useSheet();
   const isUnused = useIsGameUnused(game.id);
-  const deletion = useDeleteCustomGame(game.id, navigateBack);
+  const selectGame = useSelectDetail('game');
+  const closePage = useIsInDetailPane() ? () => selectGame(null) : navigateBack;
+  const deletion = useDeleteCustomGame(game.id, closePage);
   if (!isUnused) return null;
   return (
     <>
