@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { listRecentGames, saveRecentGame } from '../../src/db/games.js';
 import { buildGame, TEST_TIME } from '../support/builders.js';
 import { dropConnection } from '../support/fakeServer.js';
@@ -40,6 +40,21 @@ test('adds a game by name while offline', async () => {
     id: expect.stringMatching(/^custom-/),
     name: 'Kitchen Table Rally',
   });
+});
+
+test('adds one game for a double tap while the database is busy', async () => {
+  const { database } = await openPicker();
+  await enterText('Search games', 'Tavla');
+  const addButton = await screen.findByRole('button', { name: /Add “Tavla”/ });
+  database.read(() => new Promise((resolve) => setTimeout(resolve, 500)));
+
+  await fireEventAsync.press(addButton);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  await fireEventAsync.press(addButton);
+  await act(() => jest.advanceTimersByTimeAsync(400));
+
+  const games = await database.read((connection) => listRecentGames(connection, 5));
+  expect(games.filter(({ name }) => name === 'Tavla')).toHaveLength(1);
 });
 
 test('says why the catalogue search failed', async () => {

@@ -66,6 +66,7 @@ export function GamePickerSheet({ title, isOpen, onClose, onSelect }) {
   const saveRecentGame = useSaveRecentGame();
 
   function selectGame(game) {
+    if (saveRecentGame.isPending) return;
     saveRecentGame.mutate(game, {
       onSuccess() {
         onClose();

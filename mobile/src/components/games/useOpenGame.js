@@ -6,7 +6,9 @@ export const navigateToGame = (gameId) => router.navigate(`/game/${gameId}`);
 
 /** Returns `openGame(game)`. It stores the game first, so its page opens at once, offline too. */
 export function useOpenGame() {
-  const { mutate: saveGame } = useSaveGameSummary();
+  const { mutate: saveGame, isPending } = useSaveGameSummary();
   const showGame = useOpenDetail('game', navigateToGame);
-  return (game) => saveGame(game, { onSettled: () => showGame(game.id) });
+  return function openGame(game) {
+    if (!isPending) saveGame(game, { onSettled: () => showGame(game.id) });
+  };
 }
