@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { MAX_RULEBOOK_BYTES } from '../../src/lib/rulebooks.js';
 import { buildRulebook, buildRulebookList, RULEBOOK_ID } from '../support/askBuilders.js';
 import { buildErrorReply } from '../support/fakeServer.js';
@@ -7,6 +7,7 @@ import { renderAsk, RULEBOOK_LIST_ROUTE, submitQuestion } from '../support/rende
 
 const SEARCH_ROUTE = 'POST /games/2397/rulebook-search';
 const UPLOAD_ROUTE = 'POST /games/2397/rulebooks';
+const LINK_ROUTE = 'POST /games/2397/rulebook-links';
 const EXHAUSTED_LIST = buildRulebookList([], { searchStatus: 'exhausted' });
 const PROCESSING_RULEBOOK = buildRulebook({ status: 'processing', processedPageCount: 1 });
 
@@ -79,16 +80,28 @@ describe('a game without a rulebook', () => {
   });
 
   test('accepts a link typed without its scheme', async () => {
-    const linkRoute = 'POST /games/2397/rulebook-links';
     const { server, acceptRulebook } = await renderWithList(EXHAUSTED_LIST);
-    acceptRulebook(linkRoute, PROCESSING_RULEBOOK);
+    acceptRulebook(LINK_ROUTE, PROCESSING_RULEBOOK);
     await pressButton('Add a rulebook');
 
     await enterText('Or paste a link to a PDF', ' publisher.test/rules.pdf ');
     await pressButton('Add from link');
 
     await screen.findByText('Reading page 2 of 4');
-    expect(server.listRequests(linkRoute)[0].body.url).toBe('https://publisher.test/rules.pdf');
+    expect(server.listRequests(LINK_ROUTE)[0].body.url).toBe('https://publisher.test/rules.pdf');
+  });
+
+  test('ignores the return key while a link is being sent', async () => {
+    const { server } = await renderWithList(EXHAUSTED_LIST);
+    server.routes[LINK_ROUTE] = () => new Promise(() => {});
+    await pressButton('Add a rulebook');
+    await enterText('Or paste a link to a PDF', 'publisher.test/rules.pdf');
+    const field = screen.getByLabelText('Or paste a link to a PDF');
+
+    await act(async () => void fireEvent(field, 'submitEditing'));
+    await act(async () => void fireEvent(field, 'submitEditing'));
+
+    expect(server.listRequests(LINK_ROUTE)).toHaveLength(1);
   });
 
   test('names the cause when reading fails', async () => {
@@ -105,6 +118,16 @@ describe('a ready rulebook', () => {
     await renderWithList(buildRulebookList([buildRulebook({ lang: 'de' })]));
 
     expect(await screen.findByText('This rulebook is in German')).toBeOnTheScreen();
+  });
+
+  test('turns its page when a screen reader adjusts the slider', async () => {
+    await renderWithList(buildRulebookList([buildRulebook({ pageCount: 20 })]));
+    await pressButton('1 rulebook');
+    await pressButton(/^Backgammon rules/);
+
+    await fireEventAsync(screen.getByLabelText('Page 1 of 20'), 'valueChange', 20);
+
+    expect(screen.getByRole('button', { name: 'Next page' })).toBeDisabled();
   });
 
   test('is excluded from questions once switched off', async () => {

@@ -62,7 +62,7 @@ export function LinkForm() {
         control={control}
         name="password"
         label={t('community.form.password')}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
         {...PASSWORD_INPUT_PROPS}
       />
       <Notice

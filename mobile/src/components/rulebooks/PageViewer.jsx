@@ -58,7 +58,9 @@ export function PageViewer({ rulebookId, pageCount, initialPage = 1, rects = [] 
           maximumValue={pageCount}
           step={1}
           value={page}
-          onValueChange={setDraggedPage}
+          onSlidingStart={setDraggedPage}
+          // A screen reader changes the value without starting or completing a slide.
+          onValueChange={draggedPage === null ? setPage : setDraggedPage}
           onSlidingComplete={openPage}
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.border}

@@ -47,7 +47,11 @@ function FailedRulebookNotice({ rulebook }) {
     <FailureNotice
       title={rulebook.title}
       error={{ code: rulebook.failure }}
-      action={{ label: t('common.remove'), onPress: () => removal.mutate() }}
+      action={{
+        label: t('common.remove'),
+        isLoading: removal.isPending,
+        onPress: () => removal.mutate(),
+      }}
     />
   );
 }

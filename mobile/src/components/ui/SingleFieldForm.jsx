@@ -33,7 +33,7 @@ export function SingleFieldForm({ schema, defaultValue = '', onSubmit, button, .
       <TextField
         value={field.value}
         onChangeText={field.onChange}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={formState.isSubmitting ? undefined : submitForm}
         error={fieldError?.type === 'submit' ? fieldError.message : t(fieldError?.message)}
         {...fieldProps}
       />
