@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/index.js';
 import { Card } from '../ui/Card.jsx';
-import { SectionHeader } from '../ui/SectionHeader.jsx';
-import { Text } from '../ui/Text.jsx';
 import { RecordHeading } from './RecordHeading.jsx';
+import { RecordSection } from './RecordSection.jsx';
 import { SyncLabel } from './SyncLabel.jsx';
 import { useSyncLabel } from './useSyncLabel.js';
 
@@ -14,7 +13,7 @@ function PendingRow({ record }) {
   const isStoredPlay = record.type === 'play' && record.localData !== null;
   return (
     <Card
-      onPress={isStoredPlay ? () => router.push(`/play/${record.id}`) : undefined}
+      onPress={isStoredPlay ? () => router.navigate(`/play/${record.id}`) : undefined}
       style={styles.row}
     >
       <RecordHeading record={record}>
@@ -27,23 +26,16 @@ function PendingRow({ record }) {
 /** The first `records` of the `totalCount` that are not backed up yet, each with its reason. */
 export function PendingRecords({ records, totalCount }) {
   const { t } = useTranslation();
-  const unlistedCount = totalCount - records.length;
   return (
-    <View style={styles.section}>
-      <SectionHeader title={t('sync.pendingTitle')} />
-      {records.map((record) => (
-        <PendingRow key={`${record.type} ${record.id}`} record={record} />
-      ))}
-      {unlistedCount > 0 && (
-        <Text variant="detail" color="textSecondary" align="center">
-          {t('sync.unlistedCount', { count: unlistedCount })}
-        </Text>
-      )}
-    </View>
+    <RecordSection
+      title={t('sync.pendingTitle')}
+      records={records}
+      totalCount={totalCount}
+      renderRecord={(record) => <PendingRow record={record} />}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.md, marginTop: spacing.sm },
   row: { padding: spacing.md },
 });

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters.js';
 import { joinDetails } from '../../lib/text.js';
 import { spacing } from '../../theme/index.js';
+import { RecordSection } from '../backup/RecordSection.jsx';
 import { Notice } from '../ui/Notice.jsx';
-import { SectionHeader } from '../ui/SectionHeader.jsx';
 import { Text } from '../ui/Text.jsx';
 
 function RejectionNotice({ rejection }) {
@@ -22,7 +21,7 @@ function RejectionNotice({ rejection }) {
       action={
         isStoredPlay && {
           label: t('community.rejections.openPlay'),
-          onPress: () => router.push(`/play/${id}`),
+          onPress: () => router.navigate(`/play/${id}`),
         }
       }
     >
@@ -36,22 +35,13 @@ function RejectionNotice({ rejection }) {
 /** Names the first `rejections` of the `totalCount` records that could not be synced. */
 export function RejectionList({ rejections, totalCount }) {
   const { t } = useTranslation();
-  const unlistedCount = totalCount - rejections.length;
   return (
-    <View style={styles.section}>
-      <SectionHeader title={t('community.rejections.title')} />
-      {rejections.map((rejection) => (
-        <RejectionNotice key={`${rejection.type} ${rejection.id}`} rejection={rejection} />
-      ))}
-      {unlistedCount > 0 && (
-        <Text variant="detail" color="textSecondary" align="center">
-          {t('sync.unlistedCount', { count: unlistedCount })}
-        </Text>
-      )}
-    </View>
+    <RecordSection
+      title={t('community.rejections.title')}
+      records={rejections}
+      totalCount={totalCount}
+      renderRecord={(rejection) => <RejectionNotice rejection={rejection} />}
+      gap={spacing.sm}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginTop: spacing.sm },
-});

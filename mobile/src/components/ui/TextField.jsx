@@ -6,14 +6,9 @@ import { Text } from './Text.jsx';
 import { TextInput } from './TextInput.jsx';
 
 /** A labelled input with its `hint` or `error` beneath it. */
-export function TextField({ label, hint, error, style, inputStyle, onBlur, ...inputProps }) {
+export function TextField({ label, hint, error, style, inputStyle, ...inputProps }) {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-
-  function handleBlur(event) {
-    setIsFocused(false);
-    onBlur?.(event);
-  }
 
   return (
     <View style={[styles.field, style]}>
@@ -23,7 +18,7 @@ export function TextField({ label, hint, error, style, inputStyle, onBlur, ...in
       <TextInput
         aria-label={label}
         onFocus={() => setIsFocused(true)}
-        onBlur={handleBlur}
+        onBlur={() => setIsFocused(false)}
         style={[
           styles.input,
           inputProps.multiline && styles.multiline,
