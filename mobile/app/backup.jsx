@@ -22,7 +22,7 @@ export default function BackupScreen() {
               icon="cloud-upload"
               title={t('sync.record.local')}
               message={t('sync.invitation')}
-              action={{ label: t('sync.signIn'), onPress: () => router.push('/sign-in') }}
+              action={{ label: t('sync.signIn'), onPress: () => router.navigate('/sign-in') }}
             />
           )
         }

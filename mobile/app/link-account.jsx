@@ -24,7 +24,7 @@ export default function LinkAccountScreen() {
           message={t('community.unavailable.message')}
           action={{
             label: t('community.unavailable.action'),
-            onPress: () => router.push('/import-export'),
+            onPress: () => router.navigate('/import-export'),
           }}
         />
       );
@@ -37,7 +37,7 @@ export default function LinkAccountScreen() {
         message={t('community.signInMessage')}
         action={{
           label: t('sync.signIn'),
-          onPress: () => router.push('/sign-in?next=/link-account'),
+          onPress: () => router.navigate('/sign-in?next=/link-account'),
         }}
       />
     );

@@ -11,7 +11,7 @@ export default function PaywallScreen() {
   // On Android, the link back from the checkout page replaces the route's parameters.
   const [leadBenefit] = useState(resolveBenefit(useLocalSearchParams().benefit));
   const isPro = useIsPro();
-  const checkout = useCheckout({ onSignInRequired: () => router.push('/sign-in?reason=pro') });
+  const checkout = useCheckout({ onSignInRequired: () => router.navigate('/sign-in?reason=pro') });
 
   return (
     <PaywallFrame checkout={isPro ? null : checkout}>

@@ -25,7 +25,7 @@ export default function PlayersScreen() {
               action={{
                 icon: 'add',
                 label: t('plays.logPlay'),
-                onPress: () => router.push('/play/new'),
+                onPress: () => router.navigate('/play/new'),
               }}
             />
           )

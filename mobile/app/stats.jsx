@@ -9,6 +9,7 @@ import { IconButton } from '../src/components/ui/IconButton.jsx';
 import { QueryView } from '../src/components/ui/QueryView.jsx';
 import { Screen } from '../src/components/ui/Screen.jsx';
 import { ScreenHeader } from '../src/components/ui/ScreenHeader.jsx';
+import { usePushRoute } from '../src/components/ui/usePushRoute.js';
 import { getPeriodRange } from '../src/lib/plays/stats.js';
 import { useStoredGame } from '../src/state/games.js';
 import { useStats } from '../src/state/plays/stats.js';
@@ -17,6 +18,7 @@ import { useServices } from '../src/state/runtime.js';
 /** The stats of all games, or of the one in the `gameId` parameter. */
 export default function StatsScreen() {
   const { t } = useTranslation();
+  const pushRoute = usePushRoute();
   const { clock } = useServices();
   const { gameId } = useLocalSearchParams();
   const { data: game } = useStoredGame(gameId);
@@ -35,7 +37,7 @@ export default function StatsScreen() {
         action={{
           icon: 'add',
           label: t('plays.logPlay'),
-          onPress: () => router.push({ pathname: '/play/new', params: { gameId } }),
+          onPress: () => pushRoute({ pathname: '/play/new', params: { gameId } }),
         }}
       />
     );
@@ -46,7 +48,7 @@ export default function StatsScreen() {
         <IconButton
           icon="people-outline"
           label={t('plays.players.title')}
-          onPress={() => router.push('/players')}
+          onPress={() => router.navigate('/players')}
         />
       </ScreenHeader>
       <PeriodPicker selection={selection} range={range} onChange={setSelection} />

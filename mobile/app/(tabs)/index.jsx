@@ -15,7 +15,7 @@ export default function AskTab() {
         <IconButton
           icon="time-outline"
           label={t('ask.history.title')}
-          onPress={() => router.push('/history')}
+          onPress={() => router.navigate('/history')}
         />
       </ScreenHeader>
       <AskPanel />

@@ -79,6 +79,20 @@ test('deletes a play and its photo file after confirmation', async () => {
   expect(services.files.hasFile(PHOTO_PATH)).toBe(false);
 });
 
+test.each([
+  ['Log play', '/log'],
+  ['Play again', `/play/${buildUuid(0)}`],
+])('opens one form for a double tap on "%s"', async (name, url) => {
+  const { getPathname } = await openScreen(url);
+  const button = await screen.findByRole('button', { name });
+  await fireEventAsync.press(button);
+  await fireEventAsync.press(button);
+
+  await pressButton('Back');
+
+  await waitFor(() => expect(getPathname()).toBe(url));
+});
+
 test('says so when a play does not exist', async () => {
   await openScreen('/play/unknown');
 

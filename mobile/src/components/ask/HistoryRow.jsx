@@ -22,7 +22,7 @@ export function HistoryRow({ question, onDelete }) {
     <View style={styles.item}>
       <SwipeToDelete key={id} onDelete={() => onDelete(question)}>
         {(rowProps) => (
-          <Card onPress={() => router.push(`/question/${id}`)} style={styles.row} {...rowProps}>
+          <Card onPress={() => router.navigate(`/question/${id}`)} style={styles.row} {...rowProps}>
             <GameCover game={game} />
             <View style={styles.content}>
               <Text variant="bodyStrong" numberOfLines={2 * lineCount}>

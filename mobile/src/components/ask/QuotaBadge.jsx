@@ -25,7 +25,7 @@ export function QuotaBadge() {
     <PressableScale
       aria-label={label}
       hitSlop={spacing.xs}
-      onPress={() => router.push('/paywall?benefit=questions')}
+      onPress={() => router.navigate('/paywall?benefit=questions')}
       style={styles.badge}
     >
       <Text variant="label" color="primary" align="center" maxFontSizeMultiplier={1.3}>

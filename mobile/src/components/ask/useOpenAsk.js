@@ -9,9 +9,11 @@ export function useOpenAsk() {
 
   function openAskForStoredGame(_result, game) {
     selectGame(game);
-    router.push('/ask');
+    router.navigate('/ask');
   }
 
   return (game) =>
-    game ? saveRecentGame.mutate(game, { onSuccess: openAskForStoredGame }) : router.push('/ask');
+    game
+      ? saveRecentGame.mutate(game, { onSuccess: openAskForStoredGame })
+      : router.navigate('/ask');
 }

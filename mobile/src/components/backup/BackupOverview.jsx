@@ -24,7 +24,7 @@ export function BackupOverview({ summary, conflicts, pendingRecords }) {
   });
   const action =
     state === 'signedOut'
-      ? { label: t('sync.signIn'), onPress: () => router.push('/sign-in') }
+      ? { label: t('sync.signIn'), onPress: () => router.navigate('/sign-in') }
       : { label: t('sync.backUpNow'), isLoading: isSyncing, onPress: () => syncNow.mutate() };
 
   if (state === 'synced') {

@@ -40,7 +40,10 @@ export function LinkNotices({ account, onEnterPassword }) {
           tone="warning"
           title={t('community.conflicts.title', { count: conflictCount })}
           message={t('community.conflicts.message')}
-          action={{ label: t('community.conflicts.action'), onPress: () => router.push('/backup') }}
+          action={{
+            label: t('community.conflicts.action'),
+            onPress: () => router.navigate('/backup'),
+          }}
         />
       )}
       {missingCount > 0 && !account.reviews.some((review) => review.kind === 'removal') && (

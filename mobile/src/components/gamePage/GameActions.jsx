@@ -1,16 +1,17 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/index.js';
 import { useOpenAsk } from '../ask/useOpenAsk.js';
 import { MusicAction } from '../music/MusicAction.jsx';
 import { Button } from '../ui/Button.jsx';
+import { usePushRoute } from '../ui/usePushRoute.js';
 import { CollectionAction } from './CollectionAction.jsx';
 import { GameAction } from './GameAction.jsx';
 import { WishlistAction } from './WishlistAction.jsx';
 
 export function GameActions({ game }) {
   const { t } = useTranslation();
+  const pushRoute = usePushRoute();
   const openAsk = useOpenAsk();
   return (
     <>
@@ -21,7 +22,7 @@ export function GameActions({ game }) {
         <GameAction
           icon="create-outline"
           label={t('games.page.logPlay')}
-          onPress={() => router.push({ pathname: '/play/new', params: { gameId: game.id } })}
+          onPress={() => pushRoute({ pathname: '/play/new', params: { gameId: game.id } })}
         />
       </View>
       <Button

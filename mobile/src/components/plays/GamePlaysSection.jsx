@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../i18n/useFormatters.js';
@@ -9,6 +8,7 @@ import { spacing } from '../../theme/index.js';
 import { Button } from '../ui/Button.jsx';
 import { ButtonRow } from '../ui/ButtonRow.jsx';
 import { SectionHeader } from '../ui/SectionHeader.jsx';
+import { usePushRoute } from '../ui/usePushRoute.js';
 import { PlayRow } from './PlayRow.jsx';
 import { useOpenLog } from './useOpenLog.js';
 
@@ -17,6 +17,7 @@ const VISIBLE_PLAY_COUNT = 3;
 /** The latest plays of one game, for its page. Renders nothing for an unplayed game. */
 export function GamePlaysSection({ gameId }) {
   const { t } = useTranslation();
+  const pushRoute = usePushRoute();
   const { formatDuration } = useFormatters();
   const { data: plays = [] } = useLatestPlays({ gameId, limit: VISIBLE_PLAY_COUNT });
   const { data: totals } = usePlayTotals(gameId);
@@ -47,7 +48,7 @@ export function GamePlaysSection({ gameId }) {
           {...buttonProps}
           icon="stats-chart-outline"
           label={t('stats.title')}
-          onPress={() => router.push({ pathname: '/stats', params: { gameId } })}
+          onPress={() => pushRoute({ pathname: '/stats', params: { gameId } })}
         />
       </ButtonRow>
     </View>

@@ -12,6 +12,7 @@ import { Icon } from '../ui/Icon.jsx';
 import { PressableScale } from '../ui/PressableScale.jsx';
 import { ScrollBody } from '../ui/ScrollBody.jsx';
 import { Text } from '../ui/Text.jsx';
+import { usePushRoute } from '../ui/usePushRoute.js';
 import { PlayOutcome } from './PlayOutcome.jsx';
 import { PlayPhotoGrid } from './PlayPhotoGrid.jsx';
 import { Scoreboard } from './Scoreboard.jsx';
@@ -49,6 +50,7 @@ function PlayFacts({ play }) {
 /** The scrolling content of a play's page, with "Play again" beneath it. */
 export function PlayDetail({ play }) {
   const { t } = useTranslation();
+  const pushRoute = usePushRoute();
   const { formatDate } = useFormatters();
   const { game, playedAt } = play;
   return (
@@ -59,18 +61,18 @@ export function PlayDetail({ play }) {
             variant="outline"
             icon="create-outline"
             label={t('plays.detail.edit')}
-            onPress={() => router.push(`/play/${play.id}/edit`)}
+            onPress={() => router.navigate(`/play/${play.id}/edit`)}
           />
           <Button
             icon="repeat"
             label={t('plays.detail.playAgain')}
-            onPress={() => router.push({ pathname: '/play/new', params: { rematchId: play.id } })}
+            onPress={() => pushRoute({ pathname: '/play/new', params: { rematchId: play.id } })}
           />
         </ButtonRow>
       }
     >
       <PressableScale
-        onPress={() => router.push({ pathname: '/game/[id]', params: { id: game.id } })}
+        onPress={() => router.navigate({ pathname: '/game/[id]', params: { id: game.id } })}
         style={styles.hero}
       >
         <GameCover game={game} size={96} radius={radii.card} />

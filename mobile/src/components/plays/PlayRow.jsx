@@ -35,7 +35,7 @@ export function PlayRow({ play, context, style }) {
   const { formatDate, formatDuration } = useFormatters();
   const { describeDay, describeOutcome } = usePlayText();
   const syncLabel = useRowSyncLabel('play', play.id);
-  const openPlay = useOpenDetail('play', (playId) => router.push(`/play/${playId}`));
+  const openPlay = useOpenDetail('play', (playId) => router.navigate(`/play/${playId}`));
   const marker = useSelectionMarker('play', play.id);
   const { game, playedAt, players, durationMin, quantity, photoIds } = play;
   const title = context === 'game' ? describeDay(playedAt) : game.name;

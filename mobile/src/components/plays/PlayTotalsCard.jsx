@@ -29,7 +29,7 @@ export function PlayTotalsCard() {
     <StatCard
       stats={stats}
       aria-label={joinDetails([...summary, t('stats.title')])}
-      onPress={() => router.push('/stats')}
+      onPress={() => router.navigate('/stats')}
     />
   );
 }

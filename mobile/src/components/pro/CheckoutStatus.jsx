@@ -43,7 +43,7 @@ export function CheckoutStatus({ checkout }) {
           variant="secondary"
           isCompact
           label={t('account.signIn.title')}
-          onPress={() => router.push('/sign-in?reason=pro')}
+          onPress={() => router.navigate('/sign-in?reason=pro')}
           style={styles.action}
         />
       )}
