@@ -48,6 +48,8 @@ require (
 	sigs.k8s.io/json v0.0.0-20260909141634-11ed52e25bc5
 )
 
+require github.com/wasilibs/wazero-helpers v0.0.0-20250123031827-cd30c44769bb
+
 require (
 	github.com/MicahParks/jwkset v0.11.4 // indirect
 	github.com/andybalholm/cascadia v1.3.5 // indirect

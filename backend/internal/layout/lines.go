@@ -99,9 +99,13 @@ func joinCells(cells []row) row {
 // separateBullet makes a leading bullet a word of its own, and removes the icons after it.
 func separateBullet(words []Word) []Word {
 	first := words[0]
-	separated := append(make([]Word, 0, len(words)+1), first)
 	character, size := utf8.DecodeRuneInString(first.Text)
-	if size < len(first.Text) && strings.ContainsRune(bulletCharacters, character) || character == '-' && CountLetters(first.Text) > 2 {
+	startsWithBullet := size < len(first.Text) && strings.ContainsRune(bulletCharacters, character) || character == '-' && CountLetters(first.Text) > 2
+	if !startsWithBullet && !slices.ContainsFunc(words[1:], func(word Word) bool { return word.Text == bullet }) {
+		return words
+	}
+	separated := append(make([]Word, 0, len(words)+1), first)
+	if startsWithBullet {
 		separated = append(separated, first)
 		separated[0].Text, separated[1].Text = bullet, first.Text[size:]
 	}

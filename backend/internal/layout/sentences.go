@@ -24,7 +24,7 @@ var abbreviations = []string{
 // token is a word of a paragraph. Its text includes the space that follows it.
 type token struct {
 	text string
-	word Word
+	word *Word
 	line *line
 }
 
@@ -40,7 +40,7 @@ func tokenizeLines(lines []*line, words vocabulary) []token {
 					text = word.Text + "; "
 				}
 			}
-			tokens = append(tokens, token{text: text, word: word, line: current})
+			tokens = append(tokens, token{text: text, word: &current.words[wordIndex], line: current})
 		}
 	}
 	return tokens

@@ -20,16 +20,15 @@ import (
 	"github.com/tetratelabs/wazero"
 	"github.com/tetratelabs/wazero/api"
 	"github.com/tetratelabs/wazero/experimental"
+	"github.com/wasilibs/wazero-helpers/allocator"
 )
 
 const (
 	childProcessName = "quibble-pdf-worker"
 	// memoryLimitPages is 1 GiB in WebAssembly pages of 64 KiB.
 	memoryLimitPages = 16384
-	// documentIdleTimeout is how long a child keeps an unused document in memory.
-	documentIdleTimeout = 2 * time.Second
-	// gcPercent is low because PDFium's memory is one block on the Go heap, which the default would let garbage double.
-	gcPercent = 25
+	// documentIdleTimeout is how long a child keeps an unused document in memory. The parent needs the most right after the last page.
+	documentIdleTimeout = 300 * time.Millisecond
 )
 
 // init turns the process into a child when startWorker started it. Dispatching here instead of in
@@ -70,8 +69,11 @@ func loadPDFium(cacheDirectory string) (pdfium.Pool, error) {
 		}
 		runtimeConfig = runtimeConfig.WithCompilationCache(cache)
 	}
+	ctx := experimental.WithCompilationWorkers(context.Background(), runtime.GOMAXPROCS(0))
+	// The default allocator copies PDFium's memory on the Go heap whenever it grows, and the copies await a collection.
+	ctx = experimental.WithMemoryAllocator(ctx, allocator.NewNonMoving())
 	return webassembly.Init(webassembly.Config{
-		Context:       experimental.WithCompilationWorkers(context.Background(), runtime.GOMAXPROCS(0)),
+		Context:       ctx,
 		MaxTotal:      1,
 		RuntimeConfig: runtimeConfig,
 		FSConfig:      wazero.NewFSConfig(), // The default would mount the host's root directory.
@@ -101,7 +103,6 @@ func serveRequests(cacheDirectory string) error {
 	if err != nil {
 		return err
 	}
-	debug.SetGCPercent(gcPercent)
 	current := &sandbox{pool: pool}
 	encoder := gob.NewEncoder(os.Stdout)
 	idleTimer := time.NewTimer(documentIdleTimeout)
