@@ -5,11 +5,12 @@ import (
 	"fmt"
 
 	"quibble/backend/internal/apperror"
+	"quibble/backend/internal/httpapi"
 )
 
 func (a *App) checkHealth(ctx context.Context) error {
 	if !a.isReady.Load() {
-		return apperror.New(apperror.Unavailable, "the server is starting")
+		return httpapi.ErrStarting
 	}
 	if err := a.deps.DB.WithContext(ctx).Exec("SELECT 1").Error; err != nil {
 		return fmt.Errorf("%w: %w", apperror.New(apperror.Unavailable, "PostgreSQL is unreachable"), err)

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"errors"
 	"log/slog"
 	"net/http"
 	"time"
@@ -32,7 +33,7 @@ func logRequests(logger *slog.Logger) gin.HandlerFunc {
 		level := slog.LevelInfo
 		if len(c.Errors) > 0 {
 			attributes = append(attributes, slog.String("error", c.Errors[0].Error()))
-			if !isClientError(c.Writer.Status()) {
+			if !isClientError(c.Writer.Status()) && !errors.Is(c.Errors[0], ErrStarting) {
 				level = slog.LevelError
 			}
 		}
