@@ -49,8 +49,8 @@ func (s *Service) StorePhoto(ctx context.Context, userID uuid.UUID, upload Photo
 	if isNeeded, err := admitUpload(db, userID, upload); !isNeeded {
 		return err
 	}
-	if err := validateJPEG(upload.JPEG); err != nil {
-		return apperror.NewWithCode(apperror.InvalidRequest, "invalidPhoto", "%v", err)
+	if err := s.checkPhoto(ctx, upload.JPEG); err != nil {
+		return err
 	}
 
 	// Each upload has a key of its own, so the deletion of an earlier blob cannot remove it.
@@ -114,6 +114,17 @@ func admitUpload(db *gorm.DB, userID uuid.UUID, upload PhotoUpload) (bool, error
 		return false, ErrBackupFull
 	}
 	return !usage.IsStored, nil
+}
+
+func (s *Service) checkPhoto(ctx context.Context, data []byte) error {
+	if err := s.decodingSlots.Acquire(ctx, 1); err != nil {
+		return err
+	}
+	defer s.decodingSlots.Release(1)
+	if err := validateJPEG(data); err != nil {
+		return apperror.NewWithCode(apperror.InvalidRequest, "invalidPhoto", "%v", err)
+	}
+	return nil
 }
 
 func validateJPEG(data []byte) error {

@@ -4,10 +4,12 @@ package devicesync
 
 import (
 	"log/slog"
+	"runtime"
 	"time"
 
 	"github.com/google/uuid"
 	"gocloud.dev/blob"
+	"golang.org/x/sync/semaphore"
 	"gorm.io/gorm"
 
 	"quibble/backend/internal/apperror"
@@ -49,11 +51,13 @@ type Dependencies struct {
 // Service reads and writes records and photos.
 type Service struct {
 	deps Dependencies
+	// decodingSlots bounds memory: a decoded photo can take over 100 MB.
+	decodingSlots *semaphore.Weighted
 }
 
 // NewService returns a Service and registers its periodic job.
 func NewService(deps Dependencies) *Service {
-	service := &Service{deps: deps}
+	service := &Service{deps: deps, decodingSlots: semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0)))}
 	deps.Queue.HandlePeriodic("devicesync:collectGarbage", time.Hour, service.CollectGarbage)
 	return service
 }
