@@ -2,6 +2,7 @@ package rulebook_test
 
 import (
 	"fmt"
+	"os"
 	"testing"
 	"time"
 
@@ -66,6 +67,25 @@ func TestGarbageCollectionKeepsReferencedFiles(t *testing.T) {
 	require.NoError(t, f.CollectGarbage(t.Context()))
 
 	assert.Equal(t, 1, f.countBlobs(".pdf"))
+}
+
+func createTempFile(t *testing.T, modifiedAt time.Time) (path string) {
+	t.Helper()
+	file, err := os.CreateTemp("", "quibble-rulebook-*.tmp") //nolint:usetesting // the service looks in the default directory
+	require.NoError(t, err)
+	t.Cleanup(func() { os.Remove(file.Name()) })
+	require.NoError(t, file.Close())
+	require.NoError(t, os.Chtimes(file.Name(), modifiedAt, modifiedAt))
+	return file.Name()
+}
+
+func TestGarbageCollectionDeletesTheTemporaryFileOfAKilledProcess(t *testing.T) {
+	f := newFixture(t)
+	path := createTempFile(t, f.clock.Now().Add(-2*time.Hour))
+
+	require.NoError(t, f.CollectGarbage(t.Context()))
+
+	assert.NoFileExists(t, path)
 }
 
 func TestTransferKeepsRulebookIDs(t *testing.T) {

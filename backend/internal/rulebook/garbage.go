@@ -22,7 +22,7 @@ type orphanRow struct {
 
 func (orphanRow) TableName() string { return "rulebook_orphans" }
 
-// CollectGarbage deletes the files that no rulebook refers to, and the blobs that belong to no file.
+// CollectGarbage deletes the files that no rulebook refers to, the blobs that belong to no file, and abandoned temporary files.
 // It runs hourly. Deleting a user cascades to the user's rulebooks; call this afterwards to delete their files at once.
 func (s *Service) CollectGarbage(ctx context.Context) error {
 	db := s.deps.DB.WithContext(ctx)
@@ -31,6 +31,7 @@ func (s *Service) CollectGarbage(ctx context.Context) error {
 	}
 	var fileIDs []uuid.UUID
 	cutoff := s.deps.Now().Add(-orphanRetention)
+	removeAbandonedTempFiles(cutoff)
 	if err := db.Model(&orphanRow{}).Where("created_at < ?", cutoff).Pluck("file_id", &fileIDs).Error; err != nil {
 		return fmt.Errorf("list orphaned blobs: %w", err)
 	}

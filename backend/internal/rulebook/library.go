@@ -40,7 +40,8 @@ func (s *Service) importFile(ctx context.Context, row rulebookRow, source *TempF
 // ListPublic returns the library's and the found rulebooks of gameID, or of all games when it is empty, oldest first.
 func (s *Service) ListPublic(ctx context.Context, gameID string) ([]Rulebook, error) {
 	var rulebooks []Rulebook
-	err := selectRulebooks(s.deps.DB.WithContext(ctx)).Where("r.owner_id IS NULL AND ? IN ('', r.game_id)", gameID).Find(&rulebooks).Error
+	err := selectRulebooks(s.deps.DB.WithContext(ctx)).Scopes(omitSuperseded).
+		Where("r.owner_id IS NULL AND ? IN ('', r.game_id)", gameID).Find(&rulebooks).Error
 	if err != nil {
 		return nil, fmt.Errorf("list public rulebooks: %w", err)
 	}

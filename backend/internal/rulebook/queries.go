@@ -20,6 +20,8 @@ func selectRulebooks(db *gorm.DB) *gorm.DB {
 		Order("r.created_at, r.id")
 }
 
+func omitSuperseded(query *gorm.DB) *gorm.DB { return query.Where("NOT r.is_superseded") }
+
 // selectVisible starts a query for the public rulebooks and those of userID.
 func (s *Service) selectVisible(ctx context.Context, userID uuid.UUID) *gorm.DB {
 	return selectRulebooks(s.deps.DB.WithContext(ctx)).
@@ -53,12 +55,12 @@ func (s *Service) Get(ctx context.Context, userID, rulebookID uuid.UUID) (Rulebo
 
 // List returns the rulebooks of gameID that userID can see, oldest first.
 func (s *Service) List(ctx context.Context, userID uuid.UUID, gameID string) ([]Rulebook, error) {
-	return findRulebooks(s.selectVisible(ctx, userID), gameID)
+	return findRulebooks(s.selectVisible(ctx, userID).Scopes(omitSuperseded), gameID)
 }
 
 // ListReady returns those rulebooks of List that can answer questions. The text of one never changes.
 func (s *Service) ListReady(ctx context.Context, userID uuid.UUID, gameID string) ([]Rulebook, error) {
-	return findRulebooks(s.selectVisible(ctx, userID).Where("f.status = 'ready'"), gameID)
+	return findRulebooks(s.selectVisible(ctx, userID).Scopes(omitSuperseded).Where("f.status = 'ready'"), gameID)
 }
 
 // ListGameIDsWithPublicRulebook returns up to limit games, in the order in which they got a public rulebook.
@@ -66,7 +68,7 @@ func (s *Service) ListGameIDsWithPublicRulebook(ctx context.Context, limit int) 
 	var gameIDs []string
 	err := s.deps.DB.WithContext(ctx).Table("rulebooks r").
 		Joins("JOIN rulebook_files f ON f.id = r.file_id").
-		Where("r.owner_id IS NULL AND f.status = 'ready'").
+		Scopes(omitSuperseded).Where("r.owner_id IS NULL AND f.status = 'ready'").
 		Group("r.game_id").Order("min(r.created_at), r.game_id").Limit(limit).
 		Pluck("r.game_id", &gameIDs).Error
 	if err != nil {

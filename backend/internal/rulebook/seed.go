@@ -7,6 +7,7 @@ import (
 	"strconv"
 
 	"golang.org/x/sync/errgroup"
+	"gorm.io/gorm"
 
 	"quibble/backend/internal/starter"
 )
@@ -32,7 +33,8 @@ func (s *Service) SeedStarterLibrary(ctx context.Context) error {
 	return group.Wait()
 }
 
-// SeedRulebook ingests one starter rulebook, in place of an earlier release's version of it.
+// SeedRulebook ingests one starter rulebook, which supersedes the versions of other releases.
+// Those stay stored, so that the pages which earlier answers cite still open.
 func (s *Service) SeedRulebook(ctx context.Context, gameID string, typeset starter.Rulebook) error {
 	source, err := writeTempFile(bytes.NewReader(typeset.PDF))
 	if err != nil {
@@ -44,15 +46,20 @@ func (s *Service) SeedRulebook(ctx context.Context, gameID string, typeset start
 	}
 
 	db := s.deps.DB.WithContext(ctx)
-	query := selectRulebooks(db).Where("r.seed_key = ? AND f.sha256 = ? AND f.status = 'ready'", typeset.FileName, source.sha256)
+	query := selectRulebooks(db).Scopes(omitSuperseded).
+		Where("r.seed_key = ? AND f.sha256 = ? AND f.status = 'ready'", typeset.FileName, source.sha256)
 	if current, err := findRulebooks(query, gameID); err != nil || len(current) > 0 {
 		return err
 	}
-	sameFile := db.Model(&fileRow{}).Select("id").Where("sha256 = ?", source.sha256)
-	if err := db.Where("seed_key = ? AND file_id NOT IN (?)", typeset.FileName, sameFile).Delete(&rulebookRow{}).Error; err != nil {
-		return fmt.Errorf("delete outdated version: %w", err)
-	}
+
 	row := rulebookRow{GameID: gameID, Title: typeset.Title, Origin: OriginLibrary, SeedKey: &typeset.FileName}
-	_, err = s.importFile(ctx, row, source, func(int, int) {})
-	return err
+	seeded, err := s.importFile(ctx, row, source, func(int, int) {})
+	if err != nil {
+		return err
+	}
+	versions := db.Model(&rulebookRow{}).Where("game_id = ? AND seed_key = ?", gameID, typeset.FileName)
+	if err := versions.Update("is_superseded", gorm.Expr("id <> ?", seeded.ID)).Error; err != nil {
+		return fmt.Errorf("supersede other versions: %w", err)
+	}
+	return nil
 }

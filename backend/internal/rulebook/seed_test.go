@@ -41,6 +41,25 @@ func TestSeedingReplacesAnOutdatedVersion(t *testing.T) {
 	assert.Equal(t, "Second edition", rulebooks[0].Title)
 }
 
+func TestPagesOfASupersededVersionStillOpen(t *testing.T) {
+	f := newFixture(t)
+	superseded := seedRulebook(t, f, "First edition")[0]
+	seedRulebook(t, f, "Second edition")
+	require.NoError(t, f.CollectGarbage(t.Context()))
+
+	_, err := f.GetPageImage(t.Context(), f.userID, superseded.ID, 1)
+
+	assert.NoError(t, err)
+}
+
+func TestSeedingASupersededVersionMakesItCurrentAgain(t *testing.T) {
+	f := newFixture(t)
+	expected := seedRulebook(t, f, "First edition")
+	seedRulebook(t, f, "Second edition")
+
+	assert.Equal(t, expected, seedRulebook(t, f, "First edition"))
+}
+
 func TestSeedingDoesNotRestoreARemovedRulebook(t *testing.T) {
 	f := newFixture(t)
 	require.NoError(t, f.Remove(t.Context(), seedRulebook(t, f, "First edition")[0].ID))

@@ -9,10 +9,14 @@ import (
 	"io/fs"
 	"net/http"
 	"os"
+	"path/filepath"
+	"time"
 )
 
 // MaxFileBytes is the size of the largest accepted PDF.
 const MaxFileBytes = 100 << 20
+
+const tempFilePattern = "quibble-rulebook-*.tmp"
 
 var (
 	errFileTooLarge        = fmt.Errorf("file exceeds %d bytes", MaxFileBytes)
@@ -30,7 +34,7 @@ func (f *TempFile) Remove() { _ = os.Remove(f.path) }
 
 // writeTempFile streams content to disk. It returns errFileTooLarge or errTransferInterrupted.
 func writeTempFile(content io.Reader) (*TempFile, error) {
-	output, err := os.CreateTemp("", "quibble-*.pdf")
+	output, err := os.CreateTemp("", tempFilePattern)
 	if err != nil {
 		return nil, fmt.Errorf("create temporary file: %w", err)
 	}
@@ -49,4 +53,14 @@ func writeTempFile(content io.Reader) (*TempFile, error) {
 		return nil, fmt.Errorf("write temporary file: %w", err)
 	}
 	return nil, fmt.Errorf("%w: %w", errTransferInterrupted, err)
+}
+
+// removeAbandonedTempFiles deletes the files that a killed process wrote before cutoff. They can hold private rulebooks.
+func removeAbandonedTempFiles(cutoff time.Time) {
+	paths, _ := filepath.Glob(filepath.Join(os.TempDir(), tempFilePattern)) // fails only for a malformed pattern
+	for _, path := range paths {
+		if info, err := os.Stat(path); err == nil && info.ModTime().Before(cutoff) {
+			_ = os.Remove(path) // the file may belong to another deployment's user
+		}
+	}
 }
