@@ -29,6 +29,11 @@ paths:
       tags: [account]
       summary: Create an anonymous user
       security: []
+      parameters:
+        - name: carriedQuestionCount
+          in: query
+          description: This week's count of the account that the device has signed out of
+          schema: { type: integer, minimum: 0, maximum: 1000000000 }
       responses:
         '200': { $ref: '#/components/responses/Session' }
         default: { $ref: '#/components/responses/Error' }
@@ -1646,7 +1651,7 @@ components:
             type: string,
             description: A signed path on this server that expires. Present when ready,
           }
-        byteCount: { type: integer, format: int64, description: Present when ready }
+        byteCount: { type: integer, description: Present when ready }
         ambience: { $ref: '#/components/schemas/Ambience' }
     AmbienceName:
       type: string

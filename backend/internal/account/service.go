@@ -63,13 +63,14 @@ func NewService(deps Dependencies) *Service {
 	return &Service{deps: deps}
 }
 
-// CreateAnonymousUser stores a new user and returns it with a session token.
+// CreateAnonymousUser stores a new user, whose weekly count starts at carriedQuestionCount, and returns it with a session token.
 // It returns an apperror.RateLimited error when clientNetwork has created too many.
-func (s *Service) CreateAnonymousUser(ctx context.Context, clientNetwork string) (user User, token string, err error) {
+func (s *Service) CreateAnonymousUser(ctx context.Context, clientNetwork string, carriedQuestionCount int) (user User, token string, err error) {
 	if err := s.deps.Limiter.Allow(ctx, anonymousUserRateLimit, clientNetwork); err != nil {
 		return User{}, "", err
 	}
 	user = NewAnonymousUser(s.deps.Now())
+	user.QuestionsUsedThisWeek, user.CarriedQuestionCount = carriedQuestionCount, carriedQuestionCount
 	err = s.deps.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := tx.Create(&user).Error; err != nil {
 			return err

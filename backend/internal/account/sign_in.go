@@ -101,7 +101,7 @@ func (s *Service) mergeUsers(tx *gorm.DB, anonymous, target User) (User, error) 
 	}
 	now := s.deps.Now()
 	target = target.ApplyExpiry(now)
-	target.QuestionsUsedThisWeek += anonymous.ApplyExpiry(now).QuestionsUsedThisWeek
+	target.QuestionsUsedThisWeek += anonymous.countOwnQuestions(now)
 	return target, tx.Delete(&anonymous).Error
 }
 

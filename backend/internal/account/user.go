@@ -26,6 +26,8 @@ type User struct {
 	ProExpiresAt          *time.Time
 	WeeklyQuota           int
 	QuestionsUsedThisWeek int
+	// CarriedQuestionCount is the count with which the user was created, after a sign-out.
+	CarriedQuestionCount int
 	// WeekStart is the Monday of the week that QuestionsUsedThisWeek counts.
 	WeekStart  time.Time
 	Language   string
@@ -57,6 +59,15 @@ func (u User) ApplyExpiry(now time.Time) User {
 		u.QuestionsUsedThisWeek = 0
 	}
 	return u
+}
+
+// countOwnQuestions returns the count of the week of now without CarriedQuestionCount, which an account has counted already.
+func (u User) countOwnQuestions(now time.Time) int {
+	current := u.ApplyExpiry(now)
+	if current.WeekStart.Equal(ComputeWeekStart(u.CreatedAt)) {
+		return current.QuestionsUsedThisWeek - u.CarriedQuestionCount
+	}
+	return current.QuestionsUsedThisWeek
 }
 
 // ComputeWeekStart returns the latest Monday 00:00 UTC at or before instant.

@@ -9,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"quibble/backend/api"
 	"quibble/backend/internal/account"
 	"quibble/backend/internal/apitest"
 	"quibble/backend/internal/question"
@@ -73,6 +74,47 @@ func TestSignInIgnoresCountOfPastWeek(t *testing.T) {
 	server.Clock.Advance(7 * 24 * time.Hour)
 	client := server.NewUserClient(t)
 	setQuestionCount(t, server, client.User.ID, 3)
+
+	client.SignIn(playerEmail)
+
+	assert.Equal(t, 3, getUser(client).QuestionsUsedThisWeek)
+}
+
+// signOutAfterFourQuestions returns a client of the anonymous user that follows the account of playerEmail.
+func signOutAfterFourQuestions(t *testing.T, server *apitest.Server) *apitest.Client {
+	t.Helper()
+	client := server.NewSignedInClient(t, playerEmail)
+	setQuestionCount(t, server, client.User.ID, 4)
+	client.UseSession(apitest.DecodeJSON[api.Session](client.Post("/auth/device?carriedQuestionCount=4", nil), http.StatusOK))
+	return client
+}
+
+func TestAnonymousUserStartsWithTheCarriedCount(t *testing.T) {
+	t.Parallel()
+
+	client := signOutAfterFourQuestions(t, apitest.StartServer(t))
+
+	assert.Equal(t, 4, getUser(client).QuestionsUsedThisWeek)
+}
+
+func TestSignInDoesNotAddTheCarriedCountAgain(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	client := signOutAfterFourQuestions(t, server)
+	setQuestionCount(t, server, client.User.ID, 4+3)
+
+	client.SignIn(playerEmail)
+
+	assert.Equal(t, 7, getUser(client).QuestionsUsedThisWeek)
+}
+
+func TestSignInDoesNotSubtractTheCarriedCountOfAPastWeek(t *testing.T) {
+	t.Parallel()
+	server := apitest.StartServer(t)
+	client := signOutAfterFourQuestions(t, server)
+	server.Clock.Advance(7 * 24 * time.Hour)
+	thisWeek := account.User{WeekStart: account.ComputeWeekStart(server.Clock.Now()), QuestionsUsedThisWeek: 3}
+	require.NoError(t, server.DB.Model(&account.User{ID: client.User.ID}).Updates(thisWeek).Error)
 
 	client.SignIn(playerEmail)
 

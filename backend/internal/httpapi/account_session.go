@@ -10,8 +10,8 @@ import (
 	"quibble/backend/internal/optional"
 )
 
-func (h *handlers) CreateDeviceSession(c *gin.Context) {
-	user, token, err := h.Accounts.CreateAnonymousUser(c.Request.Context(), getClientNetwork(c))
+func (h *handlers) CreateDeviceSession(c *gin.Context, params api.CreateDeviceSessionParams) {
+	user, token, err := h.Accounts.CreateAnonymousUser(c.Request.Context(), getClientNetwork(c), optional.GetValue(params.CarriedQuestionCount))
 	writeSession(c, user, token, err)
 }
 

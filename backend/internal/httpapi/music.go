@@ -75,7 +75,7 @@ func toAPISoundtrack(result music.Soundtrack) api.Soundtrack {
 		Title:           result.Title,
 		DurationSeconds: result.Duration().Seconds(),
 		Status:          api.SoundtrackStatusRendering,
-		ByteCount:       optional.OmitZero(result.ByteCount),
+		ByteCount:       optional.OmitZero(int(result.ByteCount)),
 		Ambience: api.Ambience{
 			ID:   buildAmbienceID(result.Ambience),
 			Name: api.AmbienceName(result.Ambience),

@@ -81,7 +81,7 @@ func startScenario(tb testing.TB, size scenarioSize) *scenario {
 		rulebookPDF: buildDensePDF(tb, size.pageCount),
 		parameters: map[string]string{
 			"gameId": strconv.FormatInt(game.ID, 10), "q": game.Name, "limit": "25", "language": "de",
-			"size": "header", "page": "1", "order": "0", "name": "sea", "version": "1",
+			"size": "header", "page": "1", "order": "0", "name": "sea", "version": "1", "carriedQuestionCount": "3",
 		},
 	}
 	s.startServer()
