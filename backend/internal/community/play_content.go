@@ -56,16 +56,15 @@ func updateRemotePlay(play bgg.Play, target content, players *playerIndex) bgg.P
 
 	for index, listedIndex := range matchSeats(target.Seats, listed.Seats) {
 		targetSeat := target.Seats[index]
-		player := bgg.Player{Name: targetSeat.Name}
+		username := players.getUsername(targetSeat.Name)
+		player := bgg.Player{Name: targetSeat.Name, Username: username}
 		if listedIndex != noSeat {
 			listedName := listed.Seats[listedIndex].Name
 			player = listedPlayers[listedIndex]
 			player.Name = applyChange(player.Name, listedName, targetSeat.Name)
-			if players.isReplacement(listedName, targetSeat.Name) {
-				player.Username, player.Rating, player.IsNew = "", "", false
+			if players.isReplacement(player.Username, listedName, targetSeat.Name) {
+				player.Username, player.Rating, player.IsNew = username, "", false
 			}
-		} else if players.isOwnName(targetSeat.Name) {
-			player.Username = players.ownUsername
 		}
 		player.Score, player.IsWinner = targetSeat.Score, targetSeat.IsWinner
 		play.Players[index] = player

@@ -27,6 +27,7 @@ func (r *run) pairPlays(snapshots snapshotsByKey, entries []playEntry, listing [
 		play := localPlay{newPair(r.link, snapshots, entry), entry}
 		play.adapter = playAdapter{run: r, entry: entry, listedPlays: listedPlays, listingIndex: listingIndex}
 		play.readLocalSide(r.players)
+		play.addFormerNames(r.players)
 		plays, isUsedID[entry.ID] = append(plays, play), true
 		return play
 	}
@@ -83,6 +84,16 @@ func (p localPlay) readLocalSide(players *playerIndex) {
 		p.current.Local = readLocalPlay(*play, players)
 		p.game = bgg.GameSummary{ID: play.GameID, Name: play.GameNames[play.GameID]}
 		p.isExcluded, p.hasPhotos = isCustomGame(play.GameID), len(play.PhotoIDs) > 0
+	}
+}
+
+// addFormerNames gives players the name that each seat had at the last sync, where that has changed.
+func (p localPlay) addFormerNames(players *playerIndex) {
+	seats, syncedSeats := optional.GetValue(p.current.Local).Seats, optional.GetValue(p.Base.Local).Seats
+	for index, syncedIndex := range matchSeats(seats, syncedSeats) {
+		if syncedIndex != noSeat && syncedSeats[syncedIndex].Name != seats[index].Name {
+			players.addFormerName(syncedSeats[syncedIndex].Name, p.entry.Value.Players[index].PlayerID)
+		}
 	}
 }
 

@@ -1,6 +1,7 @@
 package community
 
 import (
+	"cmp"
 	"strings"
 	"time"
 
@@ -13,6 +14,8 @@ import (
 type playerIndex struct {
 	namesByID map[string]string
 	idsByName map[string]string
+	// idsByFormerName holds the players whose rename or merge the site has not received, by their earlier name.
+	idsByFormerName map[string]string
 	// ownID is the player who is the user, or "".
 	ownID       string
 	ownUsername string
@@ -22,7 +25,10 @@ type playerIndex struct {
 }
 
 func newPlayerIndex(entries []devicesync.Entry[devicesync.Player], ownUsername string, now time.Time) *playerIndex {
-	index := &playerIndex{namesByID: map[string]string{}, idsByName: map[string]string{}, ownUsername: ownUsername, now: now}
+	index := &playerIndex{
+		namesByID: map[string]string{}, idsByName: map[string]string{}, idsByFormerName: map[string]string{},
+		ownUsername: ownUsername, now: now,
+	}
 	for _, entry := range entries {
 		if entry.Value != nil {
 			index.addPlayer(*entry.Value)
@@ -38,26 +44,37 @@ func (i *playerIndex) addPlayer(player devicesync.Player) {
 	}
 }
 
-// resolvePlayerID returns the player for a seat on the site. username is empty for a guest.
-func (i *playerIndex) resolvePlayerID(name, username string) string {
-	isMe := strings.EqualFold(username, i.ownUsername)
-	if isMe && i.ownID != "" {
+// addFormerName keeps the first playerID of a name: plays come oldest first, and a rename does not edit them.
+func (i *playerIndex) addFormerName(name, playerID string) {
+	if key := normalizeName(name); i.idsByFormerName[key] == "" && i.namesByID[playerID] != "" {
+		i.idsByFormerName[key] = playerID
+	}
+}
+
+// findPlayerID returns the player for a seat on the site, or "". username is empty for a guest.
+func (i *playerIndex) findPlayerID(name, username string) string {
+	if i.isOwnUsername(username) && i.ownID != "" {
 		return i.ownID
 	}
-	if playerID, exists := i.idsByName[normalizeName(name)]; exists {
+	return i.idsByName[normalizeName(name)]
+}
+
+// resolvePlayerID returns the player for a seat on the site, whom it creates unless one has or had name.
+func (i *playerIndex) resolvePlayerID(name, username string) string {
+	if playerID := cmp.Or(i.findPlayerID(name, username), i.idsByFormerName[normalizeName(name)]); playerID != "" {
 		return playerID
 	}
-	player := devicesync.Player{ID: uuid.NewString(), Name: name, IsMe: isMe, UpdatedAt: i.now}
+	player := devicesync.Player{ID: uuid.NewString(), Name: name, IsMe: i.isOwnUsername(username), UpdatedAt: i.now}
 	i.addPlayer(player)
 	i.creations = append(i.creations, devicesync.NewUpsert(player, 0))
 	return player.ID
 }
 
-// isReplacement reports whether a seat that went from oldName to newName has another person in it.
+// isReplacement reports whether a seat with username that went from oldName to newName has another person in it.
 // After a rename or a merge, no player has oldName.
-func (i *playerIndex) isReplacement(oldName, newName string) bool {
-	oldID, exists := i.idsByName[normalizeName(oldName)]
-	return exists && oldID != i.idsByName[normalizeName(newName)]
+func (i *playerIndex) isReplacement(username, oldName, newName string) bool {
+	oldID := i.findPlayerID(oldName, username)
+	return oldName != newName && oldID != "" && oldID != i.idsByName[normalizeName(newName)]
 }
 
 // hasName reports whether a player has exactly name, letter case included.
@@ -65,8 +82,16 @@ func (i *playerIndex) hasName(name string) bool {
 	return i.namesByID[i.idsByName[normalizeName(name)]] == name
 }
 
-func (i *playerIndex) isOwnName(name string) bool {
-	return i.ownID != "" && i.namesByID[i.ownID] == name
+// getUsername returns the username of the player called name. Only the user's own is known.
+func (i *playerIndex) getUsername(name string) string {
+	if i.ownID != "" && i.namesByID[i.ownID] == name {
+		return i.ownUsername
+	}
+	return ""
+}
+
+func (i *playerIndex) isOwnUsername(username string) bool {
+	return strings.EqualFold(username, i.ownUsername)
 }
 
 func normalizeName(name string) string {

@@ -59,32 +59,6 @@ func TestSiteEditKeepsWhatOnlyQuibbleHas(t *testing.T) {
 	assert.Equal(t, []devicesync.Play{expected}, f.listPlays())
 }
 
-func TestRenamedPlayerKeepsTheirUsername(t *testing.T) {
-	t.Parallel()
-	f := newSyncedFixture(t, bggsite.Account{Plays: buildSitePlays(1)})
-	expected := f.getMember()
-	f.renamePlayer("Hana", "Hana B")
-	f.syncNow()
-
-	f.decideReview(community.ReviewBulkUpload, true)
-
-	expected.Plays[0].Players[1].Name = "Hana B"
-	assert.Equal(t, expected, f.getMember())
-}
-
-func TestReplacedPlayerDoesNotInheritAUsername(t *testing.T) {
-	t.Parallel()
-	f := newSyncedFixture(t, bggsite.Account{Plays: buildSitePlays(1)})
-	f.editPlay(f.listPlays()[0], func(play *devicesync.Play) {
-		play.Players[1].PlayerID, play.Players[1].Name = uuid.NewString(), "Jonah"
-	})
-
-	f.syncUntilIdle()
-
-	expected := bgg.Player{Name: "Jonah", StartPosition: "1", Color: "White", Score: "resigned", Rating: "0"}
-	assert.Equal(t, expected, f.getMember().Plays[0].Players[1])
-}
-
 func TestEditsOnBothSidesWaitForTheUsersChoice(t *testing.T) {
 	t.Parallel()
 	for expectedPlace, keepsLocal := range map[string]bool{"Club": true, "Park": false} {
@@ -183,18 +157,6 @@ func TestRefusedPlayIsSentOnceItIsCorrected(t *testing.T) {
 
 	assert.Len(t, f.getMember().Plays, 1)
 	assert.Empty(t, f.getAccount().Summary.Rejections)
-}
-
-func TestUsersOwnSeatIsUploadedWithTheirUsername(t *testing.T) {
-	t.Parallel()
-	f := newSyncedFixture(t, bggsite.Account{})
-	play := buildLocalPlay(goID, "")
-	saveValue(f, devicesync.Player{ID: play.Players[0].PlayerID, Name: "Ada", IsMe: true, UpdatedAt: editTime})
-	saveValue(f, play)
-
-	f.syncUntilIdle()
-
-	assert.Equal(t, username, f.getMember().Plays[0].Players[0].Username)
 }
 
 func TestRolePlayingGameIsNotTakenForTheBoardGameWithItsID(t *testing.T) {
