@@ -25,6 +25,8 @@ type snapshot struct {
 	Rows rowVersions `json:",omitempty"`
 	// UnverifiedSince is when listings began to lack one of Rows, or Write.
 	UnverifiedSince time.Time `json:",omitzero"`
+	// UnverifiedRows are the rows that were listed at UnverifiedSince. A listing that lacks one of them resets it.
+	UnverifiedRows rowVersions `json:",omitempty"`
 	// Write is stored before it is sent, and stays until a listing shows its outcome.
 	Write *write `json:",omitempty"`
 	// ApprovedDigest identifies the local content that the user has agreed to send.

@@ -120,7 +120,12 @@ func (r *run) acceptListing(p *pair) {
 	if p.Write != nil && p.Write.IsAcknowledged {
 		r.rejectRecord(p, ReasonNotApplied, "")
 	}
-	p.Rows, p.Write, p.UnverifiedSince = p.listedRows, nil, time.Time{}
+	p.Write = nil
+	p.markVerified()
+}
+
+func (p *pair) markVerified() {
+	p.Rows, p.UnverifiedSince, p.UnverifiedRows = p.listedRows, time.Time{}, nil
 }
 
 // compareListing marks p as unverified if the listing lacks one of its rows or its write, and as verified otherwise.
@@ -131,9 +136,9 @@ func (p *pair) compareListing(now time.Time) {
 	}
 	switch {
 	case hasKnownRows && p.Write == nil:
-		p.Rows, p.UnverifiedSince = p.listedRows, time.Time{}
-	case p.UnverifiedSince.IsZero():
-		p.UnverifiedSince = now
+		p.markVerified()
+	case p.UnverifiedSince.IsZero() || !p.listedRows.includesRows(p.UnverifiedRows):
+		p.UnverifiedSince, p.UnverifiedRows = now, p.listedRows
 	}
 }
 

@@ -70,6 +70,20 @@ func TestDeletionOnTheSiteAppliesOnceItIsVerified(t *testing.T) {
 	assert.Len(t, listValues[devicesync.CollectionItem](f), 1)
 }
 
+func TestVerificationDelayRestartsWhenAnotherCopyDisappears(t *testing.T) {
+	t.Parallel()
+	f := newSyncedFixture(t, buildHistory(8, 0))
+	deleteFirstRow := func(member *bggsite.Account) { member.Collection = member.Collection[1:] }
+	f.editMember(deleteFirstRow)
+	f.syncUntilIdle()
+	f.clock.Advance(time.Hour)
+	f.editMember(deleteFirstRow)
+
+	f.syncFor(25 * time.Minute)
+
+	assert.Len(t, listValues[devicesync.CollectionItem](f), 2)
+}
+
 func TestUserDecidesOnABulkRemoval(t *testing.T) {
 	t.Parallel()
 	for name, test := range map[string]struct {
