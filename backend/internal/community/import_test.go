@@ -129,6 +129,20 @@ func TestLinkingAgainOffersTheEditsMadeMeanwhileAndNoDeletion(t *testing.T) {
 	assert.Equal(t, expectedCounts, f.getReview(community.ReviewFirstUpload).Counts)
 }
 
+func TestLinkingAgainImportsADeletedRecordWhoseUploadWasNotYetListed(t *testing.T) {
+	t.Parallel()
+	f := newSyncedFixture(t, bggsite.Account{})
+	saveValue(f, buildOwnedGame(goID))
+	f.syncNow()
+	f.unlinkAccount()
+	f.deleteRecord(buildOwnedGame(goID).Key())
+
+	f.linkAccount(username, password)
+
+	assert.Len(t, listValues[devicesync.CollectionItem](f), 1)
+	assert.Empty(t, f.getReview(community.ReviewFirstUpload).Counts)
+}
+
 func TestLinkingAnotherMemberDeletesNothingAndSendsNoPlayOfTheFirst(t *testing.T) {
 	t.Parallel()
 	f := newSyncedFixture(t, buildHistory(4, 2))

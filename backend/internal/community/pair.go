@@ -53,6 +53,10 @@ func newPair[V devicesync.Value](link Link, snapshots snapshotsByKey, entry devi
 		if entry.Value == nil || p.Base.Remote == nil {
 			p.Base = sides{}
 		}
+		if entry.Value == nil && p.Write != nil && p.Write.Result.Local != nil {
+			// Resolving the write would give the deleted record a base again.
+			p.Write = nil
+		}
 	}
 	return p
 }
