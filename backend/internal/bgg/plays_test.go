@@ -57,9 +57,9 @@ func TestListPlaysRefusesADamagedSecondPage(t *testing.T) {
 	}
 }
 
-func TestListPlaysSurvivesAControlCharacterInAComment(t *testing.T) {
+func TestListPlaysDropsCharactersThatXMLForbids(t *testing.T) {
 	account := buildPlayerAccount(1)
-	account.Plays[0].Comments = "close\x0b game"
+	account.Plays[0].Comments = "close\x0b\uFFFE\uFFFF game"
 	_, client, _ := startSession(t, account)
 
 	assert.Equal(t, "close game", listPlays(t, client, allPlays)[0].Comments)

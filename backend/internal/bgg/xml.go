@@ -19,7 +19,7 @@ func (c *Client) getXML(ctx context.Context, endpoint string, query url.Values, 
 		return err
 	}
 	document := xmlDocument{rootName: rootName, target: target}
-	if err := xml.Unmarshal(bytes.Map(dropControlCharacter, body), &document); err != nil {
+	if err := xml.Unmarshal(bytes.Map(dropForbiddenCharacter, body), &document); err != nil {
 		return fmt.Errorf("%w: decode %s: %w", ErrUnreachable, endpoint, err)
 	}
 	return document.siteError
@@ -65,10 +65,11 @@ func classifyReadError(message string) error {
 	}
 }
 
-// dropControlCharacter removes what XML 1.0 forbids, so that one such character in a member's
+// dropForbiddenCharacter removes what XML 1.0 forbids, so that one such character in a member's
 // comment cannot make a whole listing unreadable.
-func dropControlCharacter(character rune) rune {
-	if character < ' ' && character != '\t' && character != '\n' && character != '\r' {
+func dropForbiddenCharacter(character rune) rune {
+	isControl := character < ' ' && character != '\t' && character != '\n' && character != '\r'
+	if isControl || character == '\uFFFE' || character == '\uFFFF' {
 		return -1
 	}
 	return character
