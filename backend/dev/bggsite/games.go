@@ -50,6 +50,9 @@ type game struct {
 	photos    []boxart.Photo
 }
 
+// getSharedGames lets the Sites of a test binary parse each description and draw each cover once. Its map is read-only.
+var getSharedGames = sync.OnceValues(loadGames)
+
 func loadGames() (map[string]game, error) {
 	var inventedGames []game
 	if err := json.Unmarshal(inventedGamesJSON, &inventedGames); err != nil {

@@ -53,14 +53,14 @@ func New(options Options) (*Site, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse Options.URL: %w", err)
 	}
-	gameByID, err := loadGames()
+	gameByID, err := getSharedGames()
 	if err != nil {
 		return nil, err
 	}
 	s := &Site{
 		options:      options,
 		basePath:     siteURL.Path,
-		gameByID:     gameByID,
+		gameByID:     maps.Clone(gameByID),
 		hotGameIDs:   HotGameIDs,
 		faults:       map[Endpoint][]Fault{},
 		requestCount: map[Endpoint]int{},

@@ -60,6 +60,8 @@ func TestLinkingOverHTTP(t *testing.T) {
 	t.Parallel()
 	site := bggsite.Start(t, bggsite.Options{})
 	site.SetAccount(bggsite.Account{Username: username, Password: password})
+	// The daily ranking job would otherwise draw and store the cover of each hot game.
+	site.SetHotGames(bggsite.NoArtGameID)
 	server := apitest.StartServer(t, func(deps *app.Dependencies) { deps.BGG = site.NewClient() })
 	sendLink := func(client *apitest.Client, name, secret string) apitest.Response {
 		return client.SendJSON(http.MethodPut, "/community/account", api.CommunityLinkRequest{Username: name, Password: &secret})
