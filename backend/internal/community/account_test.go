@@ -21,7 +21,8 @@ func TestLinkStoresNeitherThePasswordNorReadableCookies(t *testing.T) {
 	f := newSyncedFixture(t, bggsite.Account{})
 
 	var row string
-	require.NoError(t, f.deps.DB.Raw("SELECT l::text || encode(encrypted_session, 'escape') FROM community_links l").Scan(&row).Error)
+	const query = "SELECT l::text || encode(encrypted_session, 'escape') FROM community_links l WHERE user_id = ?"
+	require.NoError(t, f.deps.DB.Raw(query, f.user.ID).Scan(&row).Error)
 
 	assert.Contains(t, row, username)
 	assert.NotContains(t, row, password)

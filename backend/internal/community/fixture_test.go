@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"quibble/backend/dev/bggsite"
 	"quibble/backend/internal/account"
@@ -44,7 +45,12 @@ type fixture struct {
 
 func newFixture(tb testing.TB, member bggsite.Account) *fixture {
 	tb.Helper()
-	db, redis, logger, clock := testsupport.NewDatabase(tb), testsupport.NewRedis(tb), testsupport.NewLogger(tb), testsupport.NewClock()
+	return newFixtureInDatabase(tb, getSharedDatabase(tb), member)
+}
+
+func newFixtureInDatabase(tb testing.TB, db *gorm.DB, member bggsite.Account) *fixture {
+	tb.Helper()
+	redis, logger, clock := testsupport.NewRedis(tb), testsupport.NewLogger(tb), testsupport.NewClock()
 	queue := jobs.NewQueue(redis, logger)
 	site := bggsite.Start(tb, bggsite.Options{})
 	member.Username, member.Password = username, password

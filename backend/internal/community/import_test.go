@@ -13,6 +13,7 @@ import (
 	"quibble/backend/internal/bgg"
 	"quibble/backend/internal/community"
 	"quibble/backend/internal/devicesync"
+	"quibble/backend/internal/testsupport"
 )
 
 // buildHistory returns a member with four rows for every three games: two owned copies, a wish and a "Don't buy this".
@@ -165,7 +166,7 @@ func BenchmarkImport(b *testing.B) {
 		b.Run(fmt.Sprintf("%d plays", playCount), func(b *testing.B) {
 			for b.Loop() {
 				b.StopTimer()
-				f := newFixture(b, buildHistory(464, playCount))
+				f := newFixtureInDatabase(b, testsupport.NewDatabase(b), buildHistory(464, playCount))
 				b.StartTimer()
 				f.linkAccount(username, "")
 			}

@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -30,7 +31,7 @@ func TestRunOfADeadServerIsRepeatedOnceItsLeaseExpires(t *testing.T) {
 	f := newSyncedFixture(t, bggsite.Account{})
 	saveValue(f, buildLocalPlay(goID, ""))
 	expiry := f.clock.Now().Add(time.Minute)
-	require.NoError(t, f.deps.DB.Exec("UPDATE community_links SET lease_id = gen_random_uuid(), lease_expires_at = ?", expiry).Error)
+	require.NoError(t, f.deps.DB.Updates(&community.Link{UserID: f.user.ID, LeaseID: new(uuid.New()), LeaseExpiresAt: &expiry}).Error)
 	f.syncNow()
 	require.Zero(t, f.countSiteWrites())
 

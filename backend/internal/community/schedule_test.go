@@ -17,9 +17,12 @@ import (
 )
 
 // newDueFixture returns a link that is due to upload a play, and whose queue in redis is empty.
+// It has a database of its own, since the periodic job reads every user's link.
 func newDueFixture(t *testing.T, redis *redisdb.Client) *fixture {
 	t.Helper()
-	f := newSyncedFixture(t, bggsite.Account{})
+	f := newFixtureInDatabase(t, testsupport.NewDatabase(t), bggsite.Account{})
+	f.linkAccount(username, password)
+	f.decideReview(community.ReviewFirstUpload, true)
 	saveValue(f, buildLocalPlay(goID, ""))
 	require.NoError(t, f.service.StartSync(t.Context(), f.user.ID))
 	f.deps.Queue = jobs.NewQueue(redis, f.deps.Logger)
@@ -27,14 +30,21 @@ func newDueFixture(t *testing.T, redis *redisdb.Client) *fixture {
 	return f
 }
 
-func TestDeviceSyncSoonAfterARunSchedulesAnotherOnlyForEdits(t *testing.T) {
+func TestDeviceSyncWithoutEditsSoonAfterARunSchedulesNone(t *testing.T) {
 	t.Parallel()
 	f := newSyncedFixture(t, bggsite.Account{})
 
 	f.service.ScheduleSync(t.Context(), f.user.ID, nil)
+
 	assert.Nil(t, f.getAccount().DueAt)
+}
+
+func TestDeviceSyncWithEditsSchedulesARunAMinuteAfterThePrevious(t *testing.T) {
+	t.Parallel()
+	f := newSyncedFixture(t, bggsite.Account{})
 
 	f.service.ScheduleSync(t.Context(), f.user.ID, []devicesync.Change{devicesync.NewUpsert(buildOwnedGame(goID), 0)})
+
 	require.NotNil(t, f.getAccount().DueAt)
 	assert.Equal(t, time.Minute, f.getAccount().DueAt.Sub(f.clock.Now()))
 }

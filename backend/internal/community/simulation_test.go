@@ -46,6 +46,7 @@ func TestEditsOnBothSidesConvergeDespiteFailures(t *testing.T) {
 	t.Parallel()
 	for seed := range *seedCount {
 		t.Run(fmt.Sprintf("seed %d", seed), func(t *testing.T) {
+			t.Parallel()
 			s := newSimulation(t, seed)
 			for range simulationStepCount {
 				s.runStep()
@@ -102,7 +103,7 @@ func (s *simulation) injectFault(endpoint bggsite.Endpoint, faults []bggsite.Fau
 // makeDecisions settles each conflict at random and approves a review. It returns the number of decisions.
 func (s *simulation) makeDecisions() int {
 	var conflicts []devicesync.Record
-	require.NoError(s.tb, s.deps.DB.Order("version").Find(&conflicts).Error)
+	require.NoError(s.tb, s.deps.DB.Order("version").Find(&conflicts, "user_id = ?", s.user.ID).Error)
 	conflicts = slices.DeleteFunc(conflicts, func(record devicesync.Record) bool { return record.CommunityConflict == nil })
 	valuesByChoice := map[bool]recordValues{true: s.readLocalValues(), false: s.readSiteValues()}
 	for _, record := range conflicts {
