@@ -10,7 +10,7 @@ import (
 	"quibble/backend/internal/bgg"
 )
 
-// firstGeneratedID is above the ids of any listing that a test loads.
+// firstGeneratedID is above any id that a test gives a row or a play.
 const firstGeneratedID = 900_000_000
 
 // Account is a member's credentials and data.
