@@ -47,7 +47,7 @@ func (q *Queue) collectQueueLengths(metrics chan<- prometheus.Metric) error {
 	if err != nil {
 		return err
 	}
-	for priority := range workerCounts {
+	for priority := range poolsByPriority {
 		info := &asynq.QueueInfo{}
 		// A queue exists from its first job on.
 		if name := q.buildName(priority); slices.Contains(existingNames, name) {

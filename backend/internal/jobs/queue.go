@@ -13,12 +13,22 @@ import (
 )
 
 const (
-	taskCheckInterval  = 50 * time.Millisecond
 	retryCheckInterval = time.Second
 	shutdownTimeout    = 5 * time.Second
 )
 
-var workerCounts = map[Priority]int{Interactive: 10, Background: 2, Compute: 2, Throttled: 4, Download: 10, Periodic: 4}
+// poolsByPriority polls an empty queue only as often as its jobs need, since polling is most of an idle server's load.
+var poolsByPriority = map[Priority]struct {
+	workerCount  int
+	pollInterval time.Duration
+}{
+	Interactive: {10, 50 * time.Millisecond},
+	Compute:     {2, 100 * time.Millisecond},
+	Throttled:   {4, 100 * time.Millisecond},
+	Download:    {10, 250 * time.Millisecond},
+	Background:  {2, 500 * time.Millisecond},
+	Periodic:    {4, 500 * time.Millisecond},
+}
 
 // Queue holds the handlers of this process and its connection to the jobs of all processes.
 type Queue struct {
@@ -50,11 +60,11 @@ func (q *Queue) StartWorkers() (stopWorkers func(), err error) {
 		}
 		group.Wait()
 	}
-	for priority, workerCount := range workerCounts {
+	for priority, pool := range poolsByPriority {
 		server := asynq.NewServerFromRedisClient(q.redis.Client, asynq.Config{
 			Queues:                   map[string]int{q.buildName(priority): 1},
-			Concurrency:              workerCount,
-			TaskCheckInterval:        taskCheckInterval,
+			Concurrency:              pool.workerCount,
+			TaskCheckInterval:        pool.pollInterval,
 			DelayedTaskCheckInterval: retryCheckInterval,
 			RetryDelayFunc:           computeRetryDelay,
 			ShutdownTimeout:          shutdownTimeout,
