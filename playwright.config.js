@@ -24,7 +24,8 @@ module.exports = defineConfig({
     locale: 'en-GB',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Emulating a GPU takes more CPU time than drawing without one.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },

@@ -28,7 +28,7 @@ func newFixture(t *testing.T) fixture {
 	service := account.NewService(account.Dependencies{
 		DB: testsupport.NewDatabase(t), Limiter: limiter, Now: clock.Now, SessionSecret: "test secret",
 	})
-	user, token, err := service.CreateAnonymousUser(t.Context(), "203.0.113.1")
+	user, token, err := service.CreateAnonymousUser(t.Context(), "203.0.113.1", 0)
 	require.NoError(t, err)
 	return fixture{service: service, clock: clock, user: user, token: token}
 }

@@ -25,6 +25,7 @@ func startWithPublisher(t *testing.T) (*apitest.Client, string) {
 	site := bggsite.Start(t, bggsite.Options{
 		PublisherURL: publisher.URL + publishersite.GamePagePath, RulesURL: publisher.URL + publishersite.CatalogPath,
 	})
+	site.SetHotGames(bggsite.NoArtGameID)
 	server := apitest.StartServer(t, func(deps *app.Dependencies) {
 		deps.BGG = site.NewClient()
 		deps.DownloadPolicy = func(address netip.AddrPort) bool { return address.String() == publisher.Listener.Addr().String() }

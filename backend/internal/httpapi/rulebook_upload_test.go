@@ -13,9 +13,13 @@ import (
 	"quibble/backend/internal/pdf/pdftest"
 )
 
+// buildHarborPDF returns two pages with enough text not to go through OCR.
 func buildHarborPDF(t *testing.T) []byte {
 	t.Helper()
-	return pdftest.BuildPDF(t, "# Setup\nEach player takes one boat and three coins from the supply.", "# Scoring\nA lantern is worth two points.")
+	return pdftest.BuildPDF(t,
+		"# Setup\nEach player takes one boat and three coins from the supply, and places the boat at the lighthouse.",
+		"# Scoring\nA lantern is worth two points, and every coin that remains at the end of the game is worth one.",
+	)
 }
 
 func TestUploadedRulebookBecomesReady(t *testing.T) {
