@@ -32,3 +32,7 @@ export function getInitials(name) {
 export function hashText(text) {
   return [...text].reduce((hash, character) => (hash * 31 + character.codePointAt(0)) >>> 0, 7);
 }
+
+/** A JSON replacer or reviver that removes U+0000, which a user can neither see nor delete. */
+export const removeNullCharacters = (_key, value) =>
+  typeof value === 'string' ? value.replaceAll('\0', '') : value;

@@ -1,14 +1,11 @@
 import { addLocalData } from '../db/sync/recordData.js';
 import { listSendableRecords, saveTrackedRecords } from '../db/sync/trackedRecords.js';
+import { removeNullCharacters } from '../lib/text.js';
 
 const MAX_CHANGE_COUNT = 500;
 
 // In UTF-16 code units, of at most three bytes each. The server accepts 4 MiB.
 const MAX_BATCH_LENGTH = 1_000_000;
-
-/** The server refuses a whole request for one U+0000, which a user can neither see nor remove. */
-const removeNullCharacters = (_key, value) =>
-  typeof value === 'string' ? value.replaceAll('\0', '') : value;
 
 /**
  * Copies the next batch of local edits into staged changes. A later edit marks its record as dirty
@@ -22,6 +19,7 @@ export async function stageChanges(connection, createUuid) {
   let batchLength = 0;
   for (const { localData, ...record } of await addLocalData(connection, records)) {
     const { type, id, version: baseVersion } = record;
+    // The server refuses a whole request for one U+0000.
     const json = JSON.stringify(localData, removeNullCharacters);
     if (json.length > MAX_BATCH_LENGTH) {
       updatedRecords.push({ ...record, errorCode: 'requestTooLarge' });

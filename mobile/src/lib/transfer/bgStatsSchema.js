@@ -13,11 +13,7 @@ const optionalNumberSchema = z
 const textSchema = z
   .union([z.string(), z.number()])
   .nullish()
-  .transform((value) =>
-    String(value ?? '')
-      .replaceAll('\0', '')
-      .trim(),
-  );
+  .transform((value) => String(value ?? '').trim());
 const uuidSchema = z.guid().toLowerCase();
 const createListSchema = (shape) => addDefault(z.array(z.object(shape)), []);
 

@@ -108,6 +108,14 @@ test('skips a play whose photo id is a path', async () => {
   expect(skipped).toMatchObject([{ listName: 'plays', reason: 'invalid' }]);
 });
 
+test('keeps the text after a U+0000', async () => {
+  const plays = [{ ...sourcePlays[1], note: 'Close\0 game' }];
+
+  await importContent(target, replaceJsonFields({ plays }));
+
+  expect(await listStoredPlays(target)).toMatchObject([{ note: 'Close game' }]);
+});
+
 test.each([
   ['a truncated archive', 'damagedFile', () => archive.slice(0, -30)],
   ['a corrupt deflate stream', 'damagedFile', () => archive.slice().fill(0xff, 42, 60)],

@@ -1,4 +1,9 @@
 import { CodedError } from '../../lib/CodedError.js';
+import { removeNullCharacters } from '../../lib/text.js';
+
+/** A reviver makes parsing several times slower, and few files need it. */
+const parseJson = (text) =>
+  JSON.parse(text, text.includes('\\u0000') ? removeNullCharacters : undefined);
 
 /** Creates a reader of one JSON object that arrives as chunks of UTF-8. */
 export function createJsonReader() {
@@ -18,6 +23,6 @@ export function createJsonReader() {
     addChunk(bytes) {
       text += runDecoding(() => decoder.decode(bytes, { stream: true }));
     },
-    parseDocument: () => runDecoding(() => JSON.parse(text)),
+    parseDocument: () => runDecoding(() => parseJson(text)),
   };
 }
