@@ -30,7 +30,7 @@ import (
 // deployment is the production binary with a PostgreSQL, a Redis, a mailbox and a stand-in model of its own.
 type deployment struct {
 	postgres, redis, server *process
-	url                     string
+	url, databaseURL        string
 	db                      *gorm.DB
 	redisClient             *redis.Client
 	mailbox                 *mailbox.Mailbox
@@ -61,8 +61,9 @@ func (d *deployment) configurePostgres(t *testing.T) {
 
 	d.postgres = newProcess(t, filepath.Join(binDirectory, "postgres"), "-D", dataDirectory, "-h", "127.0.0.1", "-p", port, "-k", "")
 	d.postgres.credential = initdb.credential
+	d.databaseURL = "postgres://quibble@127.0.0.1:" + port + "/postgres"
 	var err error
-	d.db, err = gorm.Open(postgres.Open("postgres://quibble@127.0.0.1:"+port+"/postgres"), &gorm.Config{DisableAutomaticPing: true, Logger: logger.Discard})
+	d.db, err = gorm.Open(postgres.Open(d.databaseURL), &gorm.Config{DisableAutomaticPing: true, Logger: logger.Discard})
 	require.NoError(t, err)
 }
 
@@ -109,7 +110,7 @@ func (d *deployment) configureServer(t *testing.T) {
 		"HOME=" + os.Getenv("HOME"), // holds PDFium's compilation cache
 		"TMPDIR=" + directory,
 		"PORT=" + port,
-		"DATABASE_URL=" + d.db.Dialector.(*postgres.Dialector).DSN,
+		"DATABASE_URL=" + d.databaseURL,
 		"REDIS_URL=redis://" + d.redisClient.Options().Addr,
 		"BLOB_URL=file://" + directory + "/blobs?create_dir=true&no_tmp_dir=true",
 		"SESSION_SECRET=" + rand.Text() + rand.Text(),
