@@ -9,6 +9,7 @@ import (
 
 	redislogging "github.com/redis/go-redis/v9/logging"
 	"github.com/spf13/cobra"
+	_ "gocloud.dev/blob/s3blob" // registers s3:// here, so that other binaries do not link the AWS SDK
 )
 
 func main() {

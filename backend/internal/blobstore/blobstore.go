@@ -7,11 +7,10 @@ import (
 
 	"gocloud.dev/blob"
 	_ "gocloud.dev/blob/fileblob" // registers file://
-	_ "gocloud.dev/blob/s3blob"   // registers s3://
 	"gocloud.dev/gcerrors"
 )
 
-// Open returns the bucket at a file:// or s3:// URL.
+// Open returns the bucket at a file:// URL, or at one whose driver the program has registered.
 func Open(ctx context.Context, bucketURL string) (*blob.Bucket, error) {
 	bucket, err := blob.OpenBucket(ctx, bucketURL)
 	if err != nil {
