@@ -5,12 +5,17 @@ const ESM_PACKAGES = [
   'standard-navigation',
 ];
 
-/** Screens and device adapters run once for each platform. */
-function createPlatformProject(platform) {
+/** These open every route, or depend on the keyboard, gestures, the fold or a native picker. */
+const ANDROID_SCREEN_TESTS = '{routes,launch,shell,foldable,playForm,table}';
+
+function createPlatformProject(platform, screenTests) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/{screens,services}/**/*.test.{js,jsx}'],
+    testMatch: [
+      `<rootDir>/tests/screens/${screenTests}.test.jsx`,
+      '<rootDir>/tests/services/*.test.{js,jsx}',
+    ],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpNativeMocks.js'],
     transformIgnorePatterns: [`node_modules/(?!${ESM_PACKAGES.join('|')})`, '/plugin/'],
     moduleNameMapper: {
@@ -26,7 +31,7 @@ module.exports = {
   maxWorkers: '100%',
   projects: [
     { displayName: 'logic', testMatch: ['<rootDir>/{src,dev,tests/releases}/**/*.test.js'] },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('ios', '*'),
+    createPlatformProject('android', process.env.ANDROID_SCREEN_TESTS ?? ANDROID_SCREEN_TESTS),
   ],
 };
