@@ -14,6 +14,8 @@ function recordAnswerTexts() {
   }).observe(document.body, { subtree: true, childList: true, characterData: true });
 }
 
+const getRulebookRow = (page) => getButton(page, /\d pages/).first();
+
 test.beforeEach(({ page }) => openAskForGame(page, 'Backgammon'));
 
 test('acceptance 1: the 11th question opens the Paywall and is not stored', async ({ page }) => {
@@ -58,6 +60,43 @@ test('a source chip opens its page with the passage highlighted in view', async 
   await getSourceChip(page).click();
 
   await expect(page.getByTestId('highlight').first()).toBeInViewport({ ratio: 0.95 });
+});
+
+test('spreading two fingers enlarges a page', async ({ page, context }) => {
+  await getButton(page, /rulebooks?$/).click();
+  await getRulebookRow(page).click();
+  const image = page.getByRole('img', { name: /^Page 1 of/ });
+  // Hovering waits until the sheet has stopped moving.
+  await image.hover();
+  const { width } = await image.boundingBox();
+
+  const session = await context.newCDPSession(page);
+  await session.send('Input.synthesizePinchGesture', {
+    x: 195,
+    y: 420,
+    scaleFactor: 3,
+    gestureSourceType: 'touch',
+  });
+
+  expect((await image.boundingBox()).width).toBeGreaterThan(1.5 * width);
+});
+
+test('a rulebook kept on the phone opens offline after a relaunch', async ({ page, context }) => {
+  await getButton(page, /rulebooks?$/).click();
+  await getButton(page, /^Options for/)
+    .first()
+    .click();
+  await page.getByRole('switch', { name: /Keep on this phone/ }).click();
+  await getText(page, /On this phone$/).waitFor();
+  await page.reload();
+  await getQuestionField(page).waitFor();
+  await context.setOffline(true);
+
+  await getButton(page, /rulebooks?$/).click();
+  await getRulebookRow(page).click();
+  await getButton(page, 'Next page').click();
+
+  await expect(page.getByRole('img', { name: /^Page 2 of/ })).toBeVisible();
 });
 
 test('a file that is not a PDF is refused with that cause', async ({ page }) => {
