@@ -78,7 +78,11 @@ test('a swipe in the photo viewer shows the next photo', async ({ page }) => {
   await page.goto('/');
   await openGamePage(page, 'Lantern Harbor');
   await getButton(page, /^Photo 1 of/).click();
-  await getButton(page, 'Next photo').click({ trial: true });
+  // The gallery cannot scroll until it has been laid out.
+  const viewer = page.getByRole('dialog');
+  await expect(viewer.locator('img').first()).toBeVisible();
+  await expect(viewer.getByRole('progressbar', { includeHidden: true })).toHaveCount(0);
+  await expect(viewer).toHaveCSS('opacity', '1');
 
   await page.mouse.move(350, 420);
   await page.mouse.down();
