@@ -1,7 +1,7 @@
 import Jimp from 'jimp-compact';
 import { getButton, getText } from '../support/app.js';
 import { expect, test } from '../support/fixtures.js';
-import { addNewPlayers, pickFiles, startPlay } from '../support/plays.js';
+import { addNewPlayers, enterDuration, pickFiles, startPlay } from '../support/plays.js';
 
 async function createPhoto(width, height) {
   const buffer = await new Jimp(width, height, 0x45aeb5ff).getBufferAsync('image/png');
@@ -28,7 +28,7 @@ test('acceptance 7: a play takes four photos, each of at most 2048 px', async ({
 
 test('acceptance 8: plays filter by place and sort by duration', async ({ page }) => {
   async function savePlay(place, minutes) {
-    await page.getByRole('textbox', { name: 'Duration in minutes' }).fill(minutes);
+    await enterDuration(page, minutes);
     await page.getByRole('textbox', { name: 'Place' }).fill(place);
     await getButton(page, 'Save play').click();
     await expect(getButton(page, 'Play again')).toBeVisible();

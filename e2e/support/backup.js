@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { getButton, getText, openTab } from './app.js';
-import { addNewPlayers, startPlay } from './plays.js';
+import { addNewPlayers, enterDuration, startPlay } from './plays.js';
 
 export const PHOTO_FILE = require.resolve('./simulation/photo.jpg');
 
@@ -9,7 +9,7 @@ export async function fillPlay(page, gameName, playerNames) {
   await openTab(page, 'Log');
   await startPlay(page, gameName);
   await addNewPlayers(page, playerNames);
-  await page.getByRole('textbox', { name: 'Duration in minutes' }).fill('45');
+  await enterDuration(page, '45');
 }
 
 /** Saves the open play form and returns to the Log. */

@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { getButton, pickGame } from './app.js';
 
 /** Adds new players to the open play form. */
@@ -15,6 +16,13 @@ export async function startPlay(page, gameName) {
   await getButton(page, 'Log play').click();
   await getButton(page, 'Choose a game').click();
   await pickGame(page, gameName);
+}
+
+/** Replaces the suggested duration, which the form loads after its game is chosen. */
+export async function enterDuration(page, minutes) {
+  const input = page.getByRole('textbox', { name: 'Duration in minutes' });
+  await expect(input).not.toHaveValue('');
+  await input.fill(minutes);
 }
 
 /** Presses the button that opens a file picker, and picks `files`. */
